@@ -1,0 +1,151 @@
+import { addAlpha, mixColors, WHITE } from '../color';
+import {
+  CANVAS_HEIGHT,
+  CANVAS_WIDTH,
+  createPoint,
+  getBounds,
+  getPoint,
+  interpolatePoints,
+  type Point,
+  resamplePolyline,
+  smoothPolygon,
+  smoothPolyline,
+  translatePoint,
+} from '../geometry';
+import type { LayerContext, Tones } from '../layerContext';
+import {
+  applyClip,
+  applyGradient,
+  drawCircle,
+  drawEach,
+  drawEllipse,
+  drawPath,
+  drawPolygon,
+  drawRepeated,
+  strokePolyline,
+} from '../svg';
+
+function drawAreaBelow(edge: Point[]): string {
+  return drawPolygon([
+    ...edge,
+    createPoint(getPoint(edge, -1).x, CANVAS_HEIGHT),
+    createPoint(getPoint(edge, 0).x, CANVAS_HEIGHT),
+  ]);
+}
+
+function drawLevelSurface(shape: string, tones: Tones, { points, random }: LayerContext): string {
+  const { top } = getBounds(points);
+  const streaks = drawRepeated(12, (fraction, index) => {
+    const width = random(160, 320) * (1 + fraction);
+    const start = `M${random(-150, CANVAS_WIDTH - 100)} ${top + 20 + (CANVAS_HEIGHT - top) * fraction ** 1.4}`;
+    return drawPath(
+      `${start}q${width * 0.4} ${-width * 0.07} ${width} 0q${-width / 2} ${width * 0.02} ${-width} 0`,
+      index % 2 ? addAlpha(tones.shade, 0.16) : addAlpha(tones.highlight, 0.4),
+    );
+  });
+  return (
+    applyGradient(shape, top, CANVAS_HEIGHT, [tones.lit, tones.lit, tones.midtone]) +
+    applyClip(streaks, shape)
+  );
+}
+
+export function drawGround(context: LayerContext): string {
+  const { points, color = '#86bf58', getTones } = context;
+  return drawLevelSurface(drawAreaBelow(smoothPolyline(points)), getTones(color), context);
+}
+
+/** Draws sand below a shoreline, with shallows and foam on the seaward side. */
+export function drawBeach(context: LayerContext): string {
+  const { points, color = '#f7dda6', palette, random, getTones } = context;
+  const tones = getTones(color);
+  const shoreline = smoothPolyline(points);
+  const createWaveLine = (amplitude: number) =>
+    smoothPolyline(
+      resamplePolyline(smoothPolyline(points, 2), 60).map((point) =>
+        translatePoint(point, random(-amplitude, amplitude), random(-amplitude, amplitude)),
+      ),
+    );
+  const shallowColor = addAlpha(mixColors(getTones('#c8fbe2').lit, palette.water[0], 0.25), 0.24);
+  const foamColor = mixColors(getTones(WHITE).lit, palette.sun, 0.4);
+  const shallows = drawEach([150, 90, 48], (width) => strokePolyline(createWaveLine(7), shallowColor, width));
+  const foam = strokePolyline(createWaveLine(9), foamColor, 17) + strokePolyline(shoreline, foamColor, 10);
+  const sand = drawAreaBelow(shoreline);
+  const wetSand = strokePolyline(
+    createWaveLine(8),
+    addAlpha(mixColors(tones.shade, palette.water[0], 0.4), 0.42),
+    50,
+  );
+  return (
+    shallows +
+    foam +
+    drawLevelSurface(sand, { ...tones, highlight: tones.lit }, context) +
+    applyClip(wetSand, sand)
+  );
+}
+
+/** Draws a rounded, level area such as a sandbar or a field. */
+export function drawPatch({ points, color = '#f7dda6', foam, getTones }: LayerContext): string {
+  const outline = smoothPolygon(points);
+  const { top, bottom } = getBounds(outline);
+  const { lit, midtone } = getTones(color);
+  const shallows = foam
+    ? drawEach([70, 34], (width) => strokePolyline(outline, addAlpha(getTones('#c8fbe2').lit, 0.25), width)) +
+      strokePolyline(outline, getTones(WHITE).lit, 8)
+    : '';
+  return shallows + applyGradient(drawPolygon(outline), top, bottom, [lit, lit, midtone]);
+}
+
+/** The point is the centre and radius of the rim. */
+export function drawCrater({
+  points,
+  color = '#86bf58',
+  accentColor = color,
+  getTones,
+  shadowDirection,
+}: LayerContext): string {
+  const { x, y, size } = getPoint(points, 0);
+  const { lit, shade } = getTones(color);
+  const opening = drawEllipse(x, y, size, size * 0.3);
+  const terraces = drawRepeated(6, (fraction) =>
+    drawEllipse(
+      x,
+      y + size * 0.24 * fraction,
+      size * (1 - fraction * 0.78),
+      size * (0.3 - fraction * 0.19),
+      mixColors(lit, shade, 0.2 + fraction * 0.95),
+    ),
+  );
+  const wallShadow = drawEllipse(
+    x - shadowDirection * size * 0.75,
+    y + size * 0.1,
+    size * 0.75,
+    size * 0.5,
+    addAlpha(shade, 0.6),
+  );
+  return (
+    drawEllipse(x, y + 3, size * 1.05, size * 0.33, getTones(accentColor).highlight) +
+    applyClip(terraces + wallShadow, opening)
+  );
+}
+
+/** Draws crop rows that converge on the point; `size` is their spacing at the bottom of the image. */
+export function drawVineyard({ points, color = '#58a850', random, getTones }: LayerContext): string {
+  const origin = getPoint(points, 0);
+  const tones = getTones(color);
+  const rowOffsets = [7.5, 6.5, 5.5, 4.5, 3.5, 2.5, 1.5, 0.5].flatMap((offset) => [-offset, offset]);
+
+  return drawEach(rowOffsets, (offset) => {
+    const farEnd = createPoint(origin.x + offset * origin.size * 0.24, origin.y, origin.size * 0.05);
+    const nearEnd = createPoint(origin.x + offset * origin.size * 1.3, CANVAS_HEIGHT + 40, origin.size * 0.3);
+    const vines = Array.from({ length: 30 }, (_, index) =>
+      interpolatePoints(farEnd, nearEnd, (index / 29) ** 1.7),
+    );
+    const drawTone = (tone: string, lift: number, scale: number) =>
+      drawEach(vines, ({ x, y, size }) =>
+        drawCircle(x + size * random(-0.15, 0.15), y - size * lift, size * scale * random(0.85, 1.15), tone),
+      );
+    return (
+      drawTone(tones.shade, 0, 1) + drawTone(tones.lit, 0.5, 0.68) + drawTone(tones.highlight, 0.85, 0.34)
+    );
+  });
+}

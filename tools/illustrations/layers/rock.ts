@@ -1,0 +1,219 @@
+import { addAlpha, mixColors } from '../color';
+import {
+  CANVAS_HEIGHT,
+  CANVAS_WIDTH,
+  createFractions,
+  createPoint,
+  getBounds,
+  getPoint,
+  getSegments,
+  type Point,
+  resamplePolyline,
+  roughenPolyline,
+  samplePolyline,
+  translatePoint,
+} from '../geometry';
+import type { LayerContext, Tones } from '../layerContext';
+import {
+  applyClip,
+  applyGradient,
+  drawCircle,
+  drawEach,
+  drawGlow,
+  drawPath,
+  drawPolygon,
+  drawRepeated,
+  strokePath,
+  strokePolyline,
+} from '../svg';
+import { drawCrown } from './foliage';
+import { addWaterline } from './waterline';
+
+function drawRockFaces({ points, random, shadowDirection }: LayerContext, tones: Tones): string {
+  const { left, right, top, width, height } = getBounds(points);
+  const faceCount = Math.max(1, Math.round(width / Math.max(130, height * 0.55)));
+  const faceWidth = (width / faceCount) * shadowDirection;
+  const createEdge = (x: number) =>
+    roughenPolyline(
+      createFractions(5).map((fraction) =>
+        createPoint(x + faceWidth * random(-0.11, 0.11), top - 20 + (height + 40) * fraction),
+      ),
+      0.1,
+      random,
+    );
+
+  return drawRepeated(faceCount, (_, index) => {
+    const x = (shadowDirection > 0 ? left : right) + faceWidth * index;
+    const drawStrip = (start: number, end: number, color: string) =>
+      drawPolygon(
+        [...createEdge(x + faceWidth * start), ...createEdge(x + faceWidth * end).reverse()],
+        color,
+      );
+    return (
+      drawStrip(0.42, 0.85, tones.midtone) +
+      drawStrip(0.66, index === faceCount - 1 ? 1.3 : 0.92, tones.shade)
+    );
+  });
+}
+
+function drawStrata({ points, strata, random }: LayerContext, tones: Tones): string {
+  if (!strata) return '';
+  const { left, right, top, width, height } = getBounds(points);
+  return drawRepeated(height / strata, (fraction) => {
+    const y = top + height * fraction + strata * random(-0.25, 0.25);
+    const band = roughenPolyline([createPoint(left, y), createPoint(right, y + width * 0.04)], 0.025, random);
+    return strokePolyline(band, addAlpha(tones.shade, 0.4), strata * random(0.08, 0.28));
+  });
+}
+
+/** Returns the outline segments that are level and high enough to carry plants. */
+function findLedges(points: Point[]): [Point, Point][] {
+  const { bottom, height } = getBounds(points);
+  return getSegments(points).filter(
+    ([start, end]) =>
+      end.x - start.x >= Math.abs(end.y - start.y) && Math.max(start.y, end.y) < bottom - height * 0.2,
+  );
+}
+
+function drawRockBody(context: LayerContext, coverMarkup = ''): string {
+  const { points, color = '#6b6478', random, getTones } = context;
+  const tones = getTones(color);
+  const { bottom, height } = getBounds(points);
+  const silhouette = drawPolygon(roughenPolyline(points, 0.09, random));
+  const baseShadow = applyGradient(silhouette, bottom - height * 0.4, bottom, [
+    addAlpha(tones.shade, 0),
+    addAlpha(tones.shade, 0.6),
+  ]);
+  const detail = drawRockFaces(context, tones) + drawStrata(context, tones) + baseShadow + coverMarkup;
+  return `<g fill="${tones.lit}">${silhouette}</g>${applyClip(detail, silhouette)}`;
+}
+
+/** Draws a clockwise polygon of rock. The accent colour adds shrubs along its top. */
+export function drawRock(context: LayerContext): string {
+  const { points, accentColor, random, getTones } = context;
+  const { bottom, height } = getBounds(points);
+  if (!accentColor) return addWaterline(drawRockBody(context), bottom, context);
+
+  const radius = Math.min(38, 10 + height * 0.06);
+  const shrubs = drawEach(
+    findLedges(points).flatMap((ledge) => resamplePolyline(ledge, radius)),
+    ({ x, y }) =>
+      drawCrown(
+        createPoint(x, y + radius * random(-0.2, 0.5), radius * random(0.8, 1.3)),
+        getTones(accentColor),
+        context,
+      ),
+  );
+  return addWaterline(drawRockBody(context) + shrubs, bottom, context);
+}
+
+/** Draws a clockwise polygon of rock with turf in the accent colour along its top. */
+export function drawCliff(context: LayerContext): string {
+  const { points, accentColor = '#86bf58', random, getTones } = context;
+  const { top, bottom, height } = getBounds(points);
+  const depth = Math.min(70, height * 0.2);
+  const turf = drawEach(findLedges(points), ([start, end]) => {
+    const lowerEdge = [
+      translatePoint(end, 26, 6),
+      translatePoint(end, 0, depth),
+      translatePoint(start, 0, depth),
+      translatePoint(start, -26, 6),
+    ];
+    return drawPolygon([
+      translatePoint(start, 0, -40),
+      translatePoint(end, 0, -40),
+      ...roughenPolyline(lowerEdge, 0.2, random),
+    ]);
+  });
+  const { highlight, lit, shade } = getTones(accentColor);
+  return addWaterline(
+    drawRockBody(context, applyGradient(turf, top, bottom, [highlight, lit, shade])),
+    bottom,
+    context,
+  );
+}
+
+/** Draws columns of thin limestone slabs. Each point is the base and height of one column. */
+export function drawLayeredStacks({
+  points,
+  color = '#d5c8b2',
+  random,
+  getTones,
+  shadowDirection,
+}: LayerContext): string {
+  const tones = getTones(color);
+  return drawEach(points, ({ x, y, size }) => {
+    const phase = random(0, 6);
+    return drawRepeated(size / 16, (fraction) => {
+      const radius =
+        size * (0.25 - 0.08 * fraction - 0.11 * fraction ** 6 + 0.022 * Math.sin(fraction * 10 + phase)) +
+        random(-5, 5);
+      const centerX = x + Math.sin(fraction * 4 + phase) * size * 0.03;
+      const drawSlab = (start: number, end: number, offsetY: number, tone: string, thickness: number) =>
+        strokePath(
+          `M${centerX + radius * start * shadowDirection} ${y - size * fraction + offsetY}H${centerX + radius * end * shadowDirection}`,
+          tone,
+          thickness,
+        );
+      return (
+        drawSlab(-0.92, 0.95, 5, tones.shade, 18) +
+        drawSlab(-1, 1, 0, tones.midtone, 12) +
+        drawSlab(-1, random(0, 0.35), 0, tones.lit, 12)
+      );
+    });
+  });
+}
+
+/** Draws the walls of a cave around an opening, whose points run clockwise from bottom left. */
+export function drawCave({ points, color = '#e0ac78', palette, random, getTones }: LayerContext): string {
+  const { left, top, width, height } = getBounds(points);
+  const [centerX, centerY] = [left + width / 2, top + height * 0.6];
+  const darkColor = mixColors(palette.shadow, '#2a1220', 0.7);
+
+  return drawRepeated(5, (fraction) => {
+    const scale = 1 + 0.5 * fraction ** 1.4;
+    const opening = points.map(({ x, y }) =>
+      createPoint(centerX + (x - centerX) * scale, centerY + (y - centerY) * scale),
+    );
+    const outerEdge = [
+      createPoint(CANVAS_WIDTH * 2, getPoint(opening, -1).y),
+      createPoint(CANVAS_WIDTH * 2, -CANVAS_HEIGHT),
+      createPoint(-CANVAS_WIDTH, -CANVAS_HEIGHT),
+      createPoint(-CANVAS_WIDTH, getPoint(opening, 0).y),
+    ];
+    return drawPolygon(
+      [...roughenPolyline(opening, 0.08, random), ...outerEdge],
+      mixColors(getTones(color).lit, darkColor, fraction ** 0.8 * 0.92),
+    );
+  });
+}
+
+export function drawStalactites({ points, color = '#565268', getTones }: LayerContext): string {
+  const { lit, shade } = getTones(color);
+  return drawEach(points, ({ x, y, size }) => {
+    const outline = `M${x - size * 0.2} ${y}Q${x - size * 0.04} ${y + size * 0.3} ${x} ${y + size}Q${x + size * 0.05} ${y + size * 0.3} ${x + size * 0.2} ${y}`;
+    return applyGradient(drawPath(outline), y, y + size, [shade, lit]);
+  });
+}
+
+export function drawGlowworms({ points, count = 200, random }: LayerContext): string {
+  const glow = drawRepeated(9, (fraction) => {
+    const center = samplePolyline(points, fraction);
+    return drawGlow({ ...center, size: center.size * 1.7 }, '#19b8e6', 0.3);
+  });
+  const lights = drawRepeated(count, (fraction, index) => {
+    const center = samplePolyline(points, fraction);
+    const { x, y } = translatePoint(
+      center,
+      center.size * random(-1, 1),
+      center.size * (random() - random()) * 1.3,
+    );
+    const thread =
+      index % 7 === 0
+        ? strokePath(`M${x} ${y}v${random(40, 110)}`, '#8ff3ff55', 2) +
+          drawGlow(createPoint(x, y, 20), '#6ff0ff', 0.7)
+        : '';
+    return thread + drawCircle(x, y, random(1.6, 4), index % 2 ? '#c8fff8' : '#5fe6ff');
+  });
+  return glow + lights;
+}

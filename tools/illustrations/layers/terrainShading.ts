@@ -1,0 +1,86 @@
+import {
+  createPoint,
+  getBounds,
+  getPoint,
+  getSegments,
+  type Point,
+  resamplePolyline,
+  translatePoint,
+} from '../geometry';
+import type { LayerContext } from '../layerContext';
+import { drawEach, drawPolygon } from '../svg';
+
+export interface TerrainShape {
+  baseY: number;
+  /** Turns control points into a jagged or smooth edge. */
+  refineEdge: (points: Point[]) => Point[];
+}
+
+/** Returns the runs of the outline that descend away from the light. */
+function findShadedSlopes({ points, shadowDirection }: LayerContext): Point[][] {
+  const slopes: Point[][] = [];
+  for (const [start, end] of getSegments(shadowDirection > 0 ? points : [...points].reverse())) {
+    if (end.y <= start.y) continue;
+    const currentSlope = slopes.at(-1);
+    if (currentSlope?.at(-1) === start) currentSlope.push(end);
+    else slopes.push([start, end]);
+  }
+  return slopes;
+}
+
+/** Draws one polygon per summit, between the spur below it and the gully below the next saddle. */
+export function drawShadedFaces(context: LayerContext, { baseY, refineEdge }: TerrainShape): string {
+  const { random, shadowDirection } = context;
+  const slopes = findShadedSlopes(context);
+
+  return drawEach(slopes, (slope, index) => {
+    const [summit, saddle] = [getPoint(slope, 0), getPoint(slope, -1)];
+    const height = baseY - summit.y;
+    const createSpurPoint = (drift: number, depth: number) =>
+      translatePoint(summit, shadowDirection * height * (drift + random(-0.04, 0.04)), height * depth);
+    const spur = [
+      summit,
+      createSpurPoint(0.03, 0.14),
+      createSpurPoint(-0.07, 0.3),
+      createSpurPoint(0.13, 0.52),
+      createSpurPoint(0.05, 0.72),
+      createSpurPoint(0.3, 1),
+    ];
+    const isNextSummitLower = (slopes[index + 1]?.[0]?.y ?? -Infinity) > summit.y;
+    const gullyDrift = shadowDirection * (baseY - saddle.y) * (isNextSummitLower ? -0.2 : 0.45);
+    const gully = [
+      saddle,
+      createPoint(saddle.x + gullyDrift * 0.8, (saddle.y + baseY) / 2),
+      createPoint(saddle.x + gullyDrift, baseY),
+    ];
+
+    return drawPolygon([
+      createPoint(summit.x, -50),
+      ...refineEdge(spur),
+      ...refineEdge(gully).reverse(),
+      createPoint(saddle.x, -50),
+    ]);
+  });
+}
+
+/** Draws narrow facets that follow the fall line, starting `depthRange` of the way down from the outline. */
+export function drawFacets(
+  { points, random }: LayerContext,
+  { baseY, refineEdge }: TerrainShape,
+  depthRange: [number, number],
+): string {
+  const spacing = Math.max(60, (baseY - getBounds(points).top) * 0.2);
+
+  return drawEach(getSegments(resamplePolyline(points, spacing)), ([start, end]) => {
+    const height = baseY - start.y;
+    const top = translatePoint(start, random(-12, 12), height * random(...depthRange));
+    const length = Math.min(height, 420) * random(0.22, 0.5);
+    const drift = Math.sign(end.y - start.y) * length * random(0.15, 0.5);
+    const bottom = translatePoint(top, drift, length);
+    const width = length * random(0.06, 0.13);
+    return drawPolygon([
+      ...refineEdge([top, translatePoint(top, drift * 0.4 - width, length * random(0.35, 0.6)), bottom]),
+      ...refineEdge([bottom, translatePoint(top, drift * 0.4 + width, length * random(0.35, 0.6)), top]),
+    ]);
+  });
+}

@@ -1,0 +1,171 @@
+import { addAlpha, mixColors, WHITE } from '../color';
+import {
+  CANVAS_HEIGHT,
+  CANVAS_WIDTH,
+  createPoint,
+  getBounds,
+  getPoint,
+  resamplePolyline,
+  smoothPolygon,
+  smoothPolyline,
+  translatePoint,
+} from '../geometry';
+import type { LayerContext } from '../layerContext';
+import {
+  applyClip,
+  applyGradient,
+  drawCircle,
+  drawEach,
+  drawEllipse,
+  drawGlow,
+  drawPath,
+  drawPolygon,
+  drawRectangle,
+  drawReflection,
+  drawRepeated,
+  strokePolyline,
+} from '../svg';
+
+const MAX_GLINT_SUN_ELEVATION = 230;
+
+/** Returns gradient stops from far to near: the palette's water, tinted by the layer's material. */
+export function getWaterColors({
+  palette,
+  color,
+  getTones,
+}: LayerContext): readonly [string, string, string] {
+  if (!color) return palette.water;
+  const { lit, shade } = getTones(color);
+  return [mixColors(lit, palette.water[0], 0.55), lit, mixColors(shade, palette.water[2], 0.3)];
+}
+
+export function drawRipples({ random, palette }: LayerContext, topY: number, bottomY: number): string {
+  return drawRepeated(8 + (bottomY - topY) / 18, (fraction) => {
+    const y = topY + 8 + (bottomY - topY) * fraction ** 1.6;
+    return drawEllipse(
+      random(0, CANVAS_WIDTH),
+      y,
+      random(25, 60) + fraction * 60,
+      1.3 + fraction * 1.8,
+      addAlpha(palette.sun, random(0.16, 0.36)),
+    );
+  });
+}
+
+function drawSunGlint({ sun, horizonY, palette, random }: LayerContext): string {
+  if (!sun || (horizonY - sun.y > MAX_GLINT_SUN_ELEVATION && !palette.hasStars)) return '';
+  const glints = drawRepeated(13, (fraction) =>
+    drawEllipse(
+      sun.x + random(-26, 26) * (0.4 + fraction),
+      horizonY + 6 + 240 * fraction ** 1.5,
+      sun.size * random(0.5, 1.5),
+      2 + fraction * 2,
+      addAlpha(palette.sun, 0.8 - fraction * 0.55),
+    ),
+  );
+  return drawGlow(createPoint(sun.x, horizonY, 170), palette.sun, 0.35, 0.5) + glints;
+}
+
+/** Fills the image below the horizon. `opacity` is the strength of the reflection of earlier layers. */
+export function drawWater(context: LayerContext): string {
+  const { horizonY, backgroundMarkup, opacity = 0.24 } = context;
+  const colors = getWaterColors(context);
+  const area = drawRectangle(0, horizonY, CANVAS_WIDTH, CANVAS_HEIGHT);
+  const surface =
+    applyGradient(area, horizonY, CANVAS_HEIGHT, colors) +
+    drawReflection(backgroundMarkup, horizonY, opacity) +
+    applyGradient(area, horizonY, CANVAS_HEIGHT, [addAlpha(colors[1], 0), addAlpha(colors[2], 0.4)]) +
+    drawSunGlint(context) +
+    drawRipples(context, horizonY, CANVAS_HEIGHT);
+  return applyClip(surface, area);
+}
+
+/** Draws a rounded body of water with a rim in the accent colour. */
+export function drawPool(context: LayerContext): string {
+  const { points, accentColor, getTones } = context;
+  const outline = smoothPolygon(points);
+  const closedOutline = [...outline, getPoint(outline, 0)];
+  const { top, bottom, height } = getBounds(outline);
+  const shape = drawPolygon(outline);
+  const rim = accentColor
+    ? strokePolyline(closedOutline, addAlpha(getTones(accentColor).highlight, 0.5), height * 0.3) +
+      strokePolyline(closedOutline, getTones(accentColor).lit, height * 0.17)
+    : '';
+  const shallows = drawEach([0.3, 0.13], (scale) =>
+    strokePolyline(closedOutline, '#e8ffd838', height * scale),
+  );
+  return (
+    rim +
+    applyGradient(shape, top, bottom, getWaterColors(context)) +
+    applyClip(shallows + drawRipples(context, top, bottom), shape)
+  );
+}
+
+/** Draws a breaking wave along the points; `size` is its height. */
+export function drawSurf({ points, palette, random, getTones }: LayerContext): string {
+  const line = resamplePolyline(smoothPolyline(points, 2), 13);
+  const crest = line.map((point, index) => ({
+    ...point,
+    size:
+      point.size *
+      Math.sin((Math.PI * (index + 0.5)) / line.length) ** 0.7 *
+      (0.8 + 0.25 * Math.sin(point.x / 45 + point.y)),
+  }));
+  const face = drawPolygon(
+    [...crest, ...crest.map((point) => translatePoint(point, 0, point.size * 1.1)).reverse()],
+    addAlpha(palette.water[2], 0.3),
+  );
+  const foamColor = mixColors(getTones(WHITE).lit, palette.sun, 0.4);
+  const drawFoam = (offset: number, color: string) =>
+    drawEach(crest, ({ x, y, size }) =>
+      drawEllipse(
+        x,
+        y + size * (offset + random(-0.12, 0.12)),
+        11 + size * 0.4,
+        size * random(0.25, 0.5),
+        color,
+      ),
+    );
+  return face + drawFoam(0.22, mixColors(foamColor, palette.water[1], 0.35)) + drawFoam(-0.1, foamColor);
+}
+
+/** The two points are the centre and width of the lip and of the base. */
+export function drawWaterfall({
+  points,
+  color = '#b5e4f2',
+  palette,
+  random,
+  getTones,
+}: LayerContext): string {
+  const [lip, base] = [getPoint(points, 0), getPoint(points, 1)];
+  const height = base.y - lip.y;
+  const foamColor = mixColors(getTones(WHITE).lit, WHITE, 0.6);
+  const sheet = drawPath(
+    `M${lip.x - lip.size / 2} ${lip.y}q${lip.size / 2} ${-lip.size * 0.05} ${lip.size} 0Q${base.x + base.size * 0.46} ${lip.y + height * 0.12} ${base.x + base.size / 2} ${base.y}h${-base.size}Q${base.x - base.size * 0.46} ${lip.y + height * 0.12} ${lip.x - lip.size / 2} ${lip.y}`,
+  );
+  const streaks = drawRepeated(3 + base.size / 9, (fraction, index) =>
+    drawEllipse(
+      base.x + base.size * (fraction - 0.5),
+      lip.y + height * random(0.1, 0.8),
+      random(2, 6),
+      height * random(0.25, 0.55),
+      index % 3 ? foamColor : addAlpha(palette.water[2], 0.3),
+    ),
+  );
+  const sprayRadius = Math.min(22, 5 + base.size * 0.12, height * 0.14);
+  const spray = drawRepeated(4 + base.size / sprayRadius, (fraction) =>
+    drawCircle(
+      base.x + (base.size + sprayRadius * 2) * (fraction - 0.5),
+      base.y - random(0, 6),
+      sprayRadius * random(0.5, 1) * (0.6 + 0.6 * Math.sin(fraction * Math.PI)),
+      foamColor,
+    ),
+  );
+  const mist = drawGlow({ ...base, size: base.size * 0.8 + 50 }, foamColor, 0.85, 3.5);
+  return (
+    applyGradient(sheet, lip.y, base.y, [getTones(color).lit, foamColor]) +
+    applyClip(streaks, sheet) +
+    spray +
+    mist
+  );
+}
