@@ -112,7 +112,17 @@ export function smoothPolyline(points: Point[], iterationCount = 4): Point[] {
   );
 }
 
-export function smoothPolygon(points: Point[], iterationCount = 4): Point[] {
+function smoothPolygon(points: Point[], iterationCount: number): Point[] {
   if (iterationCount === 0) return points;
   return smoothPolygon(cutCorners([...points, getPoint(points, 0)]), iterationCount - 1);
+}
+
+/** Rounds a polygon and perturbs its edge. The last vertex repeats the first. */
+export function createIrregularOutline(points: Point[], random: Random): Point[] {
+  const { width, height } = getBounds(points);
+  const perturbedPoints = smoothPolygon(points, 2).map((point) =>
+    translatePoint(point, width * random(-0.03, 0.03), height * random(-0.045, 0.045)),
+  );
+  const outline = smoothPolygon(perturbedPoints, 3);
+  return [...outline, getPoint(outline, 0)];
 }

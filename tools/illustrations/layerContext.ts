@@ -1,4 +1,4 @@
-import { mixColors, multiplyColors, WHITE } from './color';
+import { getLuma, mixColors, multiplyColors } from './color';
 import { CANVAS_WIDTH } from './geometry';
 import type { Scene } from './loadScenes';
 import type { Palette } from './palettes';
@@ -26,12 +26,15 @@ export type LayerRenderer = (context: LayerContext) => string;
 
 function calculateTones(surfaceColor: string, palette: Palette, haze: number): Tones {
   const hazeColor = haze >= 0 ? palette.distance : mixColors(palette.shadow, '#04161a', 0.72);
-  const applyHaze = (color: string) => mixColors(color, hazeColor, Math.abs(haze));
+  const applyHaze = (color: string) => mixColors(color, hazeColor, 1 - (1 - Math.abs(haze)) ** 1.35);
+  // Pale surfaces darken less, so snow and white buildings stand out in low light.
+  const darkness = palette.darkness * (1 - 0.85 * getLuma(surfaceColor) ** 3);
   const applyLight = (color: string) =>
-    mixColors(multiplyColors(color, palette.light), palette.shadow, palette.darkness);
+    mixColors(multiplyColors(color, palette.light), palette.shadow, darkness);
   const lit = applyLight(surfaceColor);
   // Multiplying a colour by itself raises its saturation, which keeps shaded faces from turning grey.
-  const shade = mixColors(multiplyColors(lit, mixColors(surfaceColor, WHITE, 0.42)), palette.shadow, 0.32);
+  const saturated = multiplyColors(lit, mixColors(surfaceColor, '#e4e4ff', 0.5));
+  const shade = mixColors(saturated, palette.shadow, 0.42 - 0.1 * getLuma(surfaceColor));
 
   return {
     highlight: applyHaze(applyLight(mixColors(surfaceColor, '#f6f7a8', 0.24))),

@@ -8,7 +8,7 @@ import type { Scene } from './loadScenes';
 
 const IMAGE_WIDTH_PX = 900;
 const IMAGE_HEIGHT_PX = 750;
-const WEBP_QUALITY = 66;
+const WEBP_QUALITY = 40;
 
 function drawScene(scene: Scene): string {
   let markup = '';
@@ -25,6 +25,6 @@ function drawScene(scene: Scene): string {
 export async function renderScene(scene: Scene): Promise<Buffer> {
   return sharp(Buffer.from(drawScene(scene)))
     .removeAlpha()
-    .webp({ quality: WEBP_QUALITY, effort: 6, smartSubsample: true })
+    .webp({ quality: WEBP_QUALITY, effort: 6, smartSubsample: true, smartDeblock: true })
     .toBuffer();
 }

@@ -52,6 +52,12 @@ export function strokePolyline(points: Point[], color: string, width: number): s
   return strokePath(`M${formatPoints(points)}`, color, width);
 }
 
+/** Strokes a line that lies on level ground: perspective makes its horizontal runs thinner. */
+export function strokeGroundLine(points: Point[], color: string, width: number): string {
+  const stretchedPoints = points.map((point) => ({ ...point, y: point.y * 2.5 }));
+  return applyTransform(strokePolyline(stretchedPoints, color, width), 'scale(1 0.4)');
+}
+
 export function drawRectangle(x: number, y: number, width: number, height: number, fill?: string): string {
   return drawPath(`M${x} ${y}h${width}v${height}h${-width}z`, fill);
 }

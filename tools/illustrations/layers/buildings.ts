@@ -1,7 +1,8 @@
-import { getBounds, getPoint, samplePolyline } from '../geometry';
+import { createPoint, getBounds, getPoint, samplePolyline } from '../geometry';
 import type { LayerContext } from '../layerContext';
 import { pickItem } from '../random';
 import { applyTransform, drawEach, drawPath, drawRectangle, drawRepeated } from '../svg';
+import { drawCrown } from './foliage';
 
 const WALL_COLORS = ['#fffaf0', '#fdeed2', '#ffffff', '#f8dcc8', '#dcecf2'] as const;
 const ROOF_COLORS = ['#d1503f', '#4c5c7a', '#c9683f', '#3d7f7c', '#a83a48'] as const;
@@ -27,7 +28,12 @@ export function drawHouse(context: LayerContext): string {
     drawRectangle(5, -56, length, 56, wall.shade) +
     drawPath(`M-78-50L-32-100h${length}l46 50h${-length - 8}L-32-88Z`, roof.lit) +
     drawPath('M-45-48h26v26h-26zM22-40h22v20h-22z', getWindowColor(context));
-  return applyTransform(house, `scale(${shadowDirection} 1)`);
+  const shrub = drawCrown(
+    createPoint(pickItem([-92, 104], random), -36, random(48, 72)),
+    getTones(context.color ?? '#2f8058'),
+    context,
+  );
+  return shrub + applyTransform(house, `scale(${shadowDirection} 1)`);
 }
 
 /** Draws `count` office towers along the points; `size` is the maximum height. */

@@ -81,41 +81,44 @@ export function drawMist({ points, palette, color, opacity = 0.8 }: LayerContext
 }
 
 /** Each point is the vent and height of one plume. */
-export function drawSteam({ points, palette, random, opacity = 0.85 }: LayerContext): string {
-  const color = mixColors(palette.cloud, WHITE, 0.6);
-  const shadeColor = mixColors(color, palette.distance, 0.3);
+export function drawSteam({ points, palette, random, opacity = 0.62 }: LayerContext): string {
+  const color = mixColors(palette.cloud, WHITE, 0.7);
   return drawEach(points, ({ x, y, size }) => {
     const phase = random(0, 6);
-    const lobes = drawRepeated(34, (fraction) => {
-      const drift = Math.sin(fraction * 5 + phase) * 0.07 + fraction * 0.1 + random(-0.11, 0.11);
-      return drawCircle(
-        x + size * drift * fraction,
-        y - size * 0.88 * fraction ** 1.2,
-        size * (0.035 + fraction * random(0.05, 0.12)),
+    return drawRepeated(22, (reversedFraction) => {
+      const fraction = 1 - reversedFraction;
+      const drift = Math.sin(fraction * 5 + phase) * 0.09 + fraction * 0.14 + random(-0.15, 0.15);
+      const [centerX, centerY] = [x + size * drift * fraction, y - size * 0.86 * fraction ** 1.15];
+      const radius = size * (0.06 + fraction * random(0.06, 0.14));
+      const colors = [
+        addAlpha(color, opacity * (0.45 + 0.55 * Math.sin(fraction * 2.6))),
+        addAlpha(color, 0),
+      ];
+      return applyGradient(
+        drawCircle(centerX, centerY, radius),
+        centerY - radius * 0.6,
+        centerY + radius,
+        colors,
       );
     });
-    const area = drawRectangle(x - size, y - size * 1.1, size * 2, size * 1.2);
-    const drawTone = (tone: string) =>
-      applyClip(
-        applyGradient(area, y - size, y + 10, [tone, addAlpha(tone, 0.75), addAlpha(tone, 0.05)]),
-        lobes,
-      );
-    const litSide = applyClip(
-      applyTransform(drawTone(color), `translate(${-size * 0.04} ${-size * 0.03})`),
-      lobes,
-    );
-    return applyOpacity(drawTone(shadeColor) + litSide, opacity);
   });
 }
 
 export function drawGeyser({ points, random }: LayerContext): string {
   return drawEach(points, ({ x, y, size }) =>
-    drawRepeated(26, (_, index) => {
+    drawRepeated(44, (_, index) => {
       const offset = random(-1, 1);
-      const height = size * (1 - Math.abs(offset) ** 0.8 * 0.75) * random(0.85, 1);
-      const [tipX, radius] = [x + offset * size * 0.15, size * random(0.012, 0.026)];
-      const jet = `M${x - 7} ${y}Q${x - 7} ${y - height * 0.6} ${tipX - radius} ${y - height}a${radius} ${radius * 1.8} 0 0 1 ${radius * 2} 0Q${x + 12} ${y - height * 0.6} ${x + 7} ${y}`;
-      return drawPath(jet, index % 3 ? '#ffffffc8' : '#cfe6f8c0');
+      const height = size * (1 - Math.abs(offset) * 0.72) * random(0.8, 1);
+      const [tipX, radius] = [x + offset * size * 0.16, size * random(0.015, 0.035)];
+      const controlX = (x + tipX) / 2;
+      const jet = `M${x - 9} ${y}Q${controlX - radius} ${y - height * 0.75} ${tipX} ${y - height}Q${controlX + radius} ${y - height * 0.75} ${x + 9} ${y}`;
+      const droplet = drawCircle(
+        tipX + offset * size * 0.04,
+        y - height - random(0, 16),
+        random(2, 4.5),
+        WHITE,
+      );
+      return drawPath(jet, index % 4 ? '#ffffffd8' : '#bfdcf5c0') + droplet;
     }),
   );
 }

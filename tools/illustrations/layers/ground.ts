@@ -2,13 +2,13 @@ import { addAlpha, mixColors, WHITE } from '../color';
 import {
   CANVAS_HEIGHT,
   CANVAS_WIDTH,
+  createIrregularOutline,
   createPoint,
   getBounds,
   getPoint,
   interpolatePoints,
   type Point,
   resamplePolyline,
-  smoothPolygon,
   smoothPolyline,
   translatePoint,
 } from '../geometry';
@@ -22,6 +22,7 @@ import {
   drawPath,
   drawPolygon,
   drawRepeated,
+  strokeGroundLine,
   strokePolyline,
 } from '../svg';
 
@@ -33,8 +34,13 @@ function drawAreaBelow(edge: Point[]): string {
   ]);
 }
 
-function drawLevelSurface(shape: string, tones: Tones, { points, random }: LayerContext): string {
+function drawLevelSurface(
+  shape: string,
+  tones: Tones,
+  { points, palette, horizonY, random }: LayerContext,
+): string {
   const { top } = getBounds(points);
+  const farColor = mixColors(tones.lit, palette.sky[3], top - horizonY < 60 ? 0.28 : 0);
   const streaks = drawRepeated(12, (fraction, index) => {
     const width = random(160, 320) * (1 + fraction);
     const start = `M${random(-150, CANVAS_WIDTH - 100)} ${top + 20 + (CANVAS_HEIGHT - top) * fraction ** 1.4}`;
@@ -44,8 +50,7 @@ function drawLevelSurface(shape: string, tones: Tones, { points, random }: Layer
     );
   });
   return (
-    applyGradient(shape, top, CANVAS_HEIGHT, [tones.lit, tones.lit, tones.midtone]) +
-    applyClip(streaks, shape)
+    applyGradient(shape, top, CANVAS_HEIGHT, [farColor, tones.lit, tones.midtone]) + applyClip(streaks, shape)
   );
 }
 
@@ -67,9 +72,14 @@ export function drawBeach(context: LayerContext): string {
     );
   const shallowColor = addAlpha(mixColors(getTones('#c8fbe2').lit, palette.water[0], 0.25), 0.24);
   const foamColor = mixColors(getTones(WHITE).lit, palette.sun, 0.4);
-  const shallows = drawEach([150, 90, 48], (width) => strokePolyline(createWaveLine(7), shallowColor, width));
-  const foam = strokePolyline(createWaveLine(9), foamColor, 17) + strokePolyline(shoreline, foamColor, 10);
+  const shallows = drawEach([230, 140, 70], (width) =>
+    strokeGroundLine(createWaveLine(5), shallowColor, width),
+  );
+  const foam = strokeGroundLine(createWaveLine(9), foamColor, 40) + strokePolyline(shoreline, foamColor, 10);
   const sand = drawAreaBelow(shoreline);
+  const skyReflection = drawEach([420, 240], (width) =>
+    strokeGroundLine(createWaveLine(12), addAlpha(palette.water[0], 0.15), width),
+  );
   const wetSand = strokePolyline(
     createWaveLine(8),
     addAlpha(mixColors(tones.shade, palette.water[0], 0.4), 0.42),
@@ -79,18 +89,19 @@ export function drawBeach(context: LayerContext): string {
     shallows +
     foam +
     drawLevelSurface(sand, { ...tones, highlight: tones.lit }, context) +
-    applyClip(wetSand, sand)
+    applyClip(skyReflection + wetSand, sand)
   );
 }
 
 /** Draws a rounded, level area such as a sandbar or a field. */
-export function drawPatch({ points, color = '#f7dda6', foam, getTones }: LayerContext): string {
-  const outline = smoothPolygon(points);
+export function drawPatch({ points, color = '#f7dda6', foam, random, getTones }: LayerContext): string {
+  const outline = createIrregularOutline(points, random);
   const { top, bottom } = getBounds(outline);
   const { lit, midtone } = getTones(color);
   const shallows = foam
-    ? drawEach([70, 34], (width) => strokePolyline(outline, addAlpha(getTones('#c8fbe2').lit, 0.25), width)) +
-      strokePolyline(outline, getTones(WHITE).lit, 8)
+    ? drawEach([130, 60], (width) =>
+        strokeGroundLine(outline, addAlpha(getTones('#c8fbe2').lit, 0.25), width),
+      ) + strokePolyline(outline, getTones(WHITE).lit, 8)
     : '';
   return shallows + applyGradient(drawPolygon(outline), top, bottom, [lit, lit, midtone]);
 }

@@ -33,10 +33,13 @@ function drawRockFaces({ points, random, shadowDirection }: LayerContext, tones:
   const { left, right, top, width, height } = getBounds(points);
   const faceCount = Math.max(1, Math.round(width / Math.max(130, height * 0.55)));
   const faceWidth = (width / faceCount) * shadowDirection;
-  const createEdge = (x: number) =>
+  const createEdge = (x: number, slant: number) =>
     roughenPolyline(
       createFractions(5).map((fraction) =>
-        createPoint(x + faceWidth * random(-0.11, 0.11), top - 20 + (height + 40) * fraction),
+        createPoint(
+          x + faceWidth * (random(-0.1, 0.1) + slant * (fraction - 0.5)),
+          top - 20 + (height + 40) * fraction,
+        ),
       ),
       0.1,
       random,
@@ -46,13 +49,15 @@ function drawRockFaces({ points, random, shadowDirection }: LayerContext, tones:
     const x = (shadowDirection > 0 ? left : right) + faceWidth * index;
     const drawStrip = (start: number, end: number, color: string) =>
       drawPolygon(
-        [...createEdge(x + faceWidth * start), ...createEdge(x + faceWidth * end).reverse()],
+        [
+          ...createEdge(x + faceWidth * start, random(-0.45, 0.25)),
+          ...createEdge(x + faceWidth * end, random(-0.3, 0.3)).reverse(),
+        ],
         color,
       );
-    return (
-      drawStrip(0.42, 0.85, tones.midtone) +
-      drawStrip(0.66, index === faceCount - 1 ? 1.3 : 0.92, tones.shade)
-    );
+    if (index === faceCount - 1)
+      return drawStrip(0.35, 1.3, tones.midtone) + drawStrip(0.62, 1.3, tones.shade);
+    return drawStrip(random(0.3, 0.6), 0.92, tones.midtone) + drawStrip(0.78, 0.9, tones.shade);
   });
 }
 
@@ -94,12 +99,16 @@ export function drawRock(context: LayerContext): string {
   const { bottom, height } = getBounds(points);
   if (!accentColor) return addWaterline(drawRockBody(context), bottom, context);
 
-  const radius = Math.min(38, 10 + height * 0.06);
+  const radius = Math.min(32, 10 + height * 0.045);
   const shrubs = drawEach(
-    findLedges(points).flatMap((ledge) => resamplePolyline(ledge, radius)),
-    ({ x, y }) =>
+    findLedges(points).flatMap((ledge) => resamplePolyline(ledge, radius * 0.55)),
+    ({ x, y }, index) =>
       drawCrown(
-        createPoint(x, y + radius * random(-0.2, 0.5), radius * random(0.8, 1.3)),
+        createPoint(
+          x,
+          y + radius * (index % 2 ? random(0.5, 1.7) : random(-0.2, 0.3)),
+          radius * random(0.8, 1.3),
+        ),
         getTones(accentColor),
         context,
       ),
@@ -165,10 +174,10 @@ export function drawLayeredStacks({
 }
 
 /** Draws the walls of a cave around an opening, whose points run clockwise from bottom left. */
-export function drawCave({ points, color = '#e0ac78', palette, random, getTones }: LayerContext): string {
+export function drawCave({ points, color = '#eaa86c', palette, random, getTones }: LayerContext): string {
   const { left, top, width, height } = getBounds(points);
   const [centerX, centerY] = [left + width / 2, top + height * 0.6];
-  const darkColor = mixColors(palette.shadow, '#2a1220', 0.7);
+  const darkColor = mixColors(palette.shadow, '#3a1226', 0.78);
 
   return drawRepeated(5, (fraction) => {
     const scale = 1 + 0.5 * fraction ** 1.4;

@@ -1,4 +1,4 @@
-import { addAlpha, WHITE } from '../color';
+import { addAlpha, mixColors, WHITE } from '../color';
 import {
   CANVAS_HEIGHT,
   CANVAS_WIDTH,
@@ -27,6 +27,10 @@ import {
 
 const RAINBOW_COLORS = ['#ff6f7d', '#ffb35c', '#fff07a', '#7fe39a', '#6fb7ff', '#a88bf0'];
 
+export function getFogColor(palette: Palette): string {
+  return mixColors(palette.sky[3], palette.distance, 0.48);
+}
+
 function drawSun(sun: Point, palette: Palette): string {
   const { x, y, size } = sun;
   const haloScales = palette.hasStars ? [] : [2.5, 1.65];
@@ -48,7 +52,8 @@ export function drawSky({ id, palette, horizonY, sun }: Scene): string {
     ),
   );
   const gradient = applyGradient(drawRectangle(0, 0, CANVAS_WIDTH, CANVAS_HEIGHT), 0, horizonY, palette.sky);
-  return gradient + stars + (sun ? drawSun(sun, palette) : '');
+  const fog = drawRectangle(0, horizonY, CANVAS_WIDTH, CANVAS_HEIGHT, getFogColor(palette));
+  return gradient + stars + (sun ? drawSun(sun, palette) : '') + fog;
 }
 
 export function drawGalaxy({ points, random }: LayerContext): string {

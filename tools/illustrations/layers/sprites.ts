@@ -1,6 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import { getLuma, mixColors } from '../color';
 import type { LayerRenderer } from '../layerContext';
 import { getWindowColor } from './buildings';
 import { createInstanceRenderer } from './placement';
@@ -17,7 +18,11 @@ export function loadSpriteRenderer(name: string): LayerRenderer | undefined {
   const markup = readFileSync(spritePath, 'utf8').replace(/<\/?svg[^>]*>/g, '');
 
   return createInstanceRenderer((context) => {
-    const litMarkup = markup.replace(/#[\da-f]{6}\b/g, (color) => context.getTones(color).lit);
+    // Fully tinted pale walls would match the sky, so near sprites keep part of their original colour.
+    const originalWeight = context.haze === 0 ? 0.62 : 0;
+    const litMarkup = markup.replace(/#[\da-f]{6}\b/g, (color) =>
+      mixColors(context.getTones(color).lit, color, originalWeight * getLuma(color) ** 2),
+    );
     return `<g color="${getWindowColor(context)}">${litMarkup}</g>`;
   });
 }

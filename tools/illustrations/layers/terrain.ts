@@ -1,4 +1,4 @@
-import { addAlpha, mixColors, WHITE } from '../color';
+import { addAlpha, WHITE } from '../color';
 import {
   createFractions,
   createPoint,
@@ -22,14 +22,15 @@ import {
   drawRectangle,
   drawRepeated,
 } from '../svg';
-import { drawFacets, drawShadedFaces, type TerrainShape } from './terrainShading';
+import { getFogColor } from './sky';
+import { drawFacets, drawGullies, drawShadedFaces, type TerrainShape } from './terrainShading';
 import { addWaterline } from './waterline';
 
 interface TerrainStyle {
   defaultColor: string;
   refineEdge: TerrainShape['refineEdge'];
   shadeOpacity: number;
-  hasFacets?: boolean;
+  isCraggy?: boolean;
   hasCanopy?: boolean;
 }
 
@@ -84,7 +85,7 @@ function drawBaseFade(
   tones: Tones,
 ): string {
   const { top } = getBounds(points);
-  const color = haze > 0 ? mixColors(palette.sky[3], palette.distance, 0.42) : tones.shade;
+  const color = haze > 0 ? getFogColor(palette) : tones.shade;
   const opacity = haze > 0 ? Math.min(0.92, 0.2 + haze * 1.7) : 0.6;
   return applyGradient(area, top + (baseY - top) * 0.35, baseY, [
     addAlpha(color, 0),
@@ -96,12 +97,12 @@ function drawTerrain(context: LayerContext, style: TerrainStyle): string {
   const { points, horizonY, random, getTones, accentColor } = context;
   const { left, width, top, bottom } = getBounds(points);
   const baseY = context.base ?? Math.max(horizonY, bottom);
-  const shape = { baseY, refineEdge: style.refineEdge };
+  const shape = { baseY, isCraggy: style.isCraggy ?? false, refineEdge: style.refineEdge };
   const tones = getTones(context.color ?? style.defaultColor);
   const outline = style.refineEdge(points);
   const area = drawRectangle(left - 40, top - 80, width + 80, baseY - top + 81);
   const snowCap = drawSnowCap(context, baseY);
-  const outcrops = snowCap && style.hasFacets ? drawFacets(context, shape, [0.12, 0.4]) : '';
+  const outcrops = snowCap && style.isCraggy ? drawFacets(context, shape, [0.12, 0.4]) : '';
   const drawSurface = (tone: keyof Tones) =>
     `<g fill="${tones[tone]}">${area}<g fill="${getTones(WHITE)[tone]}">${snowCap}</g>${outcrops}</g>`;
 
@@ -113,11 +114,12 @@ function drawTerrain(context: LayerContext, style: TerrainStyle): string {
   let surface =
     drawSurface('lit') +
     applyOpacity(applyClip(drawSurface('shade'), drawShadedFaces(context, shape)), style.shadeOpacity);
-  if (style.hasFacets)
+  if (style.isCraggy)
     surface += applyClip(
       drawSurface('midtone'),
       drawFacets(context, shape, [0, 0.1]) + drawFacets(context, shape, [0.25, 0.55]),
     );
+  else surface += `<g fill="${addAlpha(tones.shade, 0.26)}">${drawGullies(context, shape)}</g>`;
   if (style.hasCanopy) {
     const crownRadius = 9 + Math.max(0, baseY - horizonY) * 0.03 - context.haze * 7;
     silhouette += drawEach(resamplePolyline(outline, crownRadius * 1.5), ({ x, y }) =>
@@ -137,19 +139,19 @@ function drawTerrain(context: LayerContext, style: TerrainStyle): string {
 
 export function drawMountain(context: LayerContext): string {
   const refineEdge = (points: Point[]) => roughenPolyline(points, 0.12, context.random);
-  return drawTerrain(context, { defaultColor: '#7078a8', refineEdge, shadeOpacity: 1, hasFacets: true });
+  return drawTerrain(context, { defaultColor: '#7a86c0', refineEdge, shadeOpacity: 1, isCraggy: true });
 }
 
 export function drawVolcano(context: LayerContext): string {
   const refineEdge = (points: Point[]) => roughenPolyline(points, 0.04, context.random);
-  return drawTerrain(context, { defaultColor: '#7d6f9c', refineEdge, shadeOpacity: 0.95, hasFacets: true });
+  return drawTerrain(context, { defaultColor: '#7f7cb8', refineEdge, shadeOpacity: 0.95, isCraggy: true });
 }
 
 export function drawHill(context: LayerContext): string {
-  return drawTerrain(context, { defaultColor: '#86bf58', refineEdge: smoothPolyline, shadeOpacity: 0.5 });
+  return drawTerrain(context, { defaultColor: '#86bf58', refineEdge: smoothPolyline, shadeOpacity: 0.42 });
 }
 
 export function drawForest(context: LayerContext): string {
   const refineEdge = (points: Point[]) => smoothPolyline(points, 2);
-  return drawTerrain(context, { defaultColor: '#2f8058', refineEdge, shadeOpacity: 0.5, hasCanopy: true });
+  return drawTerrain(context, { defaultColor: '#2f8058', refineEdge, shadeOpacity: 0.42, hasCanopy: true });
 }

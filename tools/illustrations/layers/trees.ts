@@ -15,6 +15,7 @@ import { drawCrowns } from './foliage';
 type CrownLayout = [x: number, y: number, radius: number][];
 
 const BARK_COLOR = '#6b4c42';
+const GROUND_SHADOW = drawEllipse(0, 1, 22, 2.6, '#1c204030');
 const ROUND_CROWNS: CrownLayout = [
   [0, -76, 28],
   [-21, -52, 26],
@@ -43,8 +44,9 @@ const CABBAGE_TREE_HEADS: CrownLayout = [
 ];
 
 function drawBranches(layout: CrownLayout, color: string, width: number): string {
-  return drawEach(layout, ([x, y]) =>
-    strokePath(`M${x * 0.06} 0Q${-x * 0.05} ${y * 0.6} ${x} ${y}`, color, width),
+  return (
+    GROUND_SHADOW +
+    drawEach(layout, ([x, y]) => strokePath(`M${x * 0.06} 0Q${-x * 0.05} ${y * 0.6} ${x} ${y}`, color, width))
   );
 }
 
@@ -107,7 +109,7 @@ export function drawNorfolkPine({ color = '#2a7355', getTones }: LayerContext): 
       index % 2 ? midtone : shade,
     );
   });
-  return drawPath('M-2.2 0L0-102L2.2 0', shade) + tiers;
+  return GROUND_SHADOW + drawPath('M-2.2 0L0-102L2.2 0', shade) + tiers;
 }
 
 /** Draws a lone willow with a leaning trunk and a long, low limb. */

@@ -2,11 +2,11 @@ import { addAlpha, mixColors, WHITE } from '../color';
 import {
   CANVAS_HEIGHT,
   CANVAS_WIDTH,
+  createIrregularOutline,
   createPoint,
   getBounds,
   getPoint,
   resamplePolyline,
-  smoothPolygon,
   smoothPolyline,
   translatePoint,
 } from '../geometry';
@@ -23,7 +23,7 @@ import {
   drawRectangle,
   drawReflection,
   drawRepeated,
-  strokePolyline,
+  strokeGroundLine,
 } from '../svg';
 
 const MAX_GLINT_SUN_ELEVATION = 230;
@@ -83,17 +83,14 @@ export function drawWater(context: LayerContext): string {
 /** Draws a rounded body of water with a rim in the accent colour. */
 export function drawPool(context: LayerContext): string {
   const { points, accentColor, getTones } = context;
-  const outline = smoothPolygon(points);
-  const closedOutline = [...outline, getPoint(outline, 0)];
+  const outline = createIrregularOutline(points, context.random);
   const { top, bottom, height } = getBounds(outline);
   const shape = drawPolygon(outline);
   const rim = accentColor
-    ? strokePolyline(closedOutline, addAlpha(getTones(accentColor).highlight, 0.5), height * 0.3) +
-      strokePolyline(closedOutline, getTones(accentColor).lit, height * 0.17)
+    ? strokeGroundLine(outline, addAlpha(getTones(accentColor).highlight, 0.5), height * 0.7) +
+      strokeGroundLine(outline, getTones(accentColor).lit, height * 0.36)
     : '';
-  const shallows = drawEach([0.3, 0.13], (scale) =>
-    strokePolyline(closedOutline, '#e8ffd838', height * scale),
-  );
+  const shallows = drawEach([0.7, 0.3], (scale) => strokeGroundLine(outline, '#e8ffd838', height * scale));
   return (
     rim +
     applyGradient(shape, top, bottom, getWaterColors(context)) +
