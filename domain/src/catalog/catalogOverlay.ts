@@ -1,0 +1,56 @@
+import { array, object, type InferType } from 'yup';
+import { uuidField } from '../common';
+import type { CatalogContent } from './catalog';
+import {
+  categorySchema,
+  placeSchema,
+  type CatalogManifest,
+  type Category,
+  type Place,
+} from './catalogSchemas';
+
+/** The difference between the server's catalog and the one bundled with the app. */
+export const catalogOverlaySchema = object({
+  changedPlaces: array(placeSchema).required(),
+  removedPlaceIds: array(uuidField).required(),
+  categories: array(categorySchema).required(),
+});
+
+export type CatalogOverlay = InferType<typeof catalogOverlaySchema>;
+
+export interface ManifestDifference {
+  outdatedPlaceIds: string[];
+  removedPlaceIds: string[];
+  hasOutdatedCategories: boolean;
+}
+
+function findOutdatedIds(entries: (Place | Category)[], updatedAtById: Record<string, string>): string[] {
+  const localUpdatedAtById = new Map(entries.map((entry) => [entry.id, entry.updatedAt]));
+  return Object.keys(updatedAtById).filter((id) => localUpdatedAtById.get(id) !== updatedAtById[id]);
+}
+
+export function compareWithManifest(content: CatalogContent, manifest: CatalogManifest): ManifestDifference {
+  return {
+    outdatedPlaceIds: findOutdatedIds(content.places, manifest.places),
+    removedPlaceIds: content.places.map((place) => place.id).filter((id) => !(id in manifest.places)),
+    hasOutdatedCategories:
+      findOutdatedIds(content.categories, manifest.categories).length > 0 ||
+      content.categories.some((category) => !(category.id in manifest.categories)),
+  };
+}
+
+export function createCatalogOverlay(bundled: CatalogContent, current: CatalogContent): CatalogOverlay {
+  const bundledUpdatedAtById = new Map(bundled.places.map((place) => [place.id, place.updatedAt]));
+  const currentPlaceIds = new Set(current.places.map((place) => place.id));
+  return {
+    changedPlaces: current.places.filter((place) => bundledUpdatedAtById.get(place.id) !== place.updatedAt),
+    removedPlaceIds: [...bundledUpdatedAtById.keys()].filter((id) => !currentPlaceIds.has(id)),
+    categories: current.categories,
+  };
+}
+
+export function applyCatalogOverlay(base: CatalogContent, overlay: CatalogOverlay): CatalogContent {
+  const placesById = new Map([...base.places, ...overlay.changedPlaces].map((place) => [place.id, place]));
+  overlay.removedPlaceIds.forEach((id) => placesById.delete(id));
+  return { places: [...placesById.values()], categories: overlay.categories };
+}

@@ -1,0 +1,5 @@
+export * from './catalog';
+export * from './catalogOverlay';
+export * from './catalogSchemas';
+export * from './collections';
+export * from './regions';

@@ -1,0 +1,6 @@
+export * from './callableContract';
+export * from './distance';
+export * from './fields';
+export * from './newZealandTime';
+export * from './revision';
+export * from './sunTimes';

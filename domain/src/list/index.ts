@@ -1,0 +1,6 @@
+export * from './applyListWrites';
+export * from './createListWrite';
+export * from './listPositions';
+export * from './listProgress';
+export * from './listSchemas';
+export * from './listTargets';

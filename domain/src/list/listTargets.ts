@@ -1,0 +1,35 @@
+import type { Activity, Place } from '../catalog';
+import { MAX_LIST_TITLE_LENGTH, type ListTarget } from './listSchemas';
+
+function createTitle(text: string): string {
+  const singleLineText = text.replace(/\s+/g, ' ').trim();
+  if (singleLineText.length <= MAX_LIST_TITLE_LENGTH) return singleLineText;
+  // A trailing high surrogate is half of a truncated emoji and is not valid Unicode.
+  return `${singleLineText.slice(0, MAX_LIST_TITLE_LENGTH - 1).replace(/[\ud800-\udbff]$/, '')}…`;
+}
+
+/** The id depends only on the target, so neither a retry nor a second device can create a duplicate. */
+export function getListItemId(target: ListTarget): string {
+  return target.activityId ?? target.placeId;
+}
+
+export function createPlaceTarget(place: Pick<Place, 'id' | 'name'>): ListTarget {
+  return { placeId: place.id, activityId: null, isCommunityActivity: false, title: createTitle(place.name) };
+}
+
+export function createActivityTarget(placeId: string, activity: Pick<Activity, 'id' | 'title'>): ListTarget {
+  return { placeId, activityId: activity.id, isCommunityActivity: false, title: createTitle(activity.title) };
+}
+
+export function createCommunityActivityTarget(post: {
+  id: string;
+  placeId: string;
+  text: string;
+}): ListTarget {
+  return {
+    placeId: post.placeId,
+    activityId: post.id,
+    isCommunityActivity: true,
+    title: createTitle(post.text),
+  };
+}

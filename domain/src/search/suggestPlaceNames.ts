@@ -1,0 +1,36 @@
+import { distance } from 'fastest-levenshtein';
+import { rankEntries } from './rankEntries';
+import type { SearchIndex } from './searchPlaces';
+import { createQueryVariants } from './searchText';
+
+const MAX_SUGGESTION_COUNT = 3;
+const MIN_MISSPELLING_LENGTH = 4;
+const CHARACTERS_PER_EDIT = 3;
+const MAX_EDIT_DISTANCE = 3;
+
+/** Returns the smallest edit distance between `query` and any run of consecutive words in `names`. */
+function calculateClosestDistance(query: string, names: string, maxDistance: number): number {
+  const words = names.split(/\s/);
+  let closestDistance = Infinity;
+  for (let startIndex = 0; startIndex < words.length; startIndex++) {
+    for (let endIndex = startIndex + 1; endIndex <= words.length; endIndex++) {
+      const phrase = words.slice(startIndex, endIndex).join(' ');
+      if (phrase.length > query.length + maxDistance) break;
+      if (phrase.length < query.length - maxDistance) continue;
+      closestDistance = Math.min(closestDistance, distance(query, phrase));
+    }
+  }
+  return closestDistance;
+}
+
+/** Returns the names of the places that `query` most probably misspells, closest first. */
+export function suggestPlaceNames(index: SearchIndex, query: string): string[] {
+  const expandedQuery = createQueryVariants(query).at(-1) ?? '';
+  if (expandedQuery.length < MIN_MISSPELLING_LENGTH) return [];
+  const maxDistance = Math.min(MAX_EDIT_DISTANCE, Math.round(expandedQuery.length / CHARACTERS_PER_EDIT));
+  const closestEntries = rankEntries(index.entries, ({ name, alternateNames }) => {
+    const editDistance = calculateClosestDistance(expandedQuery, `${name}\n${alternateNames}`, maxDistance);
+    return editDistance > 0 && editDistance <= maxDistance ? editDistance : null;
+  });
+  return closestEntries.slice(0, MAX_SUGGESTION_COUNT).map((entry) => entry.place.name);
+}
