@@ -1,0 +1,5 @@
+import type { ContextGetter } from '../common/FunctionContext';
+
+export function createAccountFunctions(getContext: ContextGetter): Record<string, unknown> {
+  return {};
+}

@@ -1,0 +1,47 @@
+import type { CallableContract, Validator } from '@fantail/domain';
+import { HttpsError, onCall, type CallableOptions } from 'firebase-functions/v2/https';
+import { ValidationError } from 'yup';
+import type { ContextGetter, FunctionContext } from './FunctionContext';
+
+/** The verified identity of a caller. `role` is the custom claim of its ID token. */
+export interface Caller {
+  uid: string;
+  role: unknown;
+}
+
+export interface CallRequest<Data> {
+  data: Data;
+  caller: Caller | null;
+}
+
+type CallHandler<Request, Response> = (
+  context: FunctionContext,
+  request: CallRequest<Request>,
+) => Promise<Response>;
+
+function validateRequest<Request>(schema: Validator<Request>, data: unknown): Request {
+  try {
+    return schema.validateSync(data, { stripUnknown: true });
+  } catch (error) {
+    if (ValidationError.isError(error)) throw new HttpsError('invalid-argument', error.message);
+    throw error;
+  }
+}
+
+/**
+ * Creates a callable function that validates its request against `contract`. The app displays the message of an
+ * `HttpsError` that `handler` throws, so that message is text for users.
+ */
+export function createCallable<Request, Response>(
+  getContext: ContextGetter,
+  contract: CallableContract<Request, Response>,
+  handler: CallHandler<Request, NoInfer<Response>>,
+  options: CallableOptions = {},
+): ReturnType<typeof onCall> {
+  return onCall(options, ({ data, auth }) =>
+    handler(getContext(), {
+      data: validateRequest(contract.requestSchema, data),
+      caller: auth ? { uid: auth.uid, role: auth.token.role } : null,
+    }),
+  );
+}

@@ -1,0 +1,5 @@
+import type { Coordinates } from '@fantail/domain';
+
+export interface WeatherProvider {
+  fetchWeather(coordinates: Coordinates): Promise<unknown>;
+}
