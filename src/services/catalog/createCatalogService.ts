@@ -1,0 +1,118 @@
+import {
+  applyCatalogOverlay,
+  catalogManifestSchema,
+  catalogOverlaySchema,
+  compareWithManifest,
+  createCatalog,
+  createCatalogOverlay,
+  type Catalog,
+  type CatalogContent,
+  type CatalogManifest,
+  type CatalogOverlay,
+} from '@fantail/domain';
+import { doc, onSnapshot, type DocumentSnapshot } from 'firebase/firestore';
+import pLimit from 'p-limit';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { CoreServices } from '../createCoreServices';
+import { isNetworkError } from '../errors';
+import { fetchCategories, fetchPublishedPlaces, MAX_PLACE_BATCH_SIZE } from './fetchCatalogEntries';
+import { parseRecordValue, serializeRecord } from '../storage/storedRecord';
+
+const OVERLAY_FILE_PATH = 'catalog/overlay.json';
+const SYNC_RETRY_DELAY_MS = 30_000;
+
+interface CatalogState {
+  catalog: Catalog;
+  /** False until the stored overlay has been read. */
+  isLoaded: boolean;
+}
+
+export interface CatalogService {
+  store: StoreApi<CatalogState>;
+}
+
+/** Serves the bundled guide at once, and keeps it equal to the server's by listening to the manifest. */
+export function createCatalogService(
+  { connectivity, crashReporter, device, firebase: { firestore }, lifecycle }: CoreServices,
+  bundledContent: CatalogContent,
+): CatalogService {
+  const store = createStore<CatalogState>(() => ({
+    catalog: createCatalog(bundledContent),
+    isLoaded: false,
+  }));
+  const runSerially = pLimit(1);
+  let manifestSnapshot: DocumentSnapshot | undefined;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function publishChanges(changes: Partial<CatalogOverlay>): void {
+    const { catalog } = store.getState();
+    const overlay = { changedPlaces: [], removedPlaceIds: [], categories: catalog.categories, ...changes };
+    store.setState({ catalog: createCatalog(applyCatalogOverlay(catalog, overlay)) });
+  }
+
+  async function saveChanges(changes: Partial<CatalogOverlay>): Promise<void> {
+    publishChanges(changes);
+    const overlay = createCatalogOverlay(bundledContent, store.getState().catalog);
+    await device.fileStore.writeText(OVERLAY_FILE_PATH, serializeRecord(overlay));
+  }
+
+  async function restoreOverlay(): Promise<void> {
+    const text = await device.fileStore.readText(OVERLAY_FILE_PATH);
+    if (text !== null)
+      publishChanges(catalogOverlaySchema.validateSync(parseRecordValue(text), { strict: true }));
+  }
+
+  async function applyManifest(manifest: CatalogManifest): Promise<void> {
+    const { outdatedPlaceIds, removedPlaceIds, hasOutdatedCategories } = compareWithManifest(
+      store.getState().catalog,
+      manifest,
+    );
+    if (removedPlaceIds.length > 0) await saveChanges({ removedPlaceIds });
+    if (hasOutdatedCategories) await saveChanges({ categories: await fetchCategories(firestore) });
+    for (let startIndex = 0; startIndex < outdatedPlaceIds.length; startIndex += MAX_PLACE_BATCH_SIZE) {
+      const placeIds = outdatedPlaceIds.slice(startIndex, startIndex + MAX_PLACE_BATCH_SIZE);
+      await saveChanges({ changedPlaces: await fetchPublishedPlaces(firestore, placeIds) });
+    }
+  }
+
+  async function synchronizeCatalog(): Promise<void> {
+    clearTimeout(retryTimer);
+    // A project whose catalog has not been imported has no manifest, and that must not remove the bundled places.
+    if (!manifestSnapshot?.exists() || !connectivity.store.getState().isOnline) return;
+    try {
+      await applyManifest(catalogManifestSchema.validateSync(manifestSnapshot.data()));
+    } catch (error) {
+      if (isNetworkError(error)) retryTimer = setTimeout(scheduleSynchronization, SYNC_RETRY_DELAY_MS);
+      else crashReporter.recordError(error);
+    }
+  }
+
+  function scheduleSynchronization(): void {
+    void runSerially(synchronizeCatalog);
+  }
+
+  function setManifestSnapshot(snapshot: DocumentSnapshot): void {
+    if (snapshot.metadata.fromCache) return;
+    manifestSnapshot = snapshot;
+    scheduleSynchronization();
+  }
+
+  runSerially(restoreOverlay)
+    .catch(crashReporter.recordError)
+    .finally(() => store.setState({ isLoaded: true }));
+  connectivity.onResume(scheduleSynchronization);
+  lifecycle.onDispose(
+    onSnapshot(
+      doc(firestore, 'catalog/manifest'),
+      { includeMetadataChanges: true },
+      setManifestSnapshot,
+      crashReporter.recordError,
+    ),
+  );
+  lifecycle.onDispose(() => {
+    manifestSnapshot = undefined;
+    clearTimeout(retryTimer);
+  });
+
+  return { store };
+}

@@ -1,0 +1,9 @@
+import type { CoreServices } from '../createCoreServices';
+import type { MediaStore } from '../media/createMediaStore';
+
+// SCAFFOLD
+export interface EditorService {}
+
+export function createEditorService(core: CoreServices, mediaStore: MediaStore): EditorService {
+  return {};
+}

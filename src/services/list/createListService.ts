@@ -1,0 +1,136 @@
+import {
+  applyListWrites,
+  calculatePositionChanges,
+  createAddWrite,
+  createCheckOffWrite,
+  createListItem,
+  createMoveWrite,
+  createNoteWrite,
+  createRemoveWrite,
+  createRestoreWrite,
+  createUncheckWrite,
+  createVisitDateWrite,
+  getAppendPosition,
+  getListItemId,
+  listItemSchema,
+  type ListItem,
+  type ListTarget,
+  type ListWrite,
+  type Trip,
+} from '@fantail/domain';
+import { collection } from 'firebase/firestore';
+import pLimit from 'p-limit';
+import type { CoreServices } from '../createCoreServices';
+import { mirrorCollection } from '../queries/mirrorCollection';
+import type { WriteQueue } from '../writeQueue/WriteQueue';
+import { createListWriteHandler, type TripEventSender } from './createListWriteHandler';
+import { getListQuery } from './listQuery';
+
+export interface ListTripDependencies {
+  /** Resolves with the user's stored trips, with queued changes applied. Makes no request. */
+  loadTrips(uid: string): Promise<Trip[]>;
+  sendCheckOffEvent: TripEventSender;
+}
+
+/** Each change resolves once it is stored on the device. None waits for the network. */
+export interface ListService {
+  queue: WriteQueue<ListWrite>;
+  /** Resolves with the user's items, with queued changes applied. Removed items are included. */
+  loadItems(uid: string): Promise<ListItem[]>;
+  addItems(targets: ListTarget[]): Promise<void>;
+  /** Resolves with the trip that the check-off joined. */
+  checkOffItem(target: ListTarget): Promise<Trip | undefined>;
+  uncheckItem(itemId: string): Promise<void>;
+  setVisitDate(itemId: string, visitDate: string): Promise<void>;
+  setNote(itemId: string, note: string): Promise<void>;
+  reorderItems(orderedItemIds: string[]): Promise<void>;
+  removeItem(itemId: string): Promise<void>;
+  /** Returns an item to the list with the state that it had in `earlierItem`. */
+  restoreItem(earlierItem: ListItem): Promise<void>;
+}
+
+function findOrCreateItem(items: ListItem[], target: ListTarget, uid: string, now: Date): ListItem {
+  const itemId = getListItemId(target);
+  return (
+    items.find(({ id }) => id === itemId) ?? createListItem(target, uid, getAppendPosition(items, now), now)
+  );
+}
+
+export function createListService(core: CoreServices, trips: ListTripDependencies): ListService {
+  const { firebase, queryStore, session, writeQueues } = core;
+  const queue = writeQueues.createQueue(createListWriteHandler(core, trips.sendCheckOffEvent));
+  const runSerially = pLimit(1);
+
+  session.runWhileAuthenticated((uid) =>
+    mirrorCollection(core, {
+      source: collection(firebase.firestore, 'users', uid, 'listItems'),
+      itemSchema: listItemSchema.strict(),
+      destination: getListQuery(uid),
+    }),
+  );
+
+  async function loadItems(uid: string): Promise<ListItem[]> {
+    // An acknowledged write reaches the stored items before it leaves the queue, so the queue is read first.
+    const writes = (await queue.loadEntries(uid)).map((entry) => entry.write);
+    return applyListWrites((await queryStore.loadValue(getListQuery(uid))) ?? [], writes);
+  }
+
+  /** Changes run one at a time, so that each is based on the result of the previous one. */
+  async function changeList(
+    createWrites: (items: ListItem[], now: Date, uid: string) => ListWrite[],
+  ): Promise<void> {
+    const uid = session.requireUid();
+    await runSerially(async () =>
+      queue.enqueueWrites(uid, createWrites(await loadItems(uid), new Date(), uid)),
+    );
+  }
+
+  function changeItem(itemId: string, createWrite: (item: ListItem, now: Date) => ListWrite): Promise<void> {
+    return changeList((items, now) =>
+      items.filter(({ id }) => id === itemId).map((item) => createWrite(item, now)),
+    );
+  }
+
+  return {
+    queue,
+    loadItems,
+    addItems: (targets) =>
+      changeList((items, now, uid) => {
+        const listedIds = new Set(items.filter((item) => !item.isRemoved).map((item) => item.id));
+        const addedItems: ListItem[] = [];
+        for (const target of targets.filter((candidate) => !listedIds.has(getListItemId(candidate)))) {
+          addedItems.push(findOrCreateItem([...items, ...addedItems], target, uid, now));
+        }
+        return addedItems.map((item) => createAddWrite(item, now));
+      }),
+    async checkOffItem(target) {
+      const activeTrip = (await trips.loadTrips(session.requireUid())).find((trip) => trip.active);
+      await changeList((items, now, uid) => {
+        const item = findOrCreateItem(items, target, uid, now);
+        return item.state === 'done' ? [] : [createCheckOffWrite(item, activeTrip?.id ?? null, now)];
+      });
+      return activeTrip;
+    },
+    uncheckItem: (itemId) => changeItem(itemId, createUncheckWrite),
+    async setVisitDate(itemId, visitDate) {
+      const userTrips = await trips.loadTrips(session.requireUid());
+      await changeItem(itemId, (item, now) => {
+        const trip = userTrips.find(({ id }) => id === item.tripId);
+        return createVisitDateWrite(item, visitDate, trip, now);
+      });
+    },
+    setNote: (itemId, note) => changeItem(itemId, (item, now) => createNoteWrite(item, note, now)),
+    reorderItems: (orderedItemIds) =>
+      changeList((items, now) => {
+        const itemsById = new Map(items.map((item) => [item.id, item]));
+        const orderedItems = orderedItemIds.flatMap((id) => itemsById.get(id) ?? []);
+        return calculatePositionChanges(orderedItems).flatMap(({ id, position }) => {
+          const item = itemsById.get(id);
+          return item ? [createMoveWrite(item, position, now)] : [];
+        });
+      }),
+    removeItem: (itemId) => changeItem(itemId, createRemoveWrite),
+    restoreItem: (earlierItem) =>
+      changeItem(earlierItem.id, (item, now) => createRestoreWrite(item, earlierItem, now)),
+  };
+}

@@ -1,0 +1,8 @@
+import type { CoreServices } from '../createCoreServices';
+
+// SCAFFOLD
+export interface PhotoCache {}
+
+export function createPhotoCache(core: CoreServices): PhotoCache {
+  return {};
+}
