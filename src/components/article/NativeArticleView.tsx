@@ -1,0 +1,6 @@
+// SCAFFOLD
+export interface ArticleViewProps {}
+
+export function NativeArticleView(props: ArticleViewProps) {
+  return null;
+}

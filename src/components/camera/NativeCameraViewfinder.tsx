@@ -1,0 +1,6 @@
+// SCAFFOLD
+export interface CameraViewfinderProps {}
+
+export function NativeCameraViewfinder(props: CameraViewfinderProps) {
+  return null;
+}

@@ -1,0 +1,102 @@
+import { useState, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { FONT_FAMILIES, RADII, SIZES, SPACING } from '../../constants/theme';
+import { createThemedStyles, useTheme } from '../../contexts/ThemeContext';
+import { AppText } from './AppText';
+import { FieldError } from './FieldError';
+
+export interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
+  ref?: Ref<TextInput>;
+  label: string;
+  isLabelHidden?: boolean;
+  hint?: string;
+  errorMessage?: string;
+  /** Shows a character count. Longer text is kept, so that validation can name the limit. */
+  characterLimit?: number;
+}
+
+export function TextField({
+  label,
+  isLabelHidden,
+  hint,
+  errorMessage,
+  characterLimit,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps) {
+  const styles = useStyles();
+  const { colors, isDark } = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const characterCount = inputProps.value?.trim().length ?? 0;
+  const hasFooter = Boolean(errorMessage ?? hint ?? characterLimit);
+
+  return (
+    <View style={styles.field}>
+      {!isLabelHidden && <AppText variant="label">{label}</AppText>}
+      <TextInput
+        aria-label={label}
+        keyboardAppearance={isDark ? 'dark' : 'light'}
+        maxFontSizeMultiplier={2}
+        placeholderTextColor={colors.textSecondary}
+        cursorColor={colors.primary}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={[
+          styles.input,
+          inputProps.multiline && styles.multilineInput,
+          isFocused && styles.focusedInput,
+          errorMessage !== undefined && styles.invalidInput,
+          style,
+        ]}
+        {...inputProps}
+      />
+      {hasFooter && (
+        <View style={styles.footer}>
+          <View style={styles.message}>
+            {errorMessage ? (
+              <FieldError message={errorMessage} />
+            ) : (
+              <AppText variant="secondary" color="textSecondary">
+                {hint}
+              </AppText>
+            )}
+          </View>
+          {characterLimit !== undefined && (
+            <AppText variant="secondary" color={characterCount > characterLimit ? 'error' : 'textSecondary'}>
+              {characterCount} / {characterLimit}
+            </AppText>
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  field: { gap: 6 },
+  input: {
+    minHeight: SIZES.button,
+    paddingHorizontal: 14,
+    paddingVertical: SPACING.gap,
+    borderRadius: RADII.control,
+    borderWidth: 1.5,
+    borderColor: colors.border,
+    backgroundColor: colors.inputBackground,
+    color: colors.text,
+    fontFamily: FONT_FAMILIES.medium,
+    fontSize: 15,
+  },
+  multilineInput: { minHeight: 132, maxHeight: 240, paddingTop: SPACING.gap, textAlignVertical: 'top' },
+  focusedInput: { borderColor: colors.primary, backgroundColor: colors.surface },
+  invalidInput: { borderColor: colors.error, backgroundColor: colors.surface },
+  footer: { flexDirection: 'row', gap: SPACING.gap },
+  message: { flex: 1 },
+}));

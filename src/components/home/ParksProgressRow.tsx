@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { RADII, SPACING } from '../../constants/theme';
+import { createThemedStyles } from '../../contexts/ThemeContext';
+import { useCatalog } from '../../hooks/catalog/useCatalog';
+import { useListItems, useParkProgress } from '../../hooks/list/useListItems';
+import { AppText } from '../common/AppText';
+import { GradientCard } from '../common/GradientCard';
+import { Icon } from '../common/Icon';
+import { Touchable } from '../common/Touchable';
+
+export function ParksProgressRow() {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { nationalParks, placesById } = useCatalog();
+  const { doneCount, totalCount } = useParkProgress();
+  const nextPark = useListItems().todoItems.find((item) => placesById.get(item.id)?.isNationalPark);
+
+  const title = `${doneCount} of ${totalCount} national parks`;
+  const prompt = doneCount === totalCount ? 'Ka rawe! You’ve seen them all' : 'Collect a stamp at every one';
+  const subtitle = nextPark ? `Next on your list: ${nextPark.title.replace(/ National Park$/, '')}` : prompt;
+
+  return (
+    <Touchable
+      aria-label={title}
+      accessibilityHint={subtitle}
+      onPress={() => navigation.navigate('Search', { categoryId: nationalParks[0]?.categoryId })}
+      style={styles.container}
+    >
+      <GradientCard gradient="parks" style={styles.card}>
+        <View style={styles.tile}>
+          <Icon name="leaf" size={22} color="onAccent" />
+        </View>
+        <View style={styles.text}>
+          <AppText variant="item" color="onAccent">
+            {title}
+          </AppText>
+          <AppText variant="secondary" color="onAccent">
+            {subtitle}
+          </AppText>
+        </View>
+        <Icon name="arrow-forward" color="onAccent" />
+      </GradientCard>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  container: { marginHorizontal: SPACING.gutter },
+  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
+  tile: { padding: 11, borderRadius: RADII.tile, backgroundColor: colors.highlight },
+  text: { flex: 1 },
+}));

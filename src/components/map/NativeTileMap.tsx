@@ -1,0 +1,6 @@
+// SCAFFOLD
+export interface TileMapProps {}
+
+export function NativeTileMap(props: TileMapProps) {
+  return null;
+}

@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { useIsOnline } from '../../hooks/common/useIsOnline';
+import { useIsOverdue } from '../../hooks/common/useIsOverdue';
+import { Button } from '../common/Button';
+import { EmptyState } from '../common/EmptyState';
+import { ScrollContent } from '../common/ScrollContent';
+import { Skeleton } from '../common/Skeleton';
+
+const LOAD_TIMEOUT_MS = 10_000;
+
+/** Shown until this device has a copy of the signed-in user's list. */
+export function MyListPlaceholder({ isStorageLoaded }: { isStorageLoaded: boolean }) {
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const isOverdue = useIsOverdue(isOnline, LOAD_TIMEOUT_MS);
+  const isLoading = !isStorageLoaded || (isOnline && !isOverdue);
+  return (
+    <ScrollContent>
+      {isLoading ? (
+        <Skeleton accessibilityLabel="Loading your list" heights={[98, 76, 76, 76]} />
+      ) : (
+        <EmptyState
+          iconName="cloud-offline"
+          title="Your list isn’t on this phone yet"
+          message="It will appear once there’s signal. Anything you add now is kept and joins it."
+        >
+          <Button label="Explore places" iconName="compass" onPress={() => navigation.navigate('Search')} />
+        </EmptyState>
+      )}
+    </ScrollContent>
+  );
+}

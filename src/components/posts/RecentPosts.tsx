@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function RecentPosts() {
+  return null;
+}

@@ -1,0 +1,47 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { useServices } from '../../contexts/ServicesContext';
+import { PENDING_ACTION_QUERY, type PendingAction } from '../../services/auth/pendingAction';
+import { useErrorToast } from '../common/useErrorToast';
+import { useUid } from '../common/useSession';
+import { useCheckOff } from '../list/useCheckOff';
+import { useListActions } from '../list/useListActions';
+
+/** The name of every route in the sign-in flow starts with this prefix. */
+const SIGN_IN_ROUTE_PREFIX = 'SignIn';
+
+/** After a sign-in, closes the sign-in screens and runs the pending action. Call once, outside any navigator. */
+export function useResumeAfterSignIn(): void {
+  const navigation = useNavigation();
+  const { queryStore } = useServices();
+  const uid = useUid();
+  const { addToList } = useListActions();
+  const checkOffTarget = useCheckOff();
+  const showError = useErrorToast();
+
+  function closeSignInScreens(): void {
+    const state = navigation.getState();
+    const routes = state?.routes.filter((route) => !route.name.startsWith(SIGN_IN_ROUTE_PREFIX)) ?? [];
+    if (!state || routes.length === state.routes.length) return;
+    navigation.dispatch(CommonActions.reset({ ...state, routes, index: routes.length - 1 }));
+  }
+
+  function runAction(action: PendingAction): void {
+    if (action.type === 'openScreen')
+      navigation.dispatch(CommonActions.navigate(action.routeName, action.params));
+    else if (action.type === 'addToList') addToList(action.targets);
+    else action.targets.forEach(checkOffTarget);
+  }
+
+  const resumePendingAction = useEffectEvent(async () => {
+    const action = await queryStore.loadValue(PENDING_ACTION_QUERY);
+    closeSignInScreens();
+    if (!action) return;
+    runAction(action);
+    await queryStore.saveValue(PENDING_ACTION_QUERY, null);
+  });
+
+  useEffect(() => {
+    if (uid !== null) resumePendingAction().catch(showError);
+  }, [uid, showError]);
+}

@@ -1,0 +1,17 @@
+import { useCallback } from 'react';
+import { useFeedback } from '../../contexts/FeedbackContext';
+import { useServices } from '../../contexts/ServicesContext';
+import { getErrorMessage, isExpectedError } from '../../services/errors';
+
+/** Returns a function that shows an error to the user, and reports it when it is unexpected. */
+export function useErrorToast(): (error: unknown) => void {
+  const { crashReporter } = useServices();
+  const { showToast } = useFeedback();
+  return useCallback(
+    (error) => {
+      if (!isExpectedError(error)) crashReporter.recordError(error);
+      showToast({ message: getErrorMessage(error), isError: true });
+    },
+    [crashReporter, showToast],
+  );
+}

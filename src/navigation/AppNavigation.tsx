@@ -1,0 +1,42 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { hideAsync } from 'expo-splash-screen';
+import { useMemo, useState } from 'react';
+import { SignInEffects } from '../components/signIn/SignInEffects';
+import { FeedbackProvider } from '../components/feedback/FeedbackProvider';
+import { ListProvider } from '../components/myList/ListProvider';
+import { ParkStampSheet } from '../components/passport/ParkStampSheet';
+import { useServices } from '../contexts/ServicesContext';
+import { useTheme } from '../contexts/ThemeContext';
+import { createLinkingOptions } from './linking';
+import { RootNavigator } from './RootNavigator';
+
+export function AppNavigation() {
+  const { config } = useServices();
+  const { colors, isDark } = useTheme();
+  const [isReady, setIsReady] = useState(false);
+  const linking = useMemo(() => createLinkingOptions(config.pagesBaseUrl), [config]);
+  const navigationTheme = useMemo(() => {
+    const baseTheme = isDark ? DarkTheme : DefaultTheme;
+    return {
+      ...baseTheme,
+      colors: { ...baseTheme.colors, primary: colors.primary, background: colors.background },
+    };
+  }, [colors, isDark]);
+
+  function handleReady(): void {
+    setIsReady(true);
+    void hideAsync();
+  }
+
+  return (
+    <NavigationContainer linking={linking} theme={navigationTheme} onReady={handleReady}>
+      <ListProvider>
+        <FeedbackProvider>
+          <RootNavigator />
+          {isReady && <SignInEffects />}
+          {isReady && <ParkStampSheet />}
+        </FeedbackProvider>
+      </ListProvider>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,3 @@
+export type DeviceRoutes = { FindMyCar: undefined; Downloads: undefined };
+
+export const deviceScreens = <></>;

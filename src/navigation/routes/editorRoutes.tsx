@@ -1,0 +1,3 @@
+export type EditorRoutes = { EditorOverview: undefined };
+
+export const editorScreens = <></>;

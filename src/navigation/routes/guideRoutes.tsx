@@ -1,0 +1,38 @@
+import type { ActivityType, PhotoCredit } from '@fantail/domain';
+import { PlaceDetailScreen } from '../../screens/PlaceDetailScreen';
+import { SearchScreen } from '../../screens/SearchScreen';
+import { Stack } from '../Stack';
+
+export interface ViewerPhoto {
+  url: string;
+  credit?: PhotoCredit;
+  /** Shown when there is no credit, for example the author of a community photo. */
+  caption?: string;
+}
+
+export interface SearchParams {
+  categoryId?: string;
+  region?: string;
+  /** Opens the Things to do segment. */
+  activityType?: ActivityType;
+  isSortedByDistance?: boolean;
+  shouldFocusQuery?: boolean;
+}
+
+export type GuideRoutes = {
+  Search: SearchParams | undefined;
+  PlaceDetail: { placeId: string; activityId?: string };
+  PhotoViewer: { photos: ViewerPhoto[]; initialIndex: number };
+  Article: { url: string; title: string };
+};
+
+export const guideScreens = (
+  <>
+    <Stack.Screen name="Search" getComponent={() => SearchScreen} />
+    <Stack.Screen
+      name="PlaceDetail"
+      getComponent={() => PlaceDetailScreen}
+      getId={({ params }) => params.placeId}
+    />
+  </>
+);

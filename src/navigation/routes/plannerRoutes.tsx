@@ -1,0 +1,3 @@
+export type PlannerRoutes = { RoutePlan: undefined; Passport: undefined };
+
+export const plannerScreens = <></>;

@@ -1,0 +1,3 @@
+export type TripRoutes = { ShareUpdate: { placeId?: string } | undefined };
+
+export const tripScreens = <></>;
