@@ -1,0 +1,37 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { getReactNativePersistence } from 'firebase/auth';
+import { Platform } from 'react-native';
+import { App } from '../src/App';
+import { PHONE_VIEWS } from '../src/components/phoneViews';
+import { createServices } from '../src/services/createServices';
+import { createDeviceAdapters } from '../src/services/device/createDeviceAdapters';
+import { createDevAppConfig } from './createDevAppConfig';
+import { createEmulatorClient } from './createEmulatorClient';
+import { LOOPBACK_HOST } from './environment';
+import { consoleCrashReporter } from './fakes/consoleCrashReporter';
+import { createFakeIdentityProviders } from './fakes/createFakeIdentityProviders';
+import { requestTestLogin, TestLoginPicker } from './fakes/TestLoginPicker';
+
+// The emulators run on the machine that serves the bundle.
+const host = Constants.expoConfig?.hostUri?.split(':')[0] ?? LOOPBACK_HOST;
+const { apple, google } = createFakeIdentityProviders(requestTestLogin);
+
+const services = createServices({
+  config: createDevAppConfig(host),
+  crashReporter: consoleCrashReporter,
+  device: createDeviceAdapters(),
+  firebase: createEmulatorClient({ host, persistence: getReactNativePersistence(AsyncStorage) }),
+  identityProviders: { apple: Platform.OS === 'ios' ? apple : null, google },
+  storage: AsyncStorage,
+});
+
+registerRootComponent(function DevApp() {
+  return (
+    <>
+      <App services={services} nativeViews={PHONE_VIEWS} />
+      <TestLoginPicker />
+    </>
+  );
+});

@@ -1,0 +1,3 @@
+export function createDevMediaBucket(baseUrl: string): any {
+  return {};
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export async function startMediaServer(host: string, port: number): Promise<{ close(): Promise<void> }> {
+  return { close: async () => {} };
+}

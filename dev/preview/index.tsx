@@ -1,0 +1,47 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import { browserLocalPersistence } from 'firebase/auth';
+import { App } from '../../src/App';
+import type { NativeViews } from '../../src/contexts/NativeViewsContext';
+import { createServices } from '../../src/services/createServices';
+import { createDevAppConfig } from '../createDevAppConfig';
+import { createEmulatorClient } from '../createEmulatorClient';
+import { consoleCrashReporter } from '../fakes/consoleCrashReporter';
+import { createFakeIdentityProviders } from '../fakes/createFakeIdentityProviders';
+import { requestTestLogin, TestLoginPicker } from '../fakes/TestLoginPicker';
+import { createPreviewDeviceAdapters } from './device/createPreviewDeviceAdapters';
+import { PreviewArticleView } from './PreviewArticleView';
+import { PreviewCameraViewfinder } from './PreviewCameraViewfinder';
+import { PreviewDatePicker } from './PreviewDatePicker';
+import { PreviewTileMap } from './PreviewTileMap';
+
+const services = createServices({
+  config: createDevAppConfig(window.location.hostname),
+  crashReporter: consoleCrashReporter,
+  device: createPreviewDeviceAdapters(),
+  firebase: createEmulatorClient({ host: window.location.hostname, persistence: browserLocalPersistence }),
+  identityProviders: createFakeIdentityProviders(requestTestLogin),
+  storage: AsyncStorage,
+});
+
+const nativeViews: NativeViews = {
+  ArticleView: PreviewArticleView,
+  CameraViewfinder: PreviewCameraViewfinder,
+  DatePicker: PreviewDatePicker,
+  TileMap: PreviewTileMap,
+};
+
+window.preview = {
+  services,
+  signIn: (login) =>
+    services.accounts.signInWithProvider(createFakeIdentityProviders(async () => login).google),
+};
+
+registerRootComponent(function PreviewApp() {
+  return (
+    <>
+      <App services={services} nativeViews={nativeViews} />
+      <TestLoginPicker />
+    </>
+  );
+});

@@ -1,0 +1,91 @@
+import path from 'node:path';
+import type { Locator, Page } from 'playwright-core';
+import { createLogin } from '../seed/createLogin';
+import { getEmulatorAdmin, type EmulatorAdmin } from '../seed/emulatorAdmin';
+import type { TestLogin } from '../testLogins';
+
+const FIRST_BUNDLE_TIMEOUT_MS = 300_000;
+/** Longer than the app's longest transition. */
+const ANIMATION_WAIT_MS = 450;
+
+type Role = Parameters<Page['getByRole']>[0];
+
+export interface PreviewDriver {
+  page: Page;
+  admin: EmulatorAdmin;
+  /** The paths of the screenshots captured so far. */
+  screenshotPaths: string[];
+  openApp(urlPath?: string): Promise<void>;
+  /** Creates a user and signs in as them. The app must be open. */
+  signIn(fields?: Partial<TestLogin>): Promise<TestLogin>;
+  findControl(name: string | RegExp, role?: Role): Locator;
+  pressControl(name: string | RegExp, role?: Role): Promise<void>;
+  fillField(label: string, text: string): Promise<void>;
+  waitForText(text: string | RegExp): Promise<void>;
+  /** Scrolls until `text` is at the top of its scroll view, less `offset` points. */
+  scrollToText(text: string | RegExp, offset?: number): Promise<void>;
+  setOffline(isOffline: boolean): Promise<void>;
+  /** Writes NAME.light.png and NAME.dark.png. */
+  captureScreen(name: string): Promise<void>;
+}
+
+export function createPreviewDriver(page: Page, baseUrl: string, outputDirectory: string): PreviewDriver {
+  const admin = getEmulatorAdmin();
+  const screenshotPaths: string[] = [];
+
+  function findControl(name: string | RegExp, role: Role = 'button'): Locator {
+    return page.getByRole(role, { name, exact: true }).last();
+  }
+
+  function findText(text: string | RegExp): Locator {
+    return page
+      .getByText(text)
+      .and(page.locator(':not([aria-hidden=true] *)'))
+      .filter({ visible: true })
+      .first();
+  }
+
+  return {
+    page,
+    admin,
+    screenshotPaths,
+    findControl,
+    async openApp(urlPath = '/') {
+      await page.goto(baseUrl + urlPath, { timeout: FIRST_BUNDLE_TIMEOUT_MS });
+      await page.getByRole('button').first().waitFor();
+    },
+    async signIn(fields) {
+      const login = await createLogin(admin, fields);
+      await page.evaluate((pageLogin) => window.preview.signIn(pageLogin), login);
+      await page.waitForFunction(
+        (uid) => window.preview.services.session.store.getState().uid === uid,
+        login.uid,
+      );
+      return login;
+    },
+    pressControl: (name, role) => findControl(name, role).click(),
+    fillField: (label, text) =>
+      page.getByLabel(label, { exact: true }).and(page.locator('input, textarea')).last().fill(text),
+    waitForText: (text) => findText(text).waitFor(),
+    scrollToText: (text, offset = 120) =>
+      findText(text).evaluate((element, marginTop) => {
+        element.style.scrollMarginTop = `${marginTop}px`;
+        element.scrollIntoView({ block: 'start' });
+      }, offset),
+    // Only the reported state changes, because the preview loads bundled pictures over HTTP.
+    setOffline: (isOffline) =>
+      page.evaluate((isOnline) => {
+        Object.defineProperty(navigator, 'onLine', { value: isOnline, configurable: true });
+        window.dispatchEvent(new Event(isOnline ? 'online' : 'offline'));
+      }, !isOffline),
+    async captureScreen(name) {
+      for (const colorScheme of ['light', 'dark'] as const) {
+        const screenshotPath = path.join(outputDirectory, `${name}.${colorScheme}.png`);
+        await page.emulateMedia({ colorScheme });
+        await page.waitForTimeout(ANIMATION_WAIT_MS);
+        await page.screenshot({ path: screenshotPath });
+        screenshotPaths.push(screenshotPath);
+      }
+    },
+  };
+}

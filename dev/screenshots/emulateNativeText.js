@@ -1,0 +1,41 @@
+/* global document, getComputedStyle, MutationObserver, window */
+
+// Runs in the page. React Native for Web ignores the system text size, `maxFontSizeMultiplier` and
+// `adjustsFontSizeToFit`, so this script applies them from each text element's React props.
+const MAX_ANCESTOR_DEPTH = 4;
+const processedElements = new WeakSet();
+
+function findTextProps(element) {
+  let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber$'))];
+  let props = {};
+  for (let depth = 0; fiber && depth < MAX_ANCESTOR_DEPTH; depth++, fiber = fiber.return) {
+    props = { ...fiber.memoizedProps, ...props };
+  }
+  return props;
+}
+
+function scaleText(element, scale) {
+  const { fontSize, lineHeight } = getComputedStyle(element);
+  element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
+  element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
+}
+
+function emulateNativeText(element) {
+  const {
+    allowFontScaling = true,
+    maxFontSizeMultiplier = Infinity,
+    adjustsFontSizeToFit,
+  } = findTextProps(element);
+  const scale = allowFontScaling ? Math.min(window.fontScale, maxFontSizeMultiplier) : 1;
+  if (scale !== 1) scaleText(element, scale);
+  if (adjustsFontSizeToFit && element.scrollWidth > element.clientWidth) {
+    scaleText(element, (element.clientWidth / element.scrollWidth) * 0.97);
+  }
+}
+
+new MutationObserver(() => {
+  for (const element of document.querySelectorAll('[dir=auto], [dir=auto] span, input, textarea')) {
+    if (!processedElements.has(element)) emulateNativeText(element);
+    processedElements.add(element);
+  }
+}).observe(document, { childList: true, subtree: true });

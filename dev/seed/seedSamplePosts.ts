@@ -1,0 +1,4 @@
+import type { EmulatorAdmin } from './emulatorAdmin';
+
+// SCAFFOLD
+export async function seedSamplePosts(admin: EmulatorAdmin): Promise<void> {}
