@@ -1,0 +1,235 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getPlace } from '../../dev/seed/getPlace';
+import { seedListItems, type SeedItem } from '../../dev/seed/seedListItems';
+import { admin, createTestUser, readCollection } from '../support/admin';
+import { renderApp, restartApp } from '../support/renderApp';
+import { closePlace, fillField, openPlace, openTab, pressControl } from '../support/userActions';
+
+const VISIT_TIME = '2027-01-04T00:00:00.000Z';
+
+async function renderList(seedItems: SeedItem[]) {
+  const user = await createTestUser();
+  await seedListItems(admin, user.uid, seedItems);
+  const phone = await renderApp({ user });
+  await openTab('My List');
+  await screen.findByText(/Parks Visited|Your list is empty/);
+  return { phone, user, readServerItems: () => readCollection(`users/${user.uid}/listItems`) };
+}
+
+function getRowTitles() {
+  return screen.getAllByRole('checkbox').map((checkbox) => checkbox.props.accessibilityLabel);
+}
+
+describe('adding', () => {
+  test('shows an added place under To Do with "0 of 1 done"', async () => {
+    await renderApp({ user: await createTestUser() });
+    await openPlace('piha');
+
+    await pressControl('Add to List');
+    await closePlace();
+    await openTab('My List');
+
+    expect(await screen.findByRole('checkbox', { name: 'Piha', checked: false })).toBeOnTheScreen();
+    expect(screen.getByText('0 of 1 done')).toBeOnTheScreen();
+  });
+
+  test('adds every national park from the empty state', async () => {
+    await renderList([]);
+
+    await pressControl('Add all 13 national parks');
+
+    expect(await screen.findByText('0 of 13 done')).toBeOnTheScreen();
+  });
+
+  test('completes a signed-out add after sign-in', async () => {
+    const phone = await renderApp();
+    phone.selectLogin.mockResolvedValue(await createTestUser());
+    await openPlace('piha');
+
+    await pressControl('Add to List');
+    await pressControl('Continue with Google');
+
+    expect(await screen.findByRole('button', { name: 'On My List' })).toBeOnTheScreen();
+  });
+});
+
+describe('checking off', () => {
+  test('moves a park to Done and increases Parks Visited', async () => {
+    await renderList(['fiordland-national-park']);
+
+    await pressControl('Fiordland National Park', 'checkbox');
+
+    expect(
+      await screen.findByRole('checkbox', { name: 'Fiordland National Park', checked: true }),
+    ).toBeOnTheScreen();
+    expect(screen.getByLabelText('Parks Visited: 1 of 13')).toBeOnTheScreen();
+  });
+
+  test('plays a haptic', async () => {
+    const { phone } = await renderList(['piha']);
+
+    await pressControl('Piha', 'checkbox');
+
+    await waitFor(() => expect(phone.device.system.playHaptic).toHaveBeenCalledWith('success'));
+  });
+
+  test('offers to check off the park that contains the place', async () => {
+    await renderList(['milford-sound']);
+
+    await pressControl(/^Milford Sound/, 'checkbox');
+    await pressControl('Check off the park');
+
+    expect(await screen.findByLabelText('Parks Visited: 1 of 13')).toBeOnTheScreen();
+  });
+
+  test('moves an un-checked item back to To Do', async () => {
+    await renderList([{ slug: 'piha', doneAt: VISIT_TIME }]);
+
+    await pressControl('Piha', 'checkbox');
+
+    expect(await screen.findByText('0 of 1 done')).toBeOnTheScreen();
+  });
+});
+
+describe('editing', () => {
+  test('saves a note', async () => {
+    const { readServerItems } = await renderList(['piha']);
+    await pressControl('Piha', 'link');
+
+    await fillField('Your note', '  Swim between the flags ');
+    await pressControl('Save');
+
+    await waitFor(async () =>
+      expect(await readServerItems()).toMatchObject([{ note: 'Swim between the flags' }]),
+    );
+  });
+
+  test('keeps an oversized note and names the limit', async () => {
+    await renderList(['piha']);
+    await pressControl('Piha', 'link');
+
+    await fillField('Your note', 'a'.repeat(501));
+    await pressControl('Save');
+
+    expect(await screen.findByText('Keep your note to 500 characters')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Your note')).toHaveDisplayValue('a'.repeat(501));
+  });
+
+  test('asks before closing with an unsaved note', async () => {
+    await renderList(['piha']);
+    await pressControl('Piha', 'link');
+
+    await fillField('Your note', 'Unsaved');
+    await pressControl('Close');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  test('changes the visit date', async () => {
+    await renderList([{ slug: 'piha', doneAt: VISIT_TIME }]);
+    await pressControl('Piha', 'link');
+
+    await pressControl('Change visit date');
+    await fillField('Date', '2026-12-25');
+
+    expect(await screen.findByText('25 Dec 2026')).toBeOnTheScreen();
+  });
+
+  test('restores a removed item with its visit date on Undo', async () => {
+    await renderList([{ slug: 'piha', doneAt: VISIT_TIME }]);
+    await pressControl('Piha', 'link');
+    await pressControl('Remove from My List');
+    await screen.findByText('Your list is empty — add places from any entry');
+
+    await pressControl('Undo');
+
+    expect(await screen.findByText('4 Jan 2027')).toBeOnTheScreen();
+  });
+
+  test('keeps a dragged order after a restart', async () => {
+    const { phone } = await renderList(['piha', 'raglan', 'napier']);
+    const draggedIds = ['napier', 'piha', 'raglan'].map((slug) => getPlace(slug).id);
+    phone.setNetworkMode('offline');
+
+    fireEvent(screen.getByTestId('bucketList'), 'dragEnd', { data: draggedIds });
+    await screen.findByText('Offline · 1 change waiting');
+    await restartApp(phone);
+    await openTab('My List');
+
+    await waitFor(() => expect(getRowTitles()).toEqual(['Napier', 'Piha', 'Raglan']));
+  });
+
+  test('moves an item with the screen reader action', async () => {
+    await renderList(['piha', 'raglan']);
+
+    fireEvent(screen.getByRole('link', { name: 'Piha' }), 'accessibilityAction', {
+      nativeEvent: { actionName: 'moveDown' },
+    });
+
+    await waitFor(() => expect(getRowTitles()).toEqual(['Raglan', 'Piha']));
+  });
+});
+
+describe('without a connection', () => {
+  test('sends a check-off on reconnect and creates no duplicate', async () => {
+    const { phone, readServerItems } = await renderList(['piha']);
+    phone.setNetworkMode('offline');
+    await pressControl('Piha', 'checkbox');
+    await screen.findByText('Offline · 1 change waiting');
+    expect(await readServerItems()).toMatchObject([{ state: 'todo' }]);
+
+    phone.setNetworkMode('online');
+    await phone.waitUntilSynced();
+
+    expect(await readServerItems()).toMatchObject([{ title: 'Piha', state: 'done' }]);
+  });
+
+  test('keeps the session, the list and an unsent change after a restart', async () => {
+    const { phone } = await renderList(['piha', 'raglan']);
+    phone.setNetworkMode('offline');
+    await pressControl('Piha', 'checkbox');
+    await screen.findByText('Offline · 1 change waiting');
+
+    await restartApp(phone);
+    await openTab('My List');
+
+    expect(await screen.findByText('1 of 2 done')).toBeOnTheScreen();
+  });
+
+  test('shows the list at launch while a stalled network blocks the auth restore', async () => {
+    const { phone } = await renderList(['piha']);
+    phone.setNetworkMode('stalled');
+
+    await restartApp(phone);
+    await openTab('My List');
+
+    expect(await screen.findByText('0 of 1 done')).toBeOnTheScreen();
+    expect(phone.services.session.store.getState().authenticatedUid).toBeNull();
+  });
+});
+
+describe('failures', () => {
+  test('shows a storage failure and leaves the item unchanged', async () => {
+    const { phone } = await renderList(['piha']);
+    phone.storage.capacity = 0;
+
+    await pressControl('Piha', 'checkbox');
+
+    expect(await screen.findByText(/Couldn’t save to this phone/)).toBeOnTheScreen();
+    expect(screen.getByText('0 of 1 done')).toBeOnTheScreen();
+  });
+
+  test('keeps a rejected change until a retry succeeds', async () => {
+    const { phone, user, readServerItems } = await renderList(['piha']);
+    const tombstone = admin.firestore.doc(`deletedAccounts/${user.uid}`);
+    await tombstone.set({});
+    await pressControl('Piha', 'checkbox');
+    await pressControl('1 change couldn’t be sent');
+    await tombstone.delete();
+
+    await pressControl('Retry');
+    await phone.waitUntilSynced();
+
+    expect(await readServerItems()).toMatchObject([{ state: 'done' }]);
+  });
+});
