@@ -1,1 +1,2 @@
+export * from './displayName';
 export * from './userSchemas';

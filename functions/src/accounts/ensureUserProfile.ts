@@ -1,0 +1,36 @@
+import { getInitialDisplayName, userSchema, type User } from '@fantail/domain';
+import { HttpsError } from 'firebase-functions/v2/https';
+import type { FunctionContext } from '../common/FunctionContext';
+
+/** Returns `users/{uid}`, and creates it first when it is missing. `providerName` overrides the Auth user's name. */
+export async function ensureUserProfile(
+  context: FunctionContext,
+  uid: string,
+  providerName?: string | null,
+): Promise<User> {
+  const { auth, firestore } = context;
+  const profileReference = firestore.doc(`users/${uid}`);
+  const storedProfile = await profileReference.get();
+  if (storedProfile.exists) return userSchema.validateSync(storedProfile.data());
+
+  return firestore.runTransaction(async (transaction) => {
+    const [profile, tombstone] = await transaction.getAll(
+      profileReference,
+      firestore.doc(`deletedAccounts/${uid}`),
+    );
+    if (tombstone?.exists) throw new HttpsError('permission-denied', 'This account has been deleted');
+    if (profile?.exists) return userSchema.validateSync(profile.data());
+
+    const authUser = await auth.getUser(uid);
+    const user: User = {
+      id: uid,
+      displayName: getInitialDisplayName(providerName ?? authUser.displayName),
+      avatarUrl: null,
+      role: authUser.customClaims?.role === 'editor' ? 'editor' : 'traveller',
+      isSuspended: false,
+      createdAt: context.getNow().toISOString(),
+    };
+    transaction.create(profileReference, user);
+    return user;
+  });
+}
