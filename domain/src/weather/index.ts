@@ -1,1 +1,2 @@
-export {};
+export * from './weatherFreshness';
+export * from './weatherSchemas';

@@ -1,5 +1,6 @@
-import type { Coordinates } from '@fantail/domain';
+import type { Coordinates, WeatherReading } from '@fantail/domain';
 
 export interface WeatherProvider {
-  fetchWeather(coordinates: Coordinates): Promise<unknown>;
+  /** Rejects when the provider fails, times out or responds without a current temperature. */
+  fetchWeather(coordinates: Coordinates): Promise<WeatherReading>;
 }
