@@ -26,15 +26,17 @@ export type LayerRenderer = (context: LayerContext) => string;
 
 function calculateTones(surfaceColor: string, palette: Palette, haze: number): Tones {
   const hazeColor = haze >= 0 ? palette.distance : mixColors(palette.shadow, '#04161a', 0.72);
-  const applyHaze = (color: string) => mixColors(color, hazeColor, 1 - (1 - Math.abs(haze)) ** 1.35);
-  // Pale surfaces darken less, so snow and white buildings stand out in low light.
-  const darkness = palette.darkness * (1 - 0.85 * getLuma(surfaceColor) ** 3);
+  // Pale surfaces take less haze and darkness, so snow and white buildings stay bright.
+  const getAttenuation = (color: string) => 1 - 0.8 * getLuma(color) ** 4;
+  const hazeWeight = 1 - (1 - Math.abs(haze)) ** 1.35;
+  const applyHaze = (color: string) => mixColors(color, hazeColor, hazeWeight * getAttenuation(color));
+  const darkness = palette.darkness * getAttenuation(surfaceColor);
   const applyLight = (color: string) =>
     mixColors(multiplyColors(color, palette.light), palette.shadow, darkness);
   const lit = applyLight(surfaceColor);
   // Multiplying a colour by itself raises its saturation, which keeps shaded faces from turning grey.
   const saturated = multiplyColors(lit, mixColors(surfaceColor, '#e4e4ff', 0.5));
-  const shade = mixColors(saturated, palette.shadow, 0.42 - 0.1 * getLuma(surfaceColor));
+  const shade = mixColors(saturated, palette.shadow, 0.42 - 0.08 * getLuma(surfaceColor));
 
   return {
     highlight: applyHaze(applyLight(mixColors(surfaceColor, '#f6f7a8', 0.24))),

@@ -14,25 +14,30 @@ export interface Scene {
   /** Centre and radius of the sun, or of the moon in a palette with stars. */
   sun?: Point;
   layers: Layer[];
+  /** WebP quality from 1 to 100. */
+  quality: number;
 }
 
+const DEFAULT_WEBP_QUALITY = 40;
 const SCENE_DIRECTORY = path.resolve(__dirname, '../../content/scenes');
 
 const sceneSchema = object({
   palette: string().required(),
   horizon: number().min(1).max(100).required(),
   sun: string(),
+  quality: number().integer().min(1).max(100).default(DEFAULT_WEBP_QUALITY),
   layers: array(string().required()).min(1).required(),
 }).exact('unknown field: ${properties}');
 
 export function parseScene(id: string, sceneData: unknown): Scene {
   try {
-    const { palette: paletteName, horizon, sun, layers } = sceneSchema.validateSync(sceneData);
+    const { palette: paletteName, horizon, sun, quality, layers } = sceneSchema.validateSync(sceneData);
     const palette = PALETTES[paletteName];
     if (!palette) throw new Error(`unknown palette: ${paletteName}`);
     return {
       id,
       palette,
+      quality,
       horizonY: horizon * GRID_SCALE,
       sun: sun ? parsePoint(sun) : undefined,
       layers: layers.map(parseLayer),

@@ -6,7 +6,7 @@ export const MATERIAL_COLORS: Record<string, string> = {
   ash: '#9a8580',
   clay: '#d8a676',
   sandstone: '#f3d9a8',
-  limestone: '#ddd5c6',
+  limestone: '#f0e2c6',
   gravel: '#b9b6b8',
   sand: '#f7dda6',
   'gold-sand': '#f8c673',

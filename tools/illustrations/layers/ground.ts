@@ -1,7 +1,8 @@
-import { addAlpha, mixColors, WHITE } from '../color';
+import { addAlpha, mixColors, multiplyColors, WHITE } from '../color';
 import {
   CANVAS_HEIGHT,
   CANVAS_WIDTH,
+  createFractions,
   createIrregularOutline,
   createPoint,
   getBounds,
@@ -25,6 +26,9 @@ import {
   strokeGroundLine,
   strokePolyline,
 } from '../svg';
+
+/** Level ground darkens with this tint, because the palette's blue shadow turns sand and tussock grey. */
+const WARM_SHADE = '#c8b098';
 
 function drawAreaBelow(edge: Point[]): string {
   return drawPolygon([
@@ -55,8 +59,25 @@ function drawLevelSurface(
 }
 
 export function drawGround(context: LayerContext): string {
-  const { points, color = '#86bf58', getTones } = context;
-  return drawLevelSurface(drawAreaBelow(smoothPolyline(points)), getTones(color), context);
+  const { points, color = '#86bf58', random, getTones } = context;
+  const tones = getTones(color);
+  const { top } = getBounds(points);
+  const shape = drawAreaBelow(smoothPolyline(points));
+  const shadeColor = mixColors(multiplyColors(tones.lit, WARM_SHADE), tones.shade, 0.45);
+  const undulations = drawEach([0.2, 0.45, 0.75], (depth, index) => {
+    const [crestY, amplitude] = [top + (CANVAS_HEIGHT - top) * depth, 12 + depth * 50];
+    const crest = createFractions(4).map((fraction, vertexIndex) =>
+      createPoint(
+        CANVAS_WIDTH * fraction,
+        crestY + amplitude * random(0.3, 1) * (-1) ** (index + vertexIndex),
+      ),
+    );
+    return applyGradient(drawAreaBelow(crest), crestY - amplitude, crestY + 170, [
+      addAlpha(shadeColor, 0.2 + depth * 0.3),
+      addAlpha(shadeColor, 0.05),
+    ]);
+  });
+  return drawLevelSurface(shape, tones, context) + applyClip(undulations, shape);
 }
 
 /** Draws sand below a shoreline, with shallows and foam on the seaward side. */
@@ -78,17 +99,21 @@ export function drawBeach(context: LayerContext): string {
   const foam = strokeGroundLine(createWaveLine(9), foamColor, 40) + strokePolyline(shoreline, foamColor, 10);
   const sand = drawAreaBelow(shoreline);
   const skyReflection = drawEach([420, 240], (width) =>
-    strokeGroundLine(createWaveLine(12), addAlpha(palette.water[0], 0.15), width),
+    strokeGroundLine(createWaveLine(12), addAlpha(palette.sky[3], 0.13), width),
   );
   const wetSand = strokePolyline(
     createWaveLine(8),
-    addAlpha(mixColors(tones.shade, palette.water[0], 0.4), 0.42),
+    addAlpha(mixColors(multiplyColors(tones.lit, WARM_SHADE), palette.water[0], 0.2), 0.6),
     50,
   );
   return (
     shallows +
     foam +
-    drawLevelSurface(sand, { ...tones, highlight: tones.lit }, context) +
+    drawLevelSurface(
+      sand,
+      { ...tones, highlight: tones.lit, midtone: multiplyColors(tones.lit, '#fadcb8') },
+      context,
+    ) +
     applyClip(skyReflection + wetSand, sand)
   );
 }
@@ -111,18 +136,27 @@ export function drawCrater({
   points,
   color = '#86bf58',
   accentColor = color,
+  random,
   getTones,
   shadowDirection,
 }: LayerContext): string {
   const { x, y, size } = getPoint(points, 0);
   const { lit, shade } = getTones(color);
-  const opening = drawEllipse(x, y, size, size * 0.3);
+  const rim = createFractions(9)
+    .slice(1)
+    .map((turn) =>
+      createPoint(
+        x + size * 1.08 * Math.cos(turn * Math.PI * 2),
+        y + size * 0.32 * Math.sin(turn * Math.PI * 2),
+      ),
+    );
+  const outline = createIrregularOutline(rim, random);
   const terraces = drawRepeated(6, (fraction) =>
     drawEllipse(
       x,
       y + size * 0.24 * fraction,
-      size * (1 - fraction * 0.78),
-      size * (0.3 - fraction * 0.19),
+      size * (1.1 - fraction * 0.9),
+      size * (0.36 - fraction * 0.26),
       mixColors(lit, shade, 0.2 + fraction * 0.95),
     ),
   );
@@ -134,8 +168,8 @@ export function drawCrater({
     addAlpha(shade, 0.6),
   );
   return (
-    drawEllipse(x, y + 3, size * 1.05, size * 0.33, getTones(accentColor).highlight) +
-    applyClip(terraces + wallShadow, opening)
+    applyClip(terraces + wallShadow, drawPolygon(outline)) +
+    strokeGroundLine(outline, getTones(accentColor).highlight, 12)
   );
 }
 

@@ -1,13 +1,15 @@
 import type { LayerRenderer } from '../layerContext';
 import { drawHouse, drawSkyline, drawStreet } from './buildings';
+import { drawCave, drawGlowworms, drawStalactites } from './caves';
 import { drawCirrus, drawClouds, drawCumulus, drawGeyser, drawMist, drawSteam } from './clouds';
+import { drawDune } from './dunes';
 import { drawFern, drawNikau, drawTreeFern } from './ferns';
 import { drawBush } from './foliage';
 import { drawBeach, drawCrater, drawGround, drawPatch, drawVineyard } from './ground';
 import { createInstanceRenderer } from './placement';
-import { drawFlax, drawLupin, drawStone, drawToetoe, drawTussock } from './plants';
+import { drawFlax, drawLupin, drawToetoe, drawTussock } from './plants';
 import { drawGlacier, drawRiver, drawRoad, drawTrack } from './ribbons';
-import { drawCave, drawCliff, drawGlowworms, drawLayeredStacks, drawRock, drawStalactites } from './rock';
+import { drawCliff, drawLayeredStacks, drawRock, drawStone } from './rock';
 import { drawAurora, drawBirds, drawGalaxy, drawRainbow, drawRays } from './sky';
 import { loadSpriteRenderer } from './sprites';
 import { drawCable, drawJetty, drawSwingBridge, drawWharf } from './structures';
@@ -22,7 +24,7 @@ import {
   drawTree,
   drawWillow,
 } from './trees';
-import { drawPool, drawSurf, drawWater, drawWaterfall } from './water';
+import { drawPool, drawSpring, drawSurf, drawWater, drawWaterfall } from './water';
 
 const LAYER_RENDERERS: Record<string, LayerRenderer> = {
   aurora: drawAurora,
@@ -40,6 +42,7 @@ const LAYER_RENDERERS: Record<string, LayerRenderer> = {
   cave: drawCave,
   cliff: drawCliff,
   crater: drawCrater,
+  dune: createInstanceRenderer(drawDune),
   forest: drawForest,
   glacier: drawGlacier,
   glowworms: drawGlowworms,
@@ -56,6 +59,7 @@ const LAYER_RENDERERS: Record<string, LayerRenderer> = {
   geyser: drawGeyser,
   pool: drawPool,
   river: drawRiver,
+  spring: drawSpring,
   surf: drawSurf,
   water: drawWater,
   waterfall: drawWaterfall,

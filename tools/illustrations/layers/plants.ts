@@ -75,13 +75,3 @@ export function drawLupin(context: LayerContext): string {
     applyTransform(stem + florets, `rotate(${random(-7, 7)})`) + drawBlades(context, '#2f7a55', 9, 6, 34)
   );
 }
-
-export function drawStone({ color = '#8b8898', random, getTones, shadowDirection }: LayerContext): string {
-  const { lit, shade } = getTones(color);
-  const body = drawPath('M-66 0Q-72-34-48-68Q-30-98 4-100Q40-96 56-62Q74-28 66 0Q0 10-66 0', shade);
-  const litFace = drawPath('M-66-6Q-70-36-48-68Q-30-98 4-100Q26-98 38-86Q16-64 14-30Q-16-4-66-6', lit);
-  return applyTransform(
-    body + litFace,
-    `scale(${shadowDirection * random(0.9, 1.5)} 1) skewX(${random(-12, 12)})`,
-  );
-}

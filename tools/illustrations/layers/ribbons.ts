@@ -1,7 +1,7 @@
 import { addAlpha, WHITE } from '../color';
 import {
-  createFractions,
   getBounds,
+  getPoint,
   type Point,
   roughenPolyline,
   samplePolyline,
@@ -9,7 +9,7 @@ import {
   translatePoint,
 } from '../geometry';
 import type { LayerContext } from '../layerContext';
-import { applyClip, applyGradient, drawPolygon, drawRepeated } from '../svg';
+import { applyClip, applyGradient, drawPath, drawPolygon, drawRepeated } from '../svg';
 import { drawRipples, getWaterColors } from './water';
 
 /** Returns the outline of a strip on the ground, whose horizontal width at each point is `size`. */
@@ -44,9 +44,11 @@ export function drawTrack({ points, color = '#f3d9a8', getTones }: LayerContext)
 export function drawRoad({ points, getTones }: LayerContext): string {
   const centerLine = smoothPolyline(points);
   const markingColor = getTones('#fff3d6').lit;
-  const dashes = drawRepeated(12, (fraction) => {
-    const dash = [0, 0.02, 0.04].map((offset) => samplePolyline(centerLine, fraction * 0.95 + offset));
-    return drawPolygon(createRibbon(dash, 0.03), markingColor);
+  const dashes = drawRepeated(7, (fraction) => {
+    const dash = [0, 0.04, 0.08].map((offset) =>
+      samplePolyline(centerLine, (fraction * 0.9 + offset) ** 1.3),
+    );
+    return drawPolygon(createRibbon(dash, 0.022), markingColor);
   });
   return (
     drawPolygon(createRibbon(centerLine, 1.08), markingColor) +
@@ -55,45 +57,58 @@ export function drawRoad({ points, getTones }: LayerContext): string {
   );
 }
 
+/** Draws ice that fades in from the snowfield at the first point and ends in a cliff at the last. */
 export function drawGlacier({ points, random, getTones }: LayerContext): string {
-  const centerLine = smoothPolyline(points, 1);
+  const centerLine = smoothPolyline(points, 3);
   const { top, bottom } = getBounds(points);
-  const ice = drawPolygon(roughenPolyline(createRibbon(centerLine), 0.06, random));
-  const crevasses = drawRepeated(13, (fraction) => {
-    const center = samplePolyline(centerLine, 0.12 + fraction * 0.88);
-    const depth = 10 + fraction * 42;
-    const crest = createFractions(13).map((position, index) =>
-      translatePoint(
-        center,
-        center.size * (position - 0.5 + random(-0.025, 0.025)),
-        depth * (Math.sin(position * Math.PI) * 0.7 - 0.6 - (index % 2) * random(0.1, 0.7)),
-      ),
-    );
-    const wall = drawPolygon([
-      ...crest,
-      ...crest
-        .map((point) => translatePoint(point, random(-8, 8), depth * random(0.7, 1.3)))
-        .slice(1, -1)
-        .reverse(),
-    ]);
-    const facets = crest
-      .filter((_, index) => index % 2)
-      .map((point) =>
-        drawPolygon(
-          [
-            point,
-            translatePoint(point, depth * 0.5, depth * 0.45),
-            translatePoint(point, depth * 0.1, depth * 1.1),
-          ],
-          addAlpha(getTones('#4aa8dc').lit, 0.5),
-        ),
-      );
-    return (
-      applyGradient(wall, center.y - depth * 0.6, center.y + depth * 1.2, [
-        getTones(WHITE).lit,
-        getTones('#6cc6ea').lit,
-      ]) + facets.join('')
+  const [snowColor, iceColor, crevasseColor] = [
+    getTones(WHITE).lit,
+    getTones('#b2e2f6').lit,
+    getTones('#3fa4dc').lit,
+  ];
+  const ice = drawPolygon(createRibbon(centerLine));
+  const shadedSide = createRibbon(
+    centerLine.map((point) => translatePoint(point, -point.size * 0.42, 0)),
+    0.42,
+  );
+  const crevasses = drawRepeated(38, (fraction) => {
+    const center = samplePolyline(centerLine, 0.15 + fraction * 0.83);
+    const offset = random(-0.45, 0.45);
+    const middle = translatePoint(center, center.size * offset, random(-8, 8));
+    const [length, depth] = [center.size * random(0.07, 0.15), 4 + fraction * random(8, 20)];
+    const [start, end] = [
+      translatePoint(middle, -length, length * offset * 0.6),
+      translatePoint(middle, length, -length * offset * 0.6),
+    ];
+    return drawPolygon(
+      roughenPolyline([start, end, translatePoint(middle, 0, depth), start], 0.11, random),
+      addAlpha(crevasseColor, 0.3 + fraction * 0.55),
     );
   });
-  return applyGradient(ice, top, bottom, [getTones(WHITE).lit, getTones('#b4e4f6').lit]) + crevasses;
+  const terminus = getPoint(points, -1);
+  const seracs = drawRepeated(terminus.size / 26, (fraction) => {
+    const [x, height] = [terminus.x + terminus.size * (fraction - 0.5), random(34, 64)];
+    const block = drawPath(
+      `M${x - 20} ${bottom + 4}l3 ${-height * 0.8}l14 ${-height * 0.2}l20 9l4 ${height - 9}z`,
+    );
+    return (
+      applyGradient(block, bottom - 60, bottom + 24, [snowColor, iceColor, crevasseColor]) +
+      drawPath(`M${x + 8} ${bottom + 9 - height}l9 4l4 ${height - 9}h-18z`, addAlpha(crevasseColor, 0.6))
+    );
+  });
+  const surface = applyGradient(ice, top, bottom, [
+    addAlpha(snowColor, 0),
+    snowColor,
+    snowColor,
+    snowColor,
+    getTones('#d8f1fb').lit,
+    iceColor,
+  ]);
+  const shade = applyGradient(
+    drawPolygon(shadedSide),
+    top,
+    bottom,
+    [0, 0.25, 0.25].map((opacity) => addAlpha(crevasseColor, opacity)),
+  );
+  return surface + applyClip(shade + crevasses, ice) + seracs;
 }

@@ -1,25 +1,20 @@
-import { addAlpha, mixColors } from '../color';
+import { addAlpha } from '../color';
 import {
-  CANVAS_HEIGHT,
-  CANVAS_WIDTH,
   createFractions,
   createPoint,
   getBounds,
-  getPoint,
   getSegments,
   type Point,
   resamplePolyline,
   roughenPolyline,
-  samplePolyline,
   translatePoint,
 } from '../geometry';
 import type { LayerContext, Tones } from '../layerContext';
 import {
   applyClip,
   applyGradient,
-  drawCircle,
+  applyTransform,
   drawEach,
-  drawGlow,
   drawPath,
   drawPolygon,
   drawRepeated,
@@ -145,7 +140,7 @@ export function drawCliff(context: LayerContext): string {
 /** Draws columns of thin limestone slabs. Each point is the base and height of one column. */
 export function drawLayeredStacks({
   points,
-  color = '#d5c8b2',
+  color = '#e6d5b8',
   random,
   getTones,
   shadowDirection,
@@ -153,10 +148,10 @@ export function drawLayeredStacks({
   const tones = getTones(color);
   return drawEach(points, ({ x, y, size }) => {
     const phase = random(0, 6);
-    return drawRepeated(size / 16, (fraction) => {
+    return drawRepeated(size / 19, (fraction) => {
       const radius =
-        size * (0.25 - 0.08 * fraction - 0.11 * fraction ** 6 + 0.022 * Math.sin(fraction * 10 + phase)) +
-        random(-5, 5);
+        size * (0.22 - 0.05 * fraction - 0.11 * fraction ** 6 + 0.035 * Math.sin(fraction * 11 + phase)) +
+        random(-9, 9);
       const centerX = x + Math.sin(fraction * 4 + phase) * size * 0.03;
       const drawSlab = (start: number, end: number, offsetY: number, tone: string, thickness: number) =>
         strokePath(
@@ -165,64 +160,20 @@ export function drawLayeredStacks({
           thickness,
         );
       return (
-        drawSlab(-0.92, 0.95, 5, tones.shade, 18) +
-        drawSlab(-1, 1, 0, tones.midtone, 12) +
-        drawSlab(-1, random(0, 0.35), 0, tones.lit, 12)
+        drawSlab(-0.92, 0.95, 5, tones.shade, 22) +
+        drawSlab(-1, 1, 0, tones.midtone, 15) +
+        drawSlab(-1, random(0, 0.35), 0, tones.lit, random(13, 18))
       );
     });
   });
 }
 
-/** Draws the walls of a cave around an opening, whose points run clockwise from bottom left. */
-export function drawCave({ points, color = '#eaa86c', palette, random, getTones }: LayerContext): string {
-  const { left, top, width, height } = getBounds(points);
-  const [centerX, centerY] = [left + width / 2, top + height * 0.6];
-  const darkColor = mixColors(palette.shadow, '#3a1226', 0.78);
-
-  return drawRepeated(5, (fraction) => {
-    const scale = 1 + 0.5 * fraction ** 1.4;
-    const opening = points.map(({ x, y }) =>
-      createPoint(centerX + (x - centerX) * scale, centerY + (y - centerY) * scale),
-    );
-    const outerEdge = [
-      createPoint(CANVAS_WIDTH * 2, getPoint(opening, -1).y),
-      createPoint(CANVAS_WIDTH * 2, -CANVAS_HEIGHT),
-      createPoint(-CANVAS_WIDTH, -CANVAS_HEIGHT),
-      createPoint(-CANVAS_WIDTH, getPoint(opening, 0).y),
-    ];
-    return drawPolygon(
-      [...roughenPolyline(opening, 0.08, random), ...outerEdge],
-      mixColors(getTones(color).lit, darkColor, fraction ** 0.8 * 0.92),
-    );
-  });
-}
-
-export function drawStalactites({ points, color = '#565268', getTones }: LayerContext): string {
+export function drawStone({ color = '#8b8898', random, getTones, shadowDirection }: LayerContext): string {
   const { lit, shade } = getTones(color);
-  return drawEach(points, ({ x, y, size }) => {
-    const outline = `M${x - size * 0.2} ${y}Q${x - size * 0.04} ${y + size * 0.3} ${x} ${y + size}Q${x + size * 0.05} ${y + size * 0.3} ${x + size * 0.2} ${y}`;
-    return applyGradient(drawPath(outline), y, y + size, [shade, lit]);
-  });
-}
-
-export function drawGlowworms({ points, count = 200, random }: LayerContext): string {
-  const glow = drawRepeated(9, (fraction) => {
-    const center = samplePolyline(points, fraction);
-    return drawGlow({ ...center, size: center.size * 1.7 }, '#19b8e6', 0.3);
-  });
-  const lights = drawRepeated(count, (fraction, index) => {
-    const center = samplePolyline(points, fraction);
-    const { x, y } = translatePoint(
-      center,
-      center.size * random(-1, 1),
-      center.size * (random() - random()) * 1.3,
-    );
-    const thread =
-      index % 7 === 0
-        ? strokePath(`M${x} ${y}v${random(40, 110)}`, '#8ff3ff55', 2) +
-          drawGlow(createPoint(x, y, 20), '#6ff0ff', 0.7)
-        : '';
-    return thread + drawCircle(x, y, random(1.6, 4), index % 2 ? '#c8fff8' : '#5fe6ff');
-  });
-  return glow + lights;
+  const body = drawPath('M-66 0Q-72-34-48-68Q-30-98 4-100Q40-96 56-62Q74-28 66 0Q0 10-66 0', shade);
+  const litFace = drawPath('M-66-6Q-70-36-48-68Q-30-98 4-100Q26-98 38-86Q16-64 14-30Q-16-4-66-6', lit);
+  return applyTransform(
+    body + litFace,
+    `scale(${shadowDirection * random(0.9, 1.5)} 1) skewX(${random(-12, 12)})`,
+  );
 }

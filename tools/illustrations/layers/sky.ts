@@ -57,10 +57,10 @@ export function drawSky({ id, palette, horizonY, sun }: Scene): string {
 }
 
 export function drawGalaxy({ points, random }: LayerContext): string {
-  const glow = drawRepeated(12, (fraction) => {
+  const glow = drawRepeated(22, (fraction) => {
     const center = translatePoint(samplePolyline(points, fraction), random(-25, 25), random(-25, 25));
     return (
-      drawGlow(center, '#a678e6', 0.3) + drawGlow({ ...center, size: center.size * 0.45 }, '#ffe1ea', 0.3)
+      drawGlow(center, '#a678e6', 0.2) + drawGlow({ ...center, size: center.size * 0.55 }, '#ffe1ea', 0.17)
     );
   });
   const stars = drawRepeated(190, (fraction) => {
@@ -105,7 +105,7 @@ export function drawRays({ points, palette }: LayerContext): string {
       ray,
       origin.y,
       end.y,
-      [0.4, 0.24, 0].map((opacity) => addAlpha(palette.sun, opacity)),
+      [0.16, 0.22, 0].map((opacity) => addAlpha(palette.sun, opacity)),
     );
   });
 }

@@ -10,7 +10,7 @@ const SPRITE_DIRECTORY = path.resolve(__dirname, '../sprites');
 
 /**
  * Returns a renderer for sprites/`name`.svg, or undefined when the file does not exist. Six-digit hex colours
- * take the scene's light, three-digit ones stay as they are, and `currentColor` is window glass.
+ * take the scene's light, shorter ones stay as they are, and `currentColor` is window glass.
  */
 export function loadSpriteRenderer(name: string): LayerRenderer | undefined {
   const spritePath = path.join(SPRITE_DIRECTORY, `${name}.svg`);

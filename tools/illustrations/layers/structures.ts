@@ -1,3 +1,4 @@
+import { multiplyColors } from '../color';
 import { createFractions, getPoint, interpolatePoints, type Point, translatePoint } from '../geometry';
 import type { LayerContext } from '../layerContext';
 import { applyGradient, applyOpacity, drawEach, drawPolygon, drawRectangle, strokePolyline } from '../svg';
@@ -44,13 +45,14 @@ export function drawJetty({ points, color = '#c9a07a', getTones }: LayerContext)
 
 /** Draws a wharf seen from the side. The two points are the waterline and height of its far and near ends. */
 export function drawWharf({ points, color = '#ddd5c6', count = 14, getTones }: LayerContext): string {
-  const { lit, midtone, shade } = getTones(color);
+  const { lit, shade } = getTones(color);
+  const pileTones = getTones(multiplyColors(color, '#b0a0a0'));
   const piles = drawEach(
     createPerspectiveSteps(points, count),
     ({ x, y, size }) =>
-      applyOpacity(drawRectangle(x - size * 0.06, y, size * 0.13, size * 0.55, shade), 0.35) +
-      drawRectangle(x - size * 0.06, y - size * 0.9, size * 0.15, size * 0.9, shade) +
-      drawRectangle(x - size * 0.06, y - size * 0.9, size * 0.07, size * 0.9, midtone),
+      applyOpacity(drawRectangle(x - size * 0.06, y, size * 0.13, size * 0.55, pileTones.shade), 0.35) +
+      drawRectangle(x - size * 0.06, y - size * 0.9, size * 0.15, size * 0.9, pileTones.shade) +
+      drawRectangle(x - size * 0.06, y - size * 0.9, size * 0.07, size * 0.9, pileTones.lit),
   );
   const createEdge = (elevation: number) =>
     points.map((point) => translatePoint(point, 0, -point.size * elevation));

@@ -117,9 +117,13 @@ function drawTerrain(context: LayerContext, style: TerrainStyle): string {
   if (style.isCraggy)
     surface += applyClip(
       drawSurface('midtone'),
-      drawFacets(context, shape, [0, 0.1]) + drawFacets(context, shape, [0.25, 0.55]),
+      drawFacets(context, shape, [0, 0.03]) + drawFacets(context, shape, [0.3, 0.6]),
     );
-  else surface += `<g fill="${addAlpha(tones.shade, 0.26)}">${drawGullies(context, shape)}</g>`;
+  else
+    surface += applyOpacity(
+      applyGradient(drawGullies(context, shape), top, baseY, [tones.shade, tones.midtone]),
+      0.3,
+    );
   if (style.hasCanopy) {
     const crownRadius = 9 + Math.max(0, baseY - horizonY) * 0.03 - context.haze * 7;
     silhouette += drawEach(resamplePolyline(outline, crownRadius * 1.5), ({ x, y }) =>

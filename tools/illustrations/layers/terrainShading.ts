@@ -88,13 +88,13 @@ export function drawFacets(
   { baseY, refineEdge }: TerrainShape,
   depthRange: [number, number],
 ): string {
-  const spacing = Math.max(60, (baseY - getBounds(points).top) * 0.2);
+  const spacing = Math.max(90, (baseY - getBounds(points).top) * 0.28);
 
   return drawEach(getSegments(resamplePolyline(points, spacing)), ([start, end]) => {
     const height = baseY - start.y;
     const top = translatePoint(start, random(-12, 12), height * random(...depthRange));
-    const length = Math.min(height, 420) * random(0.22, 0.5);
-    const drift = Math.sign(end.y - start.y) * length * random(0.15, 0.5);
+    const length = Math.min(height, 420) * random(0.28, 0.6);
+    const drift = Math.sign(end.y - start.y) * length * random(0.25, 0.6);
     const bottom = translatePoint(top, drift, length);
     const width = length * random(0.06, 0.13);
     return drawPolygon([

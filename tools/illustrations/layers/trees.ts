@@ -1,5 +1,5 @@
 import { addAlpha } from '../color';
-import { createPoint, type Point, translatePoint } from '../geometry';
+import { createFractions, createPoint, type Point, translatePoint } from '../geometry';
 import type { LayerContext } from '../layerContext';
 import {
   applyTransform,
@@ -30,13 +30,6 @@ const SPREADING_CROWNS: CrownLayout = [
   [-18, -62, 19],
   [18, -60, 18],
 ];
-const EMERGENT_CROWNS: CrownLayout = [
-  [0, -92, 11],
-  [-10, -80, 12],
-  [11, -74, 12],
-  [-11, -62, 11],
-  [9, -54, 10],
-];
 const CABBAGE_TREE_HEADS: CrownLayout = [
   [-20, -66, 19],
   [2, -82, 20],
@@ -66,7 +59,17 @@ export function drawPohutukawa(context: LayerContext): string {
 }
 
 export function drawRimu(context: LayerContext): string {
-  return drawBroadleafTree(context, EMERGENT_CROWNS, 2.2);
+  const { random, getTones } = context;
+  const barkColor = getTones(BARK_COLOR).shade;
+  const crowns = createFractions(8).map((fraction, index) =>
+    createPoint(
+      (-1) ** index * Math.sqrt(fraction) * random(8, 15),
+      -94 + fraction * 46,
+      random(6.5, 8) + fraction * 4,
+    ),
+  );
+  const branches = drawEach(crowns, ({ x, y }) => strokePath(`M0 ${y + 12}L${x} ${y + 2}`, barkColor, 1.2));
+  return drawPath('M-2.4 0L-.6-90h1.2L2.4 0', barkColor) + branches + drawCrowns(crowns, context);
 }
 
 export function drawCabbageTree({ color = '#5da350', random, getTones }: LayerContext): string {
@@ -120,10 +123,10 @@ export function drawWillow({ color = '#f7bd32', random, getTones }: LayerContext
     if (depth === 0)
       return drawEach([midtone, lit, highlight], (tone) =>
         drawEllipse(
-          start.x + random(-4, 4),
-          start.y + random(-3, 3),
-          random(2.5, 4.5),
-          random(1.6, 2.8),
+          start.x + random(-6, 6),
+          start.y + random(-3, 9),
+          random(2.6, 5),
+          random(2, 3.4),
           addAlpha(tone, 0.9),
         ),
       );
@@ -131,7 +134,7 @@ export function drawWillow({ color = '#f7bd32', random, getTones }: LayerContext
     const end = translatePoint(start, Math.sin(angle) * length, -Math.cos(angle) * length);
     return (
       strokePolyline([start, end], barkColor, depth * 0.55) +
-      drawEach([-1, 1], (side) => drawTwig(end, angle + side * random(0.25, 0.6), depth - 1))
+      drawEach([-1, 1], (side) => drawTwig(end, angle + side * random(0.3, 0.72), depth - 1))
     );
   };
   const trunk =
@@ -139,7 +142,7 @@ export function drawWillow({ color = '#f7bd32', random, getTones }: LayerContext
     strokePath(
       'M4-36Q0-54 4-68M3-32Q-14-40-18-56M4-36Q18-44 22-60M2-18Q26-18 38-38M2-28Q-16-28-28-38',
       barkColor,
-      2.4,
+      1.9,
     );
   const twigs: [x: number, y: number, angle: number][] = [
     [4, -68, 0],

@@ -24,6 +24,7 @@ import {
   drawReflection,
   drawRepeated,
   strokeGroundLine,
+  strokePath,
 } from '../svg';
 
 const MAX_GLINT_SUN_ELEVATION = 230;
@@ -87,10 +88,12 @@ export function drawPool(context: LayerContext): string {
   const { top, bottom, height } = getBounds(outline);
   const shape = drawPolygon(outline);
   const rim = accentColor
-    ? strokeGroundLine(outline, addAlpha(getTones(accentColor).highlight, 0.5), height * 0.7) +
-      strokeGroundLine(outline, getTones(accentColor).lit, height * 0.36)
+    ? strokeGroundLine(outline, addAlpha(getTones(accentColor).highlight, 0.5), height * 0.5) +
+      strokeGroundLine(outline, getTones(accentColor).lit, height * 0.24)
     : '';
-  const shallows = drawEach([0.7, 0.3], (scale) => strokeGroundLine(outline, '#e8ffd838', height * scale));
+  const shallows = drawEach(accentColor ? [0.6, 0.25] : [], (scale) =>
+    strokeGroundLine(outline, '#e8ffd838', height * scale),
+  );
   return (
     rim +
     applyGradient(shape, top, bottom, getWaterColors(context)) +
@@ -165,4 +168,14 @@ export function drawWaterfall({
     spray +
     mist
   );
+}
+
+/** Draws concentric ripples; `size` is the radius of the outermost. */
+export function drawSpring({ points }: LayerContext): string {
+  const { x, y, size } = getPoint(points, 0);
+  return drawRepeated(5, (fraction) => {
+    const radius = size * (0.14 + 0.86 * fraction ** 1.2);
+    const ring = `M${x - radius} ${y}a${radius} ${radius * 0.3} 0 0 1 ${radius * 2} 0a${radius} ${radius * 0.3} 0 0 1 ${-radius * 2} 0`;
+    return strokePath(ring, addAlpha(WHITE, 0.75 - fraction * 0.55), 4);
+  });
 }
