@@ -1,1 +1,4 @@
-export {};
+export * from './bounds';
+export * from './formatCoordinates';
+export * from './overview';
+export * from './projection';

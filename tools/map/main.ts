@@ -1,0 +1,2 @@
+import { writeGeometry } from './writeGeometry';
+void writeGeometry(process.argv[2] ?? '');
