@@ -1,1 +1,4 @@
-export {};
+export * from './blockedUsers';
+export * from './postContracts';
+export * from './postSchemas';
+export * from './postWrites';

@@ -1,0 +1,15 @@
+import type { FunctionContext } from '../common/FunctionContext';
+import { processQueryPages } from '../common/processQueryPages';
+import { deleteOwnPost } from './deletePost';
+
+/** Deletes the posts of `uid` with their photos, ratings and reports, and the reports by `uid`. Repeatable. */
+export async function deleteUserPosts(context: FunctionContext, uid: string): Promise<void> {
+  const { firestore } = context;
+  await processQueryPages(firestore.collection('posts').where('userId', '==', uid), async (posts) => {
+    // Recommendations of one place read each other, so concurrent transactions would contend.
+    for (const { id } of posts) await deleteOwnPost(context, id, uid);
+  });
+  await processQueryPages(firestore.collectionGroup('reports').where('reporterId', '==', uid), (reports) =>
+    Promise.all(reports.map(({ ref }) => ref.delete())),
+  );
+}
