@@ -1,19 +1,35 @@
 import { randomUUID } from 'expo-crypto';
 import type { DeviceAdapters } from '../../../src/services/device/DeviceAdapters';
 import { systemActions } from '../../../src/services/device/systemActions';
-import { createInMemoryFileStore } from '../../fakes/createInMemoryFileStore';
+import { createLoopbackFetch } from '../../fakes/createLoopbackFetch';
 import { browserNetworkMonitor } from './browserNetworkMonitor';
+import { createPreviewFileStore, type PreviewFileStore } from './createPreviewFileStore';
+import { createPreviewLocationProvider } from './createPreviewLocationProvider';
+import { previewPhotoProvider } from './previewPhotoProvider';
 
-export function createPreviewDeviceAdapters(): DeviceAdapters {
+/** Stands in for the share sheet with a browser download. */
+async function downloadUri(uri: string, fileName: string): Promise<void> {
+  Object.assign(document.createElement('a'), { href: uri, download: fileName }).click();
+}
+
+export function createPreviewDeviceAdapters(): DeviceAdapters & { fileStore: PreviewFileStore } {
+  const fetchUrl = createLoopbackFetch(() => navigator.onLine);
   return {
     createUuid: randomUUID,
-    fileStore: createInMemoryFileStore(),
+    // A User-Agent header would require a CORS preflight.
+    fetchUrl: (url, { signal }) => fetchUrl(url, { signal }),
+    fileStore: createPreviewFileStore(fetchUrl),
+    location: createPreviewLocationProvider(),
     network: browserNetworkMonitor,
+    photos: previewPhotoProvider,
     system: {
       ...systemActions,
       openSettings: async () => window.alert('A phone opens Settings here.'),
       playHaptic: async () => undefined,
       shareText: async (message) => window.alert(`A phone opens the share sheet with:\n\n${message}`),
+      shareFile: ({ uri }) => downloadUri(uri, 'fantail'),
+      shareTextFile: ({ fileName, text, mimeType }) =>
+        downloadUri(URL.createObjectURL(new Blob([text], { type: mimeType })), fileName),
     },
   };
 }

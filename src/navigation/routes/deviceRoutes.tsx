@@ -1,3 +1,3 @@
-export type DeviceRoutes = { FindMyCar: undefined; Downloads: undefined };
+export type DeviceRoutes = { FindMyCar: undefined; Downloads: undefined; Camera: { requestId: string } };
 
 export const deviceScreens = <></>;

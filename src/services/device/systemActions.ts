@@ -1,7 +1,16 @@
 import { setStringAsync } from 'expo-clipboard';
+import { Directory, File, Paths } from 'expo-file-system';
 import { notificationAsync, NotificationFeedbackType, selectionAsync } from 'expo-haptics';
 import { openSettings, openURL } from 'expo-linking';
+import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
+import { StorageError } from '../errors';
+
+interface TextFile {
+  fileName: string;
+  text: string;
+  mimeType: string;
+}
 
 export interface SystemActions {
   copyText(text: string): Promise<unknown>;
@@ -11,6 +20,24 @@ export interface SystemActions {
   playHaptic(kind: 'success' | 'selection'): Promise<unknown>;
   /** Opens the share sheet. A link must be part of `message`, because Android ignores a separate URL. */
   shareText(message: string): Promise<unknown>;
+  /** Opens the share sheet for the local file at the absolute `uri`. */
+  shareFile(file: { uri: string; mimeType: string }): Promise<unknown>;
+  /** Opens the share sheet for a temporary file that contains `text`. */
+  shareTextFile(file: TextFile): Promise<unknown>;
+}
+
+/** The receiving app can read the file after the sheet closes, so it is deleted only by the next share. */
+function writeSharedFile({ fileName, text }: TextFile): string {
+  try {
+    const directory = new Directory(Paths.cache, 'shared');
+    if (directory.exists) directory.delete();
+    const file = new File(directory, fileName);
+    file.create({ intermediates: true });
+    file.write(text);
+    return file.uri;
+  } catch (cause) {
+    throw new StorageError(`Failed to write the shared file "${fileName}"`, { cause });
+  }
 }
 
 export const systemActions: SystemActions = {
@@ -20,4 +47,6 @@ export const systemActions: SystemActions = {
   playHaptic: (kind) =>
     kind === 'success' ? notificationAsync(NotificationFeedbackType.Success) : selectionAsync(),
   shareText: (message) => Share.share({ message }),
+  shareFile: ({ uri, mimeType }) => shareAsync(uri, { mimeType }),
+  shareTextFile: async (file) => shareAsync(writeSharedFile(file), { mimeType: file.mimeType }),
 };

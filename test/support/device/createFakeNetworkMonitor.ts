@@ -13,6 +13,7 @@ export function createFakeNetworkMonitor() {
       foregroundListeners.add(listener);
       return () => void foregroundListeners.delete(listener);
     },
+    isConnected: () => isConnected,
     setConnected(nextIsConnected: boolean) {
       isConnected = nextIsConnected;
       connectionListeners.forEach((listener) => listener(isConnected));
