@@ -1,3 +1,4 @@
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import {
   countDaysBetween,
   formatCalendarDate,
@@ -74,4 +75,10 @@ export function getNoSignalNotice(
     message:
       'Nothing has arrived since. Updates are only sent while Fantail is open, so try a call or a message.',
   };
+}
+
+/** Formats as "Just now" or "3 hours ago". */
+export function formatLastHeard(lastHeardAt: string, now: Date): string {
+  if (now.getTime() - Date.parse(lastHeardAt) < 60_000) return 'Just now';
+  return formatDistanceStrict(lastHeardAt, now, { addSuffix: true, roundingMethod: 'floor' });
 }

@@ -56,7 +56,6 @@ export function PlacePicker({ onSelect, header }: PlacePickerProps) {
 
 const styles = StyleSheet.create({
   search: {
-    flexDirection: 'row',
     paddingHorizontal: SPACING.gutter,
     paddingTop: SPACING.gap,
     paddingBottom: 4,
