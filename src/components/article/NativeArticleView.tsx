@@ -1,6 +1,73 @@
-// SCAFFOLD
-export interface ArticleViewProps {}
+import { isHttpsUrl } from '@fantail/domain';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
+import { WebView } from 'react-native-webview';
 
-export function NativeArticleView(props: ArticleViewProps) {
-  return null;
+/** The rate of an ordinary iOS scroll view. A web view defaults to a faster one. */
+const NORMAL_DECELERATION_RATE = 0.998;
+
+export interface ArticleViewProps {
+  url: string;
+  /** `progress` runs from 0 to 1 for each page. */
+  onProgress: (progress: number) => void;
+  /** `url` is the address of the loaded page, which changes with redirects and followed links. */
+  onLoad: (url: string) => void;
+  onError: () => void;
+  /** Called when the main frame is denied a navigation to a URL that is not https. */
+  onBlockedNavigation: () => void;
+}
+
+export function NativeArticleView({
+  url,
+  onProgress,
+  onLoad,
+  onError,
+  onBlockedNavigation,
+}: ArticleViewProps) {
+  const webViewRef = useRef<WebView>(null);
+  const [sourceUrl, setSourceUrl] = useState(url);
+  const [canGoBack, setCanGoBack] = useState(false);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!canGoBack || Platform.OS !== 'android') return;
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        webViewRef.current?.goBack();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [canGoBack]),
+  );
+
+  function checkNavigation(request: { url: string; isTopFrame: boolean }): boolean {
+    const isAllowed = isHttpsUrl(request.url);
+    if (!isAllowed && request.isTopFrame) onBlockedNavigation();
+    return isAllowed;
+  }
+
+  return (
+    <WebView
+      ref={webViewRef}
+      source={{ uri: sourceUrl }}
+      // A URL outside this list would go to Linking.openURL without passing through checkNavigation.
+      originWhitelist={['*']}
+      onShouldStartLoadWithRequest={checkNavigation}
+      // Without this handler, Android passes a link with target="_blank" to another app unchecked.
+      onOpenWindow={({ nativeEvent: { targetUrl } }) => {
+        if (checkNavigation({ url: targetUrl, isTopFrame: true })) setSourceUrl(targetUrl);
+      }}
+      thirdPartyCookiesEnabled={false}
+      mediaCapturePermissionGrantType="deny"
+      allowsBackForwardNavigationGestures
+      decelerationRate={NORMAL_DECELERATION_RATE}
+      onNavigationStateChange={(state) => setCanGoBack(state.canGoBack)}
+      onLoadProgress={({ nativeEvent }) => onProgress(nativeEvent.progress)}
+      onLoad={({ nativeEvent }) => onLoad(nativeEvent.url)}
+      onError={onError}
+      onHttpError={onError}
+      onContentProcessDidTerminate={onError}
+      onRenderProcessGone={onError}
+    />
+  );
 }

@@ -1,4 +1,6 @@
 import type { ActivityType, PhotoCredit } from '@fantail/domain';
+import { ArticleScreen } from '../../screens/ArticleScreen';
+import { PhotoViewerScreen } from '../../screens/PhotoViewerScreen';
 import { PlaceDetailScreen } from '../../screens/PlaceDetailScreen';
 import { SearchScreen } from '../../screens/SearchScreen';
 import { Stack } from '../Stack';
@@ -33,6 +35,14 @@ export const guideScreens = (
       name="PlaceDetail"
       getComponent={() => PlaceDetailScreen}
       getId={({ params }) => params.placeId}
+      // From iOS 26 a swipe anywhere on the screen goes back, which conflicts with the photo carousel.
+      options={{ fullScreenGestureEnabled: false }}
     />
+    <Stack.Screen
+      name="PhotoViewer"
+      getComponent={() => PhotoViewerScreen}
+      options={{ animation: 'fade', animationDuration: 250, gestureEnabled: false }}
+    />
+    <Stack.Screen name="Article" getComponent={() => ArticleScreen} getId={({ params }) => params.url} />
   </>
 );

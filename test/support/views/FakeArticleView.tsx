@@ -1,4 +1,7 @@
-// SCAFFOLD
-export function FakeArticleView() {
-  return null;
+import { Text } from 'react-native';
+import type { ArticleViewProps } from '../../../src/components/article/NativeArticleView';
+
+/** Renders its URL. `fireEvent(element, 'load', url)` on that text calls `onLoad`, and so on for each callback. */
+export function FakeArticleView({ url }: ArticleViewProps) {
+  return <Text aria-label="Web view">{url}</Text>;
 }

@@ -1,0 +1,60 @@
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { scheduleOnRN } from 'react-native-worklets';
+import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
+import { SPACING } from '../../constants/theme';
+import type { ViewerPhoto } from '../../navigation/routes/guideRoutes';
+import { ViewerControls } from './ViewerControls';
+import { ViewerSlide } from './ViewerSlide';
+
+const MAX_ZOOM_SCALE = 4;
+const DISMISS_PULL_DISTANCE = 100;
+
+interface PhotoGalleryProps {
+  photos: ViewerPhoto[];
+  initialIndex: number;
+  onDismiss: () => void;
+}
+
+function renderSlide({ url }: ViewerPhoto) {
+  return <ViewerSlide url={url} />;
+}
+
+/** Pinch or double-tap zooms, a horizontal swipe pages, a vertical pull dismisses and a tap toggles the controls. */
+export function PhotoGallery({ photos, initialIndex, onDismiss }: PhotoGalleryProps) {
+  const galleryRef = useRef<GalleryRefType>(null);
+  const [currentIndex, setCurrentIndex] = useState(initialIndex);
+  const [areControlsVisible, setAreControlsVisible] = useState(true);
+
+  function handleVerticalPull({ released, translateY }: { released: boolean; translateY: number }): void {
+    'worklet';
+    if (released && Math.abs(translateY) > DISMISS_PULL_DISTANCE) scheduleOnRN(onDismiss);
+  }
+
+  return (
+    <View style={styles.container}>
+      <Gallery
+        ref={galleryRef}
+        data={photos}
+        renderItem={renderSlide}
+        initialIndex={initialIndex}
+        windowSize={3}
+        gap={SPACING.gutter}
+        maxScale={MAX_ZOOM_SCALE}
+        tapOnEdgeToItem={false}
+        onIndexChange={setCurrentIndex}
+        onTap={() => setAreControlsVisible((areVisible) => !areVisible)}
+        onVerticalPull={handleVerticalPull}
+      />
+      {areControlsVisible && (
+        <ViewerControls
+          photos={photos}
+          currentIndex={currentIndex}
+          onSelectIndex={(index) => galleryRef.current?.setIndex(index)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ container: { flex: 1, backgroundColor: 'black' } });
