@@ -1,4 +1,6 @@
 export * from './bounds';
+export * from './camera';
 export * from './formatCoordinates';
+export * from './layoutLabels';
 export * from './overview';
 export * from './projection';

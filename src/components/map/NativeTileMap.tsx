@@ -1,6 +1,7 @@
-// SCAFFOLD
-export interface TileMapProps {}
+import type { MapViewProps } from './mapTypes';
 
-export function NativeTileMap(props: TileMapProps) {
+export type TileMapProps = MapViewProps;
+
+export function NativeTileMap(_props: TileMapProps) {
   return null;
 }

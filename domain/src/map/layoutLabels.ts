@@ -1,0 +1,58 @@
+import { hasIntersection } from './bounds';
+import type { MapSize } from './camera';
+import type { MapBounds, MapPoint } from './projection';
+
+export type LabelSide = 'right' | 'left' | 'bottom' | 'top';
+
+/** A label's size, the screen position that it names, and the distances from that position to try. */
+export interface LabelCandidate extends MapSize {
+  anchor: MapPoint;
+  gaps: readonly number[];
+}
+
+export interface LabelLayout {
+  side: LabelSide;
+  /** The label's rectangle relative to its anchor. */
+  frame: MapBounds;
+}
+
+function listLayouts({ width, height, gaps }: LabelCandidate): LabelLayout[] {
+  return gaps.flatMap((gap): LabelLayout[] => [
+    { side: 'right', frame: { x: gap, y: -height / 2, width, height } },
+    { side: 'left', frame: { x: -gap - width, y: -height / 2, width, height } },
+    { side: 'bottom', frame: { x: -width / 2, y: gap, width, height } },
+    { side: 'top', frame: { x: -width / 2, y: -gap - height, width, height } },
+  ]);
+}
+
+export function translateFrame(frame: MapBounds, anchor: MapPoint): MapBounds {
+  return { ...frame, x: anchor.x + frame.x, y: anchor.y + frame.y };
+}
+
+function isInsideViewport({ x, y, width, height }: MapBounds, viewport: MapSize): boolean {
+  return x >= 0 && y >= 0 && x + width <= viewport.width && y + height <= viewport.height;
+}
+
+/**
+ * Positions `candidates` in order of priority, inside `viewport` where possible, and omits each one that would
+ * overlap `obstacles` or an earlier label. All values are in screen points.
+ */
+export function layoutLabels<Candidate extends LabelCandidate>(
+  candidates: readonly Candidate[],
+  obstacles: readonly MapBounds[],
+  viewport: MapSize,
+): (Candidate & LabelLayout)[] {
+  const occupiedFrames = [...obstacles];
+  return candidates.flatMap((candidate) => {
+    const getScreenFrame = ({ frame }: LabelLayout) => translateFrame(frame, candidate.anchor);
+    const freeLayouts = listLayouts(candidate).filter((layout) => {
+      const screenFrame = getScreenFrame(layout);
+      return !occupiedFrames.some((frame) => hasIntersection(frame, screenFrame));
+    });
+    const bestLayout =
+      freeLayouts.find((layout) => isInsideViewport(getScreenFrame(layout), viewport)) ?? freeLayouts[0];
+    if (!bestLayout) return [];
+    occupiedFrames.push(getScreenFrame(bestLayout));
+    return [{ ...candidate, ...bestLayout }];
+  });
+}

@@ -1,0 +1,59 @@
+import { fitCamera, getMapBounds, type Coordinates } from '@fantail/domain';
+import { useImperativeHandle, useRef, useState } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import type { MapHandle } from './mapTypes';
+import { MapViewport } from './MapViewport';
+import { OutlineMapView, type OutlineMapViewProps } from './outline/OutlineMapView';
+import { ZoomButtons } from './ZoomButtons';
+
+const FIT_INSETS = { top: 24, right: 24, bottom: 24, left: 24 };
+const MAX_FIT_ZOOM = 9;
+
+interface OutlineMapProps extends Omit<OutlineMapViewProps, 'size' | 'initialCamera' | 'onCameraChange'> {
+  accessibilityLabel: string;
+  /** Defaults to the whole mainland. An interactive map uses it only for its first camera. */
+  fitCoordinates?: readonly Coordinates[];
+  style?: StyleProp<ViewStyle>;
+}
+
+function ZoomableOutlineMap({ ref, ...mapProps }: OutlineMapViewProps) {
+  const mapRef = useRef<MapHandle>(null);
+  const [camera, setCamera] = useState(mapProps.initialCamera);
+  const moveTo: MapHandle['moveTo'] = (target) => mapRef.current?.moveTo(target);
+  useImperativeHandle(ref, () => ({ moveTo }));
+  return (
+    <>
+      <OutlineMapView {...mapProps} ref={mapRef} onCameraChange={setCamera} />
+      <ZoomButtons camera={camera} onChange={moveTo} style={styles.zoomButtons} />
+    </>
+  );
+}
+
+/** The bundled vector map, sized by `style`. Unless `isInteractive` is set, it is one static image. */
+export function OutlineMap({ accessibilityLabel, fitCoordinates = [], style, ...mapProps }: OutlineMapProps) {
+  const { isInteractive } = mapProps;
+  const bounds = getMapBounds(fitCoordinates);
+  return (
+    <MapViewport
+      accessible={!isInteractive}
+      role={isInteractive ? 'group' : 'img'}
+      aria-label={accessibilityLabel}
+      style={style}
+    >
+      {(size) => {
+        const camera = fitCamera(bounds, { size, insets: FIT_INSETS, maxZoom: MAX_FIT_ZOOM });
+        if (isInteractive) return <ZoomableOutlineMap {...mapProps} size={size} initialCamera={camera} />;
+        return (
+          <View aria-hidden style={styles.staticMap}>
+            <OutlineMapView key={JSON.stringify(camera)} {...mapProps} size={size} initialCamera={camera} />
+          </View>
+        );
+      }}
+    </MapViewport>
+  );
+}
+
+const styles = StyleSheet.create({
+  staticMap: { flex: 1, pointerEvents: 'none' },
+  zoomButtons: { position: 'absolute', right: 10, bottom: 10 },
+});
