@@ -19,7 +19,10 @@ const host = Constants.expoConfig?.hostUri?.split(':')[0] ?? LOOPBACK_HOST;
 const { apple, google } = createFakeIdentityProviders(requestTestLogin);
 
 const services = createServices({
-  config: createDevAppConfig(host),
+  config: {
+    ...createDevAppConfig(host),
+    hasGoogleMapsKey: Constants.expoConfig?.extra?.hasGoogleMapsKey[Platform.OS] === true,
+  },
   crashReporter: consoleCrashReporter,
   device: createDeviceAdapters(),
   firebase: createEmulatorClient({ host, persistence: getReactNativePersistence(AsyncStorage) }),

@@ -15,10 +15,12 @@ import { PreviewCameraViewfinder } from './PreviewCameraViewfinder';
 import { PreviewDatePicker } from './PreviewDatePicker';
 import { PreviewTileMap } from './PreviewTileMap';
 
+const device = createPreviewDeviceAdapters();
+
 const services = createServices({
   config: createDevAppConfig(window.location.hostname),
   crashReporter: consoleCrashReporter,
-  device: createPreviewDeviceAdapters(),
+  device,
   firebase: createEmulatorClient({ host: window.location.hostname, persistence: browserLocalPersistence }),
   identityProviders: createFakeIdentityProviders(requestTestLogin),
   storage: AsyncStorage,
@@ -37,11 +39,13 @@ window.preview = {
     services.accounts.signInWithProvider(createFakeIdentityProviders(async () => login).google),
 };
 
-registerRootComponent(function PreviewApp() {
+function PreviewApp() {
   return (
     <>
       <App services={services} nativeViews={nativeViews} />
       <TestLoginPicker />
     </>
   );
-});
+}
+
+void device.fileStore.restoration.then(() => registerRootComponent(PreviewApp));

@@ -5,6 +5,7 @@ import { SignInEffects } from '../components/signIn/SignInEffects';
 import { FeedbackProvider } from '../components/feedback/FeedbackProvider';
 import { ListProvider } from '../components/myList/ListProvider';
 import { ParkStampSheet } from '../components/passport/ParkStampSheet';
+import { GalleryRecovery } from '../components/photos/GalleryRecovery';
 import { useServices } from '../contexts/ServicesContext';
 import { useTheme } from '../contexts/ThemeContext';
 import { createLinkingOptions } from './linking';
@@ -34,6 +35,7 @@ export function AppNavigation() {
         <FeedbackProvider>
           <RootNavigator />
           {isReady && <SignInEffects />}
+          {isReady && <GalleryRecovery />}
           {isReady && <ParkStampSheet />}
         </FeedbackProvider>
       </ListProvider>

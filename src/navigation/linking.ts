@@ -11,6 +11,8 @@ export function createLinkingOptions(pagesBaseUrl: string): LinkingOptions<RootS
         Tabs: { screens: { Home: '', Map: 'map', MyList: 'list', Trip: 'trip', Profile: 'profile' } },
         PlaceDetail: 'places/:placeId',
         FindMyCar: 'car',
+        FollowTrip: 't/:token',
+        SignInLink: 'sign-in',
       },
     },
   };

@@ -9,6 +9,7 @@ import { createEditorService, type EditorService } from './editor/createEditorSe
 import { createListService, type ListService } from './list/createListService';
 import { createMediaStore, type MediaStore } from './media/createMediaStore';
 import { createPhotoCache, type PhotoCache } from './photoCache/createPhotoCache';
+import { deleteUnreferencedPhotos } from './photos/deleteUnreferencedPhotos';
 import { createPostService, type PostService } from './posts/createPostService';
 import { createTripService, type TripService } from './trips/createTripService';
 
@@ -31,6 +32,7 @@ export function createServices(adapters: Adapters): Services {
   const mediaStore = createMediaStore(core);
   const photoCache = createPhotoCache(core);
   const trips = createTripService(core, mediaStore);
+  deleteUnreferencedPhotos(core).catch(core.crashReporter.recordError);
   return {
     ...core,
     accounts: createAccountService(core, mediaStore),
