@@ -60,6 +60,7 @@ export async function createTestPhone({
   const device = createFakeDeviceAdapters();
   const crashReporter = { recordError: jest.fn() };
   const selectLogin = jest.fn(async () => user ?? null);
+  let currentNetworkMode = networkMode;
 
   function startServices(): Services {
     const persistence = getReactNativePersistence(storage);
@@ -75,10 +76,13 @@ export async function createTestPhone({
 
   async function stopServices() {
     phone.services.lifecycle.dispose();
+    // deleteApp() waits for the auth restore, which does not end while its connection is stalled.
+    Object.values(proxies).forEach((proxy) => proxy.setMode('reset'));
     await deleteApp(phone.services.firebase.auth.app);
   }
 
   function setNetworkMode(mode: keyof typeof NETWORK_MODES) {
+    currentNetworkMode = mode;
     Object.values(proxies).forEach((proxy) => proxy.setMode(NETWORK_MODES[mode].proxyMode));
     device.network.setConnected(NETWORK_MODES[mode].isConnected);
   }
@@ -100,6 +104,7 @@ export async function createTestPhone({
     /** Discards everything in memory, as when the system kills the app. Storage and files remain. */
     async restartServices() {
       await stopServices();
+      setNetworkMode(currentNetworkMode);
       phone.services = startServices();
     },
     waitUntilSynced: () =>

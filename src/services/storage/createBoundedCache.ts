@@ -4,7 +4,7 @@ import { isCacheKey } from './storageKeys';
 import { readRecordTimeMs } from './storedRecord';
 
 // Android limits AsyncStorage to 6 MB, which caches share with the write queue and the session.
-export const MAX_CACHE_BYTES = 1_500_000;
+const MAX_CACHE_BYTES = 1_500_000;
 const MAX_CACHE_VALUE_BYTES = 500_000;
 
 export interface BoundedCache {
