@@ -1,0 +1,2 @@
+export * from './createPassport';
+export * from './getStampTitle';

@@ -1,0 +1,19 @@
+import type { ListItem } from '../list';
+import type { RoutePoint } from './RoadNetwork';
+import type { PlanDay, RoutePlan } from './RoutePlan';
+
+/** Returns the ids of `todoItems` in the plan's order. Items that are not in the plan follow in their own order. */
+export function getPlannedItemIds(plan: RoutePlan, todoItems: ListItem[]): string[] {
+  const stopIndexes = new Map(plan.stops.map((stop, index) => [stop.placeId, index]));
+  const getStopIndex = (item: ListItem): number => stopIndexes.get(item.placeId) ?? plan.stops.length;
+  return [...todoItems]
+    .sort((first, second) => getStopIndex(first) - getStopIndex(second) || first.position - second.position)
+    .map((item) => item.id);
+}
+
+/** Returns the points that a vehicle stops at during `day`. For a trip by boat, that is the departure wharf. */
+export function getDrivingDestinations(day: PlanDay): RoutePoint[] {
+  return day.waypoints.flatMap(
+    ({ segments }) => segments.findLast(({ mode }) => mode !== 'passengerBoat')?.destination ?? [],
+  );
+}

@@ -1,0 +1,83 @@
+import { array, number, object, string, type InferType } from 'yup';
+import { calculateDistanceKm, coordinatesSchema, dateField, uuidField, type Coordinates } from '../common';
+import { getRoadNode, type RoadGraph } from './createRoadGraph';
+
+/** Every road segment takes less than this in a campervan, so each day makes progress within its limit. */
+export const MIN_DRIVING_HOURS_PER_DAY = 2;
+export const MAX_DRIVING_HOURS_PER_DAY = 10;
+
+const INTERNATIONAL_AIRPORT_CITY_NAMES = ['Auckland', 'Wellington', 'Christchurch', 'Queenstown'];
+const DOMESTIC_AIRPORT_CITY_NAMES = [
+  'Kerikeri',
+  'Hamilton',
+  'Tauranga',
+  'Rotorua',
+  'Gisborne',
+  'New Plymouth',
+  'Napier',
+  'Palmerston North',
+  'Nelson',
+  'Blenheim',
+  'Hokitika',
+  'Dunedin',
+  'Invercargill',
+];
+
+const planLocationSchema = coordinatesSchema.shape({
+  name: string().required(),
+  placeId: uuidField.nullable(),
+});
+
+/** The stored choices from which a plan is derived. A null `start` or `startDate` selects the default. */
+export const routePlanSettingsSchema = object({
+  start: planLocationSchema.nullable().default(null),
+  endKind: string()
+    .required()
+    .oneOf(['roundTrip', 'lastStop', 'location'] as const),
+  /** Set when `endKind` is "location". */
+  end: planLocationSchema.nullable().default(null),
+  startDate: dateField.nullable(),
+  drivingHoursPerDay: number().required().min(MIN_DRIVING_HOURS_PER_DAY).max(MAX_DRIVING_HOURS_PER_DAY),
+  vehicle: string()
+    .required()
+    .oneOf(['car', 'campervan'] as const),
+  excludedPlaceIds: array(uuidField).required(),
+});
+
+export type PlanLocation = InferType<typeof planLocationSchema>;
+export type RoutePlanSettings = InferType<typeof routePlanSettingsSchema>;
+
+/** The settings with their defaults filled in. */
+export interface RoutePlanOptions extends RoutePlanSettings {
+  start: PlanLocation;
+  startDate: string;
+}
+
+export const DEFAULT_ROUTE_PLAN_SETTINGS: RoutePlanSettings = {
+  start: null,
+  endKind: 'roundTrip',
+  end: null,
+  startDate: null,
+  drivingHoursPerDay: 5,
+  vehicle: 'car',
+  excludedPlaceIds: [],
+};
+
+export function getTownLocation(graph: RoadGraph, name: string): PlanLocation {
+  const { lat, lng } = getRoadNode(graph, name);
+  return { name, lat, lng, placeId: null };
+}
+
+export function getAirportCities(graph: RoadGraph): PlanLocation[] {
+  const cityNames = [...INTERNATIONAL_AIRPORT_CITY_NAMES, ...DOMESTIC_AIRPORT_CITY_NAMES];
+  return cityNames.map((name) => getTownLocation(graph, name));
+}
+
+/** Returns the international airport city nearest to `stops` in total. Their order has no effect. */
+export function selectDefaultStart(graph: RoadGraph, stops: Coordinates[]): PlanLocation {
+  const calculateTotalKm = (city: Coordinates): number =>
+    stops.reduce((total, stop) => total + calculateDistanceKm(city, stop), 0);
+  return INTERNATIONAL_AIRPORT_CITY_NAMES.map((name) => getTownLocation(graph, name)).reduce(
+    (nearest, city) => (calculateTotalKm(city) < calculateTotalKm(nearest) ? city : nearest),
+  );
+}
