@@ -1,4 +1,5 @@
 export * from './blockedUsers';
 export * from './postContracts';
+export * from './postFilter';
 export * from './postSchemas';
 export * from './postWrites';

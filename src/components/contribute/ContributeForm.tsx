@@ -1,0 +1,60 @@
+import type { Place, PostKind } from '@fantail/domain';
+import { useController } from 'react-hook-form';
+import { useServices } from '../../contexts/ServicesContext';
+import { useProfile } from '../../hooks/accounts/useProfile';
+import { useIsAddingPhotos } from '../../hooks/photos/usePhotoInput';
+import { useContributeForm } from '../../hooks/posts/useContributeForm';
+import type { PostDraft } from '../../hooks/posts/usePostDraft';
+import { Button } from '../common/Button';
+import { FormContent } from '../common/FormContent';
+import { Notice } from '../common/Notice';
+import { DraftSheet } from './DraftSheet';
+import { KindPicker } from './KindPicker';
+import { PostFields } from './PostFields';
+
+interface ContributeFormProps {
+  place: Place;
+  draft: PostDraft;
+  initialKind?: PostKind;
+}
+
+export function ContributeForm({ place, draft, initialKind }: ContributeFormProps) {
+  const { contactEmail } = useServices().config;
+  const isSuspended = useProfile()?.isSuspended;
+  const isAddingPhotos = useIsAddingPhotos();
+  const { control, clearErrors, submitPost, isClosing, cancelClosing, finishClosing } = useContributeForm(
+    place,
+    draft,
+    initialKind,
+  );
+  const kindField = useController({ control, name: 'kind' }).field;
+
+  function selectKind(kind: PostKind): void {
+    kindField.onChange(kind);
+    clearErrors();
+  }
+
+  return (
+    <>
+      <FormContent
+        footer={<Button label="Post" isDisabled={isAddingPhotos || isSuspended} onPress={submitPost} />}
+      >
+        {isSuspended && (
+          <Notice
+            tone="error"
+            title="You can’t post at the moment"
+            message={`An editor has suspended your account from the community. To ask why, write to ${contactEmail}.`}
+          />
+        )}
+        <KindPicker value={kindField.value} onChange={selectKind} />
+        <PostFields control={control} />
+      </FormContent>
+      <DraftSheet
+        isOpen={isClosing}
+        onClose={cancelClosing}
+        onSave={() => finishClosing(true)}
+        onDiscard={() => finishClosing(false)}
+      />
+    </>
+  );
+}

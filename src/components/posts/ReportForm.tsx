@@ -1,0 +1,88 @@
+import { REPORT_REASONS, reportReasonField, type Post, type ReportReason } from '@fantail/domain';
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useNavigation } from '@react-navigation/native';
+import { useController, useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { object } from 'yup';
+import { useFeedback } from '../../contexts/FeedbackContext';
+import { useServices } from '../../contexts/ServicesContext';
+import { useErrorToast } from '../../hooks/common/useErrorToast';
+import { useSetUserBlocked } from '../../hooks/posts/useBlockedUsers';
+import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
+import { Card } from '../common/Card';
+import { FieldError } from '../common/FieldError';
+import { FormContent } from '../common/FormContent';
+import type { IconName } from '../common/Icon';
+import { RadioCard } from '../contribute/RadioCard';
+import { REPORT_REASON_LABELS } from './postAppearance';
+import { PostHeader } from './PostHeader';
+
+const REASON_ICON_NAMES: Record<ReportReason, IconName> = {
+  spam: 'megaphone',
+  abusive: 'sad',
+  unsafe: 'warning',
+  privacy: 'lock-closed',
+  other: 'help-circle',
+};
+
+const reportFormSchema = object({ reason: reportReasonField });
+
+export function ReportForm({ post }: { post: Post }) {
+  const { posts } = useServices();
+  const navigation = useNavigation();
+  const { showToast } = useFeedback();
+  const showError = useErrorToast();
+  const setUserBlocked = useSetUserBlocked();
+  const { control, handleSubmit } = useForm({ resolver: yupResolver(reportFormSchema) });
+  const { field, fieldState } = useController({ control, name: 'reason' });
+
+  async function sendReport({ reason }: { reason: ReportReason }): Promise<void> {
+    await posts.reportPost({ postId: post.id, reason });
+    navigation.goBack();
+    showToast({ message: 'Thanks for telling us. You won’t see that post again.' });
+  }
+
+  function blockAuthor(): void {
+    setUserBlocked({ id: post.userId, displayName: post.authorName }, true);
+    navigation.goBack();
+  }
+
+  return (
+    <FormContent
+      footer={
+        <>
+          {fieldState.error?.message ? <FieldError message={fieldState.error.message} /> : null}
+          <Button label="Send report" onPress={() => void handleSubmit(sendReport)().catch(showError)} />
+        </>
+      }
+    >
+      <Card>
+        <PostHeader post={post} />
+        {post.text !== '' && <AppText numberOfLines={2}>{post.text}</AppText>}
+      </Card>
+      <View role="radiogroup" style={styles.reasons}>
+        <AppText role="heading" variant="section">
+          What’s wrong with it?
+        </AppText>
+        {REPORT_REASONS.map((reason) => (
+          <RadioCard
+            key={reason}
+            label={REPORT_REASON_LABELS[reason]}
+            iconName={REASON_ICON_NAMES[reason]}
+            isSelected={reason === field.value}
+            onPress={() => field.onChange(reason)}
+          />
+        ))}
+      </View>
+      <Button
+        label={`Block ${post.authorName} instead`}
+        variant="plain"
+        iconName="ban"
+        onPress={blockAuthor}
+      />
+    </FormContent>
+  );
+}
+
+const styles = StyleSheet.create({ reasons: { gap: 8 } });

@@ -1,0 +1,28 @@
+import { formatNewZealandDate, type PostKind, type ReportReason } from '@fantail/domain';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+
+const MS_PER_MINUTE = 60_000;
+const MAX_RELATIVE_AGE_MS = 28 * 24 * 60 * MS_PER_MINUTE;
+
+export const POST_KIND_LABELS: Record<PostKind, string> = {
+  tip: 'Tip',
+  thing_to_do: 'Thing to do',
+  photo: 'Photo',
+  recommendation: 'Recommendation',
+};
+
+export const REPORT_REASON_LABELS: Record<ReportReason, string> = {
+  spam: 'Spam or advertising',
+  abusive: 'Abusive or offensive',
+  unsafe: 'Unsafe or misleading',
+  privacy: 'A privacy or copyright problem',
+  other: 'Something else',
+};
+
+/** Formats as "just now", "2 days ago" or, after four weeks, "9 Jan 2027". */
+export function formatPostAge(createdAt: string, now: Date): string {
+  const ageMs = now.getTime() - Date.parse(createdAt);
+  if (ageMs < MS_PER_MINUTE) return 'just now';
+  if (ageMs > MAX_RELATIVE_AGE_MS) return formatNewZealandDate(createdAt);
+  return formatDistanceStrict(createdAt, now, { addSuffix: true, roundingMethod: 'trunc' });
+}
