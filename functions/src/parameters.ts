@@ -13,7 +13,7 @@ export const PARAMETERS = {
     description: 'The address shown on the terms and privacy pages',
   }),
   mediaBaseUrl: defineString('MEDIA_BASE_URL', { description: 'The public address of the media bucket' }),
-  mediaBucketRegion: defineString('MEDIA_BUCKET_REGION', {
+  mediaBucketRegion: defineString('MEDIA_REGION', {
     description: 'The S3 signing region of the media bucket',
   }),
   mediaBucketUrl: defineString('MEDIA_BUCKET_URL', {

@@ -7,7 +7,12 @@ const EDITOR = ['editor'];
 const NO_ACCESS = { get: [], list: [], create: [], update: [], delete: [] };
 
 const SERVER_COLLECTIONS = [
+  'catalogEdits',
+  'catalogImports',
   'deletedAccounts',
+  'deletedPosts',
+  `trips/${TRIP_ID}/summaries`,
+  'users/owner/tripPointers',
   'rateLimits',
   'signInCodes',
   'uploads',

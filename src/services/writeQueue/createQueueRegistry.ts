@@ -5,8 +5,10 @@ import type { WriteHandler, WriteQueue, WriteQueueDependencies } from './WriteQu
 /** A queue entry of any kind, as the user sees it. */
 export interface UnsentChange {
   key: string;
+  queueName: string;
   sequence: number;
   uid: string;
+  write: unknown;
   description: string;
   rejectionMessage: string | null;
   retryChange(): Promise<void>;
@@ -39,8 +41,10 @@ export function createQueueRegistry(dependencies: WriteQueueDependencies): Queue
       queue.store.subscribe(({ entries }) => {
         const queueChanges = entries.map(({ sequence, uid, write, rejectionMessage }) => ({
           key: `${handler.name}/${sequence}`,
+          queueName: handler.name,
           sequence,
           uid,
+          write,
           description: handler.describeWrite(write),
           rejectionMessage,
           retryChange: () => queue.retryEntry(sequence),
