@@ -1,5 +1,5 @@
 import { boolean, object, string, type InferType } from 'yup';
-import { dateTimeField, uidField } from '../common';
+import { dateTimeField, revisionField, uidField } from '../common';
 import { displayNameField } from './displayName';
 
 export const USER_ROLES = ['traveller', 'editor'] as const;
@@ -9,6 +9,8 @@ export const userSchema = object({
   id: uidField,
   displayName: displayNameField,
   avatarUrl: string().defined().nullable(),
+  /** Orders photo changes. Absent until the first one. */
+  avatarRevision: revisionField.optional(),
   role: string().required().oneOf(USER_ROLES),
   isSuspended: boolean().required(),
   createdAt: dateTimeField,

@@ -1,6 +1,10 @@
 import express, { type ErrorRequestHandler, type Express } from 'express';
 import { error as logError } from 'firebase-functions/logger';
+import { createDeletionPageRouter } from '../accounts/pages/createDeletionPageRouter';
+import { createLegalPageRouter } from '../accounts/pages/createLegalPageRouter';
+import { createSignInPageRouter } from '../accounts/pages/createSignInPageRouter';
 import type { ContextGetter } from '../common/FunctionContext';
+import { createTripPageRouter } from '../trips/page/createTripPageRouter';
 import { createAppLinkRouter } from './createAppLinkRouter';
 import { createMessagePage } from './createMessagePage';
 import { createPageHandler } from './createPageHandler';
@@ -38,6 +42,10 @@ export function createPagesApp(getContext: ContextGetter): Express {
       ),
     )
     .use(createAppLinkRouter(getContext))
+    .use(createSignInPageRouter(getContext))
+    .use(createDeletionPageRouter(getContext))
+    .use(createLegalPageRouter(getContext))
+    .use(createTripPageRouter(getContext))
     .use(createPageHandler(getContext, ({ config }) => createMessagePage(config, NOT_FOUND_MESSAGE)))
     .use(handleError);
 }
