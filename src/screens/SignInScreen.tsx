@@ -1,19 +1,25 @@
-import { Button } from '../components/common/Button';
-import { Screen } from '../components/common/Screen';
-import { ScreenHeader } from '../components/common/ScreenHeader';
-import { useServices } from '../contexts/ServicesContext';
-import type { ScreenProps } from '../navigation/types';
+import { SignInLayout } from '../components/signIn/SignInLayout';
+import { SignInOptions } from '../components/signIn/SignInOptions';
+import { TermsNote } from '../components/signIn/TermsNote';
+import { useCatalog } from '../hooks/catalog/useCatalog';
+import { useIllustrationId } from '../hooks/catalog/useIllustrationId';
+import type { ScreenProps, SignInPrompt } from '../navigation/types';
 
-// SCAFFOLD
+const DEFAULT_PROMPT: SignInPrompt = {
+  title: 'Sign in to Fantail',
+  message: 'New here? This creates your account too.',
+};
+
 export function SignInScreen({ route }: ScreenProps<'SignIn'>) {
-  const { accounts, identityProviders } = useServices();
+  const { title, message, placeId } = { ...DEFAULT_PROMPT, ...route.params };
+  const { placesById } = useCatalog();
+  const place = placeId ? placesById.get(placeId) : undefined;
+  const placeIllustrationId = useIllustrationId(place);
+  const illustrationId = place && placeIllustrationId;
   return (
-    <Screen>
-      <ScreenHeader title={route.params?.title ?? 'Sign in'} />
-      <Button
-        label="Continue with Google"
-        onPress={() => void accounts.signInWithProvider(identityProviders.google)}
-      />
-    </Screen>
+    <SignInLayout title={title} message={message} illustrationId={illustrationId}>
+      <SignInOptions illustrationId={illustrationId} />
+      <TermsNote />
+    </SignInLayout>
   );
 }

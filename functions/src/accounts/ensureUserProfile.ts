@@ -4,7 +4,7 @@ import type { FunctionContext } from '../common/FunctionContext';
 
 /** Returns `users/{uid}`, and creates it first when it is missing. `providerName` overrides the Auth user's name. */
 export async function ensureUserProfile(
-  context: FunctionContext,
+  context: Pick<FunctionContext, 'auth' | 'firestore' | 'getNow'>,
   uid: string,
   providerName?: string | null,
 ): Promise<User> {

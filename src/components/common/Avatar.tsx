@@ -2,6 +2,7 @@ import { getInitials } from '@fantail/domain';
 import { StyleSheet, View } from 'react-native';
 import { RADII, TONES } from '../../constants/theme';
 import { useTheme } from '../../contexts/ThemeContext';
+import { LocalPhoto } from '../photos/LocalPhoto';
 import { AppText } from './AppText';
 import { RemotePhoto } from './RemotePhoto';
 
@@ -10,11 +11,13 @@ const AVATAR_TONES = [TONES.violet, TONES.primary, TONES.success, TONES.info];
 interface AvatarProps {
   name: string;
   url: string | null;
+  /** A photo on the device, which is shown instead of `url`. */
+  localPath?: string | null;
   size?: number;
 }
 
 /** A round photo over the initials of `name`, which show while the photo loads and when there is none. */
-export function Avatar({ name, url, size = 40 }: AvatarProps) {
+export function Avatar({ name, url, localPath, size = 40 }: AvatarProps) {
   const { colors } = useTheme();
   const { foreground, background } = AVATAR_TONES[name.length % AVATAR_TONES.length] ?? TONES.primary;
   return (
@@ -30,7 +33,7 @@ export function Avatar({ name, url, size = 40 }: AvatarProps) {
       >
         {getInitials(name)}
       </AppText>
-      {url ? <RemotePhoto url={url} size="card" /> : null}
+      {localPath ? <LocalPhoto path={localPath} /> : url !== null && <RemotePhoto url={url} size="card" />}
     </View>
   );
 }

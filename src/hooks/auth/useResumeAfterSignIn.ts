@@ -6,9 +6,7 @@ import { useErrorToast } from '../common/useErrorToast';
 import { useUid } from '../common/useSession';
 import { useCheckOff } from '../list/useCheckOff';
 import { useListActions } from '../list/useListActions';
-
-/** The name of every route in the sign-in flow starts with this prefix. */
-const SIGN_IN_ROUTE_PREFIX = 'SignIn';
+import { isSignInRoute } from './isSignInRoute';
 
 /** After a sign-in, closes the sign-in screens and runs the pending action. Call once, outside any navigator. */
 export function useResumeAfterSignIn(): void {
@@ -21,7 +19,7 @@ export function useResumeAfterSignIn(): void {
 
   function closeSignInScreens(): void {
     const state = navigation.getState();
-    const routes = state?.routes.filter((route) => !route.name.startsWith(SIGN_IN_ROUTE_PREFIX)) ?? [];
+    const routes = state?.routes.filter((route) => !isSignInRoute(route)) ?? [];
     if (!state || routes.length === state.routes.length) return;
     navigation.dispatch(CommonActions.reset({ ...state, routes, index: routes.length - 1 }));
   }

@@ -1,20 +1,65 @@
-import { signInWithCredential } from 'firebase/auth';
-import type { IdentityProvider } from '../auth/IdentityProvider';
+import { applyProfileWrites, displayNameField, getNextRevision, type ProfileWrite } from '@fantail/domain';
 import type { CoreServices } from '../createCoreServices';
 import type { MediaStore } from '../media/createMediaStore';
-import { runWithTimeout } from '../network/runWithTimeout';
+import { createPendingPhoto } from '../media/uploadPhotos';
+import type { WriteQueue } from '../writeQueue/WriteQueue';
+import { createAccountDeletion, type AccountDeletion } from './createAccountDeletion';
+import { createProfileWriteHandler } from './createProfileWriteHandler';
+import { createSignInActions, type SignInActions } from './createSignInActions';
+import { EMAIL_LINK_REQUEST_QUERY } from './emailLinkRequest';
+import { getProfileQuery } from './profileQuery';
+import { startProfileSync } from './startProfileSync';
 
-// SCAFFOLD
-export interface AccountService {
-  signInWithProvider(provider: IdentityProvider): Promise<void>;
+export interface AccountService extends SignInActions, Pick<AccountDeletion, 'deleteAccount'> {
+  queue: WriteQueue<ProfileWrite>;
+  setDisplayName(displayName: string): Promise<void>;
+  /** `photoPath` is relative to the file store. Null removes the photo. */
+  setAvatar(photoPath: string | null): Promise<void>;
 }
 
 export function createAccountService(core: CoreServices, mediaStore: MediaStore): AccountService {
+  const { crashReporter, queryStore, session } = core;
+  const queue = core.writeQueues.createQueue(createProfileWriteHandler(core, mediaStore));
+  const { deleteAccount, finishDeletion } = createAccountDeletion(core);
+
+  startProfileSync(core, finishDeletion);
+  session.store.subscribe(({ uid }, previousState) => {
+    if (uid !== null && previousState.uid === null)
+      queryStore.saveValue(EMAIL_LINK_REQUEST_QUERY, null).catch(crashReporter.recordError);
+  });
+
+  /** Earlier writes to the same field are discarded, because a rejected one would block `write`. */
+  async function replaceQueuedWrite(uid: string, write: ProfileWrite): Promise<void> {
+    const supersededEntries = (await queue.loadEntries(uid)).filter(
+      (entry) => entry.write.type === write.type,
+    );
+    await queue.enqueueWrites(uid, [write]);
+    await Promise.all(supersededEntries.map(({ sequence }) => queue.discardEntry(sequence)));
+  }
+
+  async function getAvatarRevision(uid: string): Promise<number> {
+    const writes = (await queue.loadEntries(uid)).map(({ write }) => write);
+    const user = await queryStore.loadValue(getProfileQuery(uid));
+    return user ? (applyProfileWrites(user, writes).avatarRevision ?? 0) : 0;
+  }
+
   return {
-    async signInWithProvider(provider) {
-      core.connectivity.assertOnline();
-      const identity = await provider.requestIdentity();
-      if (identity) await runWithTimeout(signInWithCredential(core.firebase.auth, identity.credential));
+    ...createSignInActions(core),
+    queue,
+    deleteAccount,
+    async setDisplayName(displayName) {
+      await replaceQueuedWrite(session.requireUid(), {
+        type: 'setName',
+        displayName: displayNameField.validateSync(displayName),
+      });
+    },
+    async setAvatar(photoPath) {
+      const uid = session.requireUid();
+      await replaceQueuedWrite(uid, {
+        type: 'setAvatar',
+        photo: photoPath === null ? null : createPendingPhoto(core.device, photoPath),
+        revision: getNextRevision(await getAvatarRevision(uid), new Date()),
+      });
     },
   };
 }

@@ -1,5 +1,7 @@
 import type { AuthCredential } from 'firebase/auth';
 
+export const APPLE_PROVIDER_ID = 'apple.com';
+
 export interface ProviderIdentity {
   credential: AuthCredential;
   /** Apple provides the name only on the first authorization. */

@@ -1,0 +1,82 @@
+import { DELETE_ACCOUNT, uidField, type AppleAuthorization } from '@fantail/domain';
+import pLimit from 'p-limit';
+import { APPLE_PROVIDER_ID } from '../auth/IdentityProvider';
+import type { CoreServices } from '../createCoreServices';
+import { isExpectedError, RejectionError } from '../errors';
+import { runWithTimeout } from '../network/runWithTimeout';
+import { getCacheKey, getDeviceKey } from '../storage/storageKeys';
+
+const DELETION_TIMEOUT_MS = 120_000;
+
+/** Holds the uid of a deleted account until its local data is gone, so that a launch can finish the removal. */
+const PENDING_REMOVAL_KEY = getDeviceKey('pendingAccountRemoval');
+
+export interface AccountDeletion {
+  /** Deletes the signed-in account from the server and the device. It can be repeated after a failure. */
+  deleteAccount(): Promise<void>;
+  /** Completes a deletion that an earlier attempt or another device started. */
+  finishDeletion(uid: string): Promise<void>;
+}
+
+/** Resolves with null when there is no token to revoke or Apple fails, because neither may block a deletion. */
+async function requestAppleAuthorization(
+  core: CoreServices,
+): Promise<AppleAuthorization | 'cancelled' | null> {
+  const user = core.firebase.auth.currentUser;
+  const { apple } = core.identityProviders;
+  if (!apple || !user?.providerData.some(({ providerId }) => providerId === APPLE_PROVIDER_ID)) return null;
+  try {
+    const identity = await apple.requestIdentity();
+    if (!identity) return 'cancelled';
+    if (!identity.authorizationCode) return null;
+    return { code: identity.authorizationCode, idToken: await runWithTimeout(user.getIdToken()) };
+  } catch (error) {
+    if (!isExpectedError(error)) core.crashReporter.recordError(error);
+    return null;
+  }
+}
+
+export function createAccountDeletion(core: CoreServices): AccountDeletion {
+  const { callFunction, crashReporter, device, localStore, queryStore, session, writeQueues } = core;
+  // The profile listener reports a deletion while this device's own request is still running.
+  const runSerially = pLimit(1);
+
+  async function removeLocalData(uid: string): Promise<void> {
+    if (session.store.getState().uid === uid) await session.signOut();
+    await writeQueues.discardUserChanges(uid);
+    await queryStore.removeUserValues(uid);
+    await device.fileStore.deleteDirectory(`users/${uid}`);
+    await localStore.removeValue(PENDING_REMOVAL_KEY);
+    // Cached community pages can contain the deleted posts.
+    queryStore.invalidateValues(getCacheKey(''));
+  }
+
+  function runDeletion(uid: string, appleAuthorization: AppleAuthorization | null): Promise<void> {
+    return runSerially(async () => {
+      if (session.store.getState().uid !== uid) return;
+      await callFunction(DELETE_ACCOUNT, { uid, appleAuthorization }, DELETION_TIMEOUT_MS);
+      await localStore.writeValue(PENDING_REMOVAL_KEY, uid).catch(crashReporter.recordError);
+      await removeLocalData(uid).catch(crashReporter.recordError);
+    });
+  }
+
+  async function resumeLocalRemoval(): Promise<void> {
+    const uid = await localStore.readValue(PENDING_REMOVAL_KEY, uidField);
+    if (uid !== null) await removeLocalData(uid);
+  }
+
+  resumeLocalRemoval().catch(crashReporter.recordError);
+
+  return {
+    async deleteAccount() {
+      const uid = session.requireUid();
+      core.connectivity.assertOnline();
+      await runWithTimeout(core.firebase.auth.authStateReady());
+      const appleAuthorization = await requestAppleAuthorization(core);
+      if (appleAuthorization === 'cancelled')
+        throw new RejectionError('Confirm with Apple to delete your account. Nothing has been deleted.');
+      await runDeletion(uid, appleAuthorization);
+    },
+    finishDeletion: (uid) => runDeletion(uid, null),
+  };
+}

@@ -1,0 +1,103 @@
+import { CREATE_PROFILE, userSchema, type User } from '@fantail/domain';
+import { doc, onSnapshot } from 'firebase/firestore';
+import type { CoreServices } from '../createCoreServices';
+import { isExpectedError, RejectionError } from '../errors';
+import { createRetrySchedule } from '../writeQueue/createRetrySchedule';
+import { getProfileQuery } from './profileQuery';
+import { PROVIDER_NAME_QUERY } from './providerName';
+
+interface ProfileSync {
+  resumeSync(): void;
+  stopSync(): void;
+}
+
+async function createProfile({ callFunction, firebase, queryStore }: CoreServices): Promise<User> {
+  const storedName = await queryStore.loadValue(PROVIDER_NAME_QUERY);
+  const hasProvider = firebase.auth.currentUser?.providerData.some(
+    ({ providerId }) => providerId === storedName?.providerId,
+  );
+  return callFunction(CREATE_PROFILE, {
+    providerName: storedName && hasProvider ? storedName.displayName : null,
+  });
+}
+
+/** A changed custom claim otherwise reaches the ID token only when the token expires. */
+async function refreshRoleClaim({ firebase }: CoreServices, profile: User): Promise<void> {
+  const user = firebase.auth.currentUser;
+  if (user?.uid !== profile.id) return;
+  const { claims } = await user.getIdTokenResult();
+  if ((claims.role ?? 'traveller') !== profile.role) await user.getIdToken(true);
+}
+
+function syncUserProfile(core: CoreServices, uid: string, finishDeletion: () => Promise<void>): ProfileSync {
+  const { crashReporter, firebase, queryStore } = core;
+  const retrySchedule = createRetrySchedule(applyServerState);
+  /** Undefined until the first server snapshot, and null while the document is missing. */
+  let serverProfile: unknown;
+  let isApplied = false;
+  let isActive = true;
+
+  async function storeProfile(): Promise<void> {
+    const createdProfile = serverProfile === null ? await createProfile(core) : null;
+    const profile = userSchema.validateSync(serverProfile ?? createdProfile, { stripUnknown: true });
+    if (!isActive) return;
+    await queryStore.updateValue(getProfileQuery(uid), () => profile);
+    await queryStore.saveValue(PROVIDER_NAME_QUERY, null);
+    await refreshRoleClaim(core, profile);
+  }
+
+  function handleRefusal(error: unknown): Promise<void> {
+    // createProfile refuses only an account that has a deletion tombstone.
+    if (isActive && error instanceof RejectionError && error.code === 'permission-denied')
+      return finishDeletion();
+    throw error;
+  }
+
+  function scheduleRetry(error: unknown): void {
+    if (!isActive) return;
+    if (!isExpectedError(error) && retrySchedule.getFailureCount(0) === 0) crashReporter.recordError(error);
+    isApplied = false;
+    retrySchedule.cancelDelays();
+    retrySchedule.scheduleRetry(0);
+  }
+
+  function applyServerState(): void {
+    if (!isActive || isApplied || serverProfile === undefined) return;
+    isApplied = true;
+    storeProfile().catch(handleRefusal).catch(scheduleRetry);
+  }
+
+  const unsubscribe = onSnapshot(
+    doc(firebase.firestore, 'users', uid),
+    { includeMetadataChanges: true },
+    (snapshot) => {
+      if (snapshot.metadata.fromCache || snapshot.metadata.hasPendingWrites) return;
+      serverProfile = snapshot.data() ?? null;
+      isApplied = false;
+      applyServerState();
+    },
+    crashReporter.recordError,
+  );
+
+  return {
+    resumeSync: applyServerState,
+    stopSync() {
+      isActive = false;
+      retrySchedule.cancelDelays();
+      unsubscribe();
+    },
+  };
+}
+
+/**
+ * Keeps the stored profile of the signed-in user equal to the server's, and creates a missing one. A failed step is
+ * retried with backoff and on reconnect. Calls `finishDeletion` when the account turns out to be deleted.
+ */
+export function startProfileSync(core: CoreServices, finishDeletion: (uid: string) => Promise<void>): void {
+  let profileSync: ProfileSync | undefined;
+  core.connectivity.onResume(() => profileSync?.resumeSync());
+  core.session.runWhileAuthenticated((uid) => {
+    profileSync = syncUserProfile(core, uid, () => finishDeletion(uid));
+    return profileSync.stopSync;
+  });
+}
