@@ -2,13 +2,13 @@ import { getPointBounds, REGIONS, type MapBounds, type MapPoint } from '@fantail
 import { readFile } from 'node:fs/promises';
 import { getRingArea, type Polyline } from './polylines';
 
-const SOURCE_PATH = 'node_modules/@svg-maps/new-zealand/new-zealand.svg';
+const SOURCE_PATH = require.resolve('@svg-maps/new-zealand/new-zealand.svg');
 
 /** The source's path ids (ISO 3166-2:NZ codes) in the order of `REGIONS`. */
 const REGION_IDS = 'ntl auk wko bop gis hkb tki mwt wgn tas nsn mbh wtc can ota stl'.split(' ');
 
 /** The source rounds each path separately, so the copies of a shared vertex differ by a few map units. */
-const SHARED_VERTEX_TOLERANCE = 5;
+const SHARED_VERTEX_TOLERANCE = 12;
 
 export interface RegionShape {
   region: string;

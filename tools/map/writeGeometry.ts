@@ -1,6 +1,6 @@
 import { getPointBounds, type MapBounds } from '@fantail/domain';
 import { writeFile } from 'node:fs/promises';
-import { encodeLine, encodeRing, getRingArea, simplifyLine, type Polyline } from './polylines';
+import { encodeLine, encodeRing, getRingArea, simplifyLine, smoothRing, type Polyline } from './polylines';
 import { readLand } from './readLand';
 import { findRegionBorders, readRegions } from './readRegions';
 
@@ -16,8 +16,10 @@ interface DetailLevel {
 const OVERVIEW_DETAIL: DetailLevel = { minRingArea: 8000, minVertexArea: 1200 };
 const LOW_DETAIL: DetailLevel = { minRingArea: 1200, minVertexArea: 130 };
 const HIGH_ISLAND_DETAIL: DetailLevel = { minRingArea: 25, minVertexArea: 5 };
-const HIGH_LAKE_DETAIL: DetailLevel = { minRingArea: 140, minVertexArea: 3 };
+const HIGH_LAKE_DETAIL: DetailLevel = { minRingArea: 220, minVertexArea: 4 };
 
+/** The source snaps lake shores to a grid of about 1 km, which smoothing over this length hides. */
+const LAKE_SMOOTHING_LENGTH = 36;
 const GRID_CELL_SIZE = 2000;
 
 function simplifyRings(rings: Polyline[], { minRingArea, minVertexArea }: DetailLevel): Polyline[] {
@@ -50,7 +52,8 @@ function writeJson(path: string, value: unknown): Promise<void> {
 }
 
 export async function writeGeometry(geoJsonPath: string): Promise<void> {
-  const { islands, lakes } = await readLand(geoJsonPath);
+  const { islands, lakes: sourceLakes } = await readLand(geoJsonPath);
+  const lakes = sourceLakes.map((ring) => smoothRing(ring, LAKE_SMOOTHING_LENGTH));
   const regions = await readRegions(islands);
   await writeJson(OVERVIEW_PATH, {
     coast: createPath(islands, OVERVIEW_DETAIL),

@@ -1,8 +1,8 @@
 import { projectCamera, type Coordinates } from '@fantail/domain';
 import { useImperativeHandle } from 'react';
-import { View } from 'react-native';
+import { Text, View } from 'react-native';
 import { getMapColors } from '../../../constants/mapTheme';
-import { DURATIONS_MS } from '../../../constants/theme';
+import { DURATIONS_MS, FONT_FAMILIES } from '../../../constants/theme';
 import { createThemedStyles } from '../../../contexts/ThemeContext';
 import { useOutlineCamera } from '../../../hooks/map/useOutlineCamera';
 import type { MapViewProps, NumberedMarker } from '../mapTypes';
@@ -45,10 +45,22 @@ export function OutlineMapView({
       ) : (
         overlay
       )}
+      <Text allowFontScaling={false} style={styles.attribution}>
+        © OpenStreetMap
+      </Text>
     </View>
   );
 }
 
 const useStyles = createThemedStyles((theme) => ({
   map: { flex: 1, overflow: 'hidden', backgroundColor: getMapColors(theme).water },
+  attribution: {
+    position: 'absolute',
+    right: 12,
+    bottom: 5,
+    fontFamily: FONT_FAMILIES.medium,
+    fontSize: 9,
+    color: getMapColors(theme).townLabel,
+    pointerEvents: 'none',
+  },
 }));

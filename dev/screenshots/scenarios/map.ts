@@ -1,0 +1,104 @@
+import { seedListItems } from '../../seed/seedListItems';
+import type { PreviewDriver } from '../createPreviewDriver';
+import type { ScenariosByName } from '../Scenario';
+
+const VISIT_TIME = '2027-01-04T00:00:00.000Z';
+
+async function selectPlace(driver: PreviewDriver, name: string | RegExp): Promise<void> {
+  await driver.pressControl(/^\d+ places$/);
+  await driver.pressControl(name, 'radio');
+}
+
+async function zoomIn(driver: PreviewDriver, levelCount: number): Promise<void> {
+  for (let level = 0; level < levelCount; level++) await driver.pressControl('Zoom in');
+}
+
+export const SCENARIOS: ScenariosByName = {
+  async browse(driver) {
+    await driver.openApp('/map');
+    await driver.captureScreen('map');
+    await selectPlace(driver, /^Milford Sound/);
+    await driver.setOffline(true);
+    await driver.captureScreen('map-preview-offline');
+    await driver.pressControl('Close preview');
+    await driver.pressControl('National Parks');
+    await driver.captureScreen('map-category');
+    await driver.pressControl('All');
+    await driver.pressControl(/^\d\d places near/);
+    await driver.captureScreen('map-cluster-expanded');
+    await zoomIn(driver, 1);
+    await driver.captureScreen('map-zoomed');
+  },
+
+  async location(driver) {
+    const { page } = driver;
+    await driver.openApp('/map');
+    await page.evaluate(() => window.previewLocation.setState({ promptResult: 'denied' }));
+    await driver.pressControl('Show my location');
+    await driver.captureScreen('map-location-denied');
+    await page.evaluate(() =>
+      window.previewLocation.setState({
+        access: 'precise',
+        position: { lat: -36.95, lng: 174.55, accuracyM: 8 },
+      }),
+    );
+    await driver.openApp('/map');
+    await driver.pressControl('Find My Car');
+    await driver.pressControl('Save Spot');
+    await driver.findControl(/^Navigate/).waitFor();
+    await page.evaluate(() =>
+      window.previewLocation.setState({ position: { lat: -36.72, lng: 174.7, accuracyM: 8 } }),
+    );
+    await driver.openApp('/map');
+    await driver.pressControl('Show my location');
+    await driver.captureScreen('map-user-and-car');
+    await page.mouse.move(100, 300);
+    await page.mouse.down();
+    await page.mouse.move(160, 470, { steps: 6 });
+    await driver.captureScreen('map-during-pan');
+    await page.mouse.up();
+    await driver.pressControl('Show my location');
+    await zoomIn(driver, 2);
+    await driver.captureScreen('map-close-up');
+  },
+
+  async list(driver) {
+    await driver.openApp('/map');
+    await driver.pressControl('My List');
+    await driver.captureScreen('map-list-empty');
+    const { uid } = await driver.signIn();
+    await seedListItems(driver.admin, uid, [
+      'milford-sound',
+      'cathedral-cove',
+      { slug: 'westland-tai-poutini-national-park', doneAt: VISIT_TIME },
+      { slug: 'abel-tasman-national-park', doneAt: VISIT_TIME },
+      { slug: 'taranaki-maunga', doneAt: VISIT_TIME },
+    ]);
+    await driver.pressControl('5 places');
+    await driver.captureScreen('map-place-list');
+    await driver.pressControl(/^Westland/, 'radio');
+    await driver.captureScreen('map-list-checked-off');
+    await driver.pressControl(/^Directions to/);
+    await driver.captureScreen('map-directions-access-point');
+    await driver.pressControl('Cancel');
+    await driver.pressControl(/^(Detailed|Offline) map$/);
+    await driver.captureScreen('map-source');
+  },
+
+  async miniMap(driver) {
+    await driver.openApp('/map');
+    await selectPlace(driver, 'Mount Aspiring National Park');
+    await driver.pressControl(/^View Mount Aspiring/, 'link');
+    await driver.scrollToText(/^Access from/, 400);
+    await driver.captureScreen('mini-map');
+    await driver.pressControl(/on the map$/);
+    await driver.captureScreen('map-from-mini-map');
+    await driver.page.evaluate(() => {
+      window.preview.services.device.system.openUrl = () => Promise.reject(new Error('No URL handler'));
+    });
+    await driver.pressControl(/^Directions to/);
+    await driver.pressControl('Open Maps');
+    await driver.waitForText('No map app opened');
+    await driver.captureScreen('map-directions-fallback');
+  },
+};

@@ -1,0 +1,47 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { SIZES } from '../../constants/theme';
+import type { MapCameraControls } from '../../hooks/map/useMapCamera';
+import { useMapSource } from '../../hooks/map/useMapSource';
+import { IconButton } from '../common/IconButton';
+import { LocateButton } from './LocateButton';
+import { ZoomButtons } from './ZoomButtons';
+
+const MAX_TILE_ZOOM = 19;
+
+export function MapControls({ cameraControls }: { cameraControls: MapCameraControls }) {
+  const navigation = useNavigation();
+  const { source } = useMapSource();
+  const { camera, moveCamera, showCoordinates, showCountry } = cameraControls;
+  return (
+    <View style={styles.controls}>
+      <ZoomButtons
+        camera={camera}
+        maxZoom={source === 'tiles' ? MAX_TILE_ZOOM : undefined}
+        onChange={moveCamera}
+      />
+      <View style={styles.row}>
+        <IconButton
+          iconName="scan"
+          accessibilityLabel="Show all of New Zealand"
+          variant="floating"
+          size={SIZES.touchTarget}
+          onPress={showCountry}
+        />
+        <IconButton
+          iconName="car"
+          accessibilityLabel="Find My Car"
+          variant="floating"
+          size={SIZES.touchTarget}
+          onPress={() => navigation.navigate('FindMyCar')}
+        />
+        <LocateButton onLocate={(position) => showCoordinates([position], camera.zoom)} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { alignItems: 'flex-end', gap: 10, pointerEvents: 'box-none' },
+  row: { flexDirection: 'row', gap: 10, pointerEvents: 'box-none' },
+});
