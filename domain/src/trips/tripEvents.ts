@@ -8,14 +8,13 @@ export interface TripDay<Event> {
 }
 
 export function createUpdateEvent(
-  fields: Pick<TripEvent, 'id' | 'tripId' | 'text' | 'placeId'>,
+  fields: Pick<TripEvent, 'id' | 'tripId' | 'text' | 'placeId' | 'photoKey'>,
   now: Date,
 ): TripEvent {
   return {
     ...fields,
     kind: 'update',
     activityId: null,
-    photoKey: null,
     occurredAt: now.toISOString(),
     createdAt: now.toISOString(),
     isRemoved: false,

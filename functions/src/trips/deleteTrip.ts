@@ -4,7 +4,8 @@ import type { CallRequest } from '../common/createCallable';
 import type { FunctionContext } from '../common/FunctionContext';
 import { processQueryPages } from '../common/processQueryPages';
 import { deleteEventPhoto } from './eventPhotos';
-import { getTripReference, parseOwnedTrip } from './tripDocuments';
+import { parseOwnedTrip } from './parseOwnedTrip';
+import { getTripReference } from './tripReferences';
 
 /** Invalidates the link first and deletes the trip document last, so an interrupted deletion can be repeated. */
 export async function deleteTripData(

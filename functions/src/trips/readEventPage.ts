@@ -1,6 +1,6 @@
 import { tripEventSchema, type TripEvent } from '@fantail/domain';
 import type { Firestore } from 'firebase-admin/firestore';
-import { getVisibleEventsQuery } from './tripDocuments';
+import { getVisibleEventsQuery } from './tripReferences';
 
 const MAX_PAGE_EVENT_COUNT = 20;
 /** HTML escaping can turn one character into six bytes. This limit keeps any page under 100 kB. */

@@ -1,7 +1,7 @@
 import { visitedPlaceSchema, type TripEvent, type VisitedPlace } from '@fantail/domain';
 import type { Firestore } from 'firebase-admin/firestore';
 import { readVisitedPlace } from './readVisitedPlace';
-import { getSummaryReference } from './tripDocuments';
+import { getSummaryReference } from './tripReferences';
 
 /** Returns the trip's published places in the order of their first visit, including every place of `events`. */
 export async function readPublishedPlaces(

@@ -12,7 +12,7 @@ import type { FunctionContext } from '../common/FunctionContext';
 import { readEventPage } from './readEventPage';
 import { readPublishedPlaces } from './readPublishedPlaces';
 import { parseShareToken } from './shareToken';
-import { getVisibleEventsQuery } from './tripDocuments';
+import { getVisibleEventsQuery } from './tripReferences';
 
 async function findActiveTrip(firestore: Firestore, shareToken: string): Promise<Trip | null> {
   const query = firestore.collection('trips').where('shareToken', '==', shareToken).limit(1);

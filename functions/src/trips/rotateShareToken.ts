@@ -4,7 +4,8 @@ import { requireUser } from '../common/authorization';
 import type { CallRequest } from '../common/createCallable';
 import type { FunctionContext } from '../common/FunctionContext';
 import { createShareToken } from './shareToken';
-import { getTripReference, parseOwnedTrip } from './tripDocuments';
+import { parseOwnedTrip } from './parseOwnedTrip';
+import { getTripReference } from './tripReferences';
 
 /** Replaces only `previousToken`, so a repeated or late call cannot invalidate the link that succeeded it. */
 export async function rotateShareToken(

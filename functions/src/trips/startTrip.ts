@@ -3,26 +3,13 @@ import { HttpsError } from 'firebase-functions/v2/https';
 import { requireUser } from '../common/authorization';
 import type { CallRequest } from '../common/createCallable';
 import type { FunctionContext } from '../common/FunctionContext';
-import { createShareToken } from './shareToken';
+import { createTrip, writeNewTrip } from './createTrip';
 import { getStopFields } from './stopTrip';
-import { getSummaryReference, getTripReference, parseOwnedTrip } from './tripDocuments';
+import { parseOwnedTrip } from './parseOwnedTrip';
+import { getPointerReference, getTripReference } from './tripReferences';
 
 /** Bounds the list of trips that the app stores. */
 const MAX_TRIP_COUNT = 100;
-
-export function createTrip(fields: Pick<Trip, 'id' | 'userId' | 'title'>, now: Date): Trip {
-  return {
-    ...fields,
-    shareToken: createShareToken(),
-    active: true,
-    startedAt: now.toISOString(),
-    endedAt: null,
-    updatedAt: now.toISOString(),
-    titleRevision: 0,
-    noSignalUntilDate: null,
-    noSignalRevision: 0,
-  };
-}
 
 export async function startTrip(
   context: FunctionContext,
@@ -35,7 +22,7 @@ export async function startTrip(
     .count;
   const tripReference = getTripReference(firestore, tripId);
   // Every start reads and writes this document, which serializes one user's concurrent starts.
-  const pointerReference = firestore.doc(`users/${uid}/tripPointers/latest`);
+  const pointerReference = getPointerReference(firestore, uid);
 
   return firestore.runTransaction(async (transaction) => {
     const latestTripId: unknown = (await transaction.get(pointerReference)).get('tripId');
@@ -66,9 +53,7 @@ export async function startTrip(
     }
 
     const trip = createTrip({ id: tripId, userId: uid, title }, now);
-    transaction.create(tripReference, trip);
-    transaction.set(getSummaryReference(firestore, tripId), { visitedPlaces: {} });
-    transaction.set(pointerReference, { tripId });
+    writeNewTrip(firestore, transaction, trip);
     return trip;
   });
 }

@@ -2,7 +2,8 @@ import type { Trip, TripStop } from '@fantail/domain';
 import { requireUser } from '../common/authorization';
 import type { CallRequest } from '../common/createCallable';
 import type { FunctionContext } from '../common/FunctionContext';
-import { getTripReference, parseOwnedTrip } from './tripDocuments';
+import { parseOwnedTrip } from './parseOwnedTrip';
+import { getTripReference } from './tripReferences';
 
 /** `stop.endedAt` comes from the device's clock, so it is clamped between the trip's start and `now`. */
 export function getStopFields(trip: Trip, stop: TripStop, now: Date): Pick<Trip, 'active' | 'endedAt'> {

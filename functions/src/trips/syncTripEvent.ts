@@ -2,7 +2,7 @@ import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import type { FunctionContext } from '../common/FunctionContext';
 import { deleteEventPhoto, syncEventPhoto } from './eventPhotos';
 import { syncVisitedPlace } from './syncVisitedPlace';
-import { getTripReference } from './tripDocuments';
+import { getTripReference } from './tripReferences';
 
 interface EventChange {
   before: DocumentSnapshot;

@@ -1,6 +1,6 @@
 import { FieldPath, FieldValue, type Firestore } from 'firebase-admin/firestore';
 import { readVisitedPlace } from './readVisitedPlace';
-import { getSummaryReference, getVisibleEventsQuery } from './tripDocuments';
+import { getSummaryReference, getVisibleEventsQuery } from './tripReferences';
 
 /**
  * Recomputes one place's entry in the trip summary from the current events, so that repeated and reordered

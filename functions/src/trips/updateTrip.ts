@@ -2,7 +2,8 @@ import { getTripChanges, type TripEdit } from '@fantail/domain';
 import { requireUser } from '../common/authorization';
 import type { CallRequest } from '../common/createCallable';
 import type { FunctionContext } from '../common/FunctionContext';
-import { getTripReference, parseOwnedTrip } from './tripDocuments';
+import { parseOwnedTrip } from './parseOwnedTrip';
+import { getTripReference } from './tripReferences';
 
 /** Succeeds without a change when the edit is superseded or its trip is deleted. */
 export async function updateTrip(

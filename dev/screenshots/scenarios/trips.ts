@@ -1,0 +1,119 @@
+import { addCalendarDays, getNewZealandDate, type Trip } from '@fantail/domain';
+import { createLogin } from '../../seed/createLogin';
+import { createSampleTrip } from '../../seed/createSampleTrip';
+import { seedListItems } from '../../seed/seedListItems';
+import { seedTrip } from '../../seed/seedTrip';
+import type { PreviewDriver } from '../createPreviewDriver';
+import { pickGalleryPhotos } from '../deviceActions';
+import type { ScenariosByName } from '../Scenario';
+
+async function openSampleTrip(driver: PreviewDriver): Promise<Trip> {
+  await driver.openApp('/trip');
+  const { uid } = await driver.signIn();
+  await driver.waitForText('Bring everyone at home along');
+  const sampleTrip = await createSampleTrip();
+  const trip = await seedTrip(driver.admin, uid, sampleTrip);
+  const doneItems = sampleTrip.events.flatMap(({ slug, text, occurredAt }) =>
+    slug && !text ? [{ slug, doneAt: occurredAt, tripId: trip.id }] : [],
+  );
+  await seedListItems(driver.admin, uid, doneItems);
+  await driver.waitForText('Heading into the hills');
+  return trip;
+}
+
+export const SCENARIOS: ScenariosByName = {
+  async start(driver) {
+    await driver.openApp('/trip');
+    await driver.captureScreen('trip-none');
+    await driver.page.route(/google\.firestore/, (route) => route.abort());
+    await driver.signIn();
+    await driver.captureScreen('trip-loading');
+    await driver.setOffline(true);
+    await driver.captureScreen('trip-not-downloaded');
+    await driver.pressControl('Start a trip');
+    await driver.captureScreen('trip-start-offline');
+    await driver.page.unrouteAll();
+    await driver.setOffline(false);
+    await driver.pressControl('Start trip');
+    await driver.captureScreen('trip-start-invalid');
+    await driver.fillField('Trip name', 'The very long way round Aotearoa with Nana, Koro and the dog');
+    await driver.pressControl('Start trip');
+    await driver.waitForText('Your private link');
+    await driver.captureScreen('trip-started');
+  },
+
+  async active(driver) {
+    await openSampleTrip(driver);
+    await driver.captureScreen('trip');
+    await driver.scrollToText('Trip feed', 10);
+    await driver.captureScreen('trip-feed');
+    await driver.pressControl(/lupins/);
+    await driver.captureScreen('trip-event-options');
+    await driver.pressControl('Delete from trip');
+    await driver.captureScreen('trip-event-delete');
+    await driver.pressControl('Cancel');
+    await driver.setOffline(true);
+    await driver.pressControl('No signal until…');
+    await driver.pressControl('Use this date');
+    await driver.captureScreen('trip-no-signal-unsent');
+    await driver.pressControl('Manage trip');
+    await driver.captureScreen('trip-menu');
+    await driver.pressControl('Stop trip');
+    await driver.captureScreen('trip-stop-offline');
+    await driver.pressControl('Stop sharing');
+    await driver.captureScreen('trip-stop-queued');
+    await driver.pressControl('Past trips');
+    await driver.captureScreen('past-trips');
+    await driver.pressControl('Summer in the south', 'link');
+    await driver.captureScreen('past-trip');
+  },
+
+  async update(driver) {
+    await driver.openApp('/trip');
+    const { uid } = await driver.signIn();
+    await driver.waitForText('Bring everyone at home along');
+    await seedTrip(driver.admin, uid);
+    await driver.pressControl('Share update');
+    await driver.pressControl('Share with followers');
+    await driver.captureScreen('share-update-invalid');
+    await driver.fillField(
+      'What’s happening?',
+      'Kayaked round to the arch at low tide and had it all to ourselves.',
+    );
+    await pickGalleryPhotos(driver, ['cathedral-cove']);
+    await driver.pressControl('Add a place');
+    await driver.fillField('Search places', 'cove');
+    await driver.captureScreen('share-update-place');
+    await driver.pressControl(/Cathedral Cove/);
+    await driver.setOffline(true);
+    await driver.captureScreen('share-update');
+    await driver.pressControl('Share with followers');
+    await driver.scrollToText('Trip feed', 10);
+    await driver.captureScreen('trip-update-sending');
+    await driver.admin.firestore.doc(`deletedAccounts/${uid}`).set({});
+    await driver.setOffline(false);
+    await driver.scrollToText('Failed — retry');
+    await driver.captureScreen('trip-update-failed');
+  },
+
+  async follow(driver) {
+    const { uid } = await createLogin(driver.admin);
+    const noSignalUntilDate = addCalendarDays(getNewZealandDate(new Date()), 3);
+    const trip = await seedTrip(driver.admin, uid, { ...(await createSampleTrip()), noSignalUntilDate });
+    await driver.page.route(/getSharedTrip/, (route) => route.abort());
+    await driver.openApp(`/t/${trip.shareToken}`);
+    await driver.waitForText('Can’t load this trip');
+    await driver.captureScreen('follow-trip-error');
+    await driver.page.unrouteAll();
+    await driver.pressControl('Try again');
+    await driver.waitForText('Last heard from');
+    await driver.captureScreen('follow-trip');
+    await driver.scrollToText('Trip feed', 10);
+    await driver.captureScreen('follow-trip-feed');
+    await driver.admin.firestore.doc(`trips/${trip.id}`).update({ active: false });
+    await driver.setOffline(true);
+    await driver.setOffline(false);
+    await driver.waitForText('This trip is no longer shared');
+    await driver.captureScreen('follow-trip-stopped');
+  },
+};

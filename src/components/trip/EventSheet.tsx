@@ -1,0 +1,76 @@
+import type { TripEvent } from '@fantail/domain';
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { useFeedback } from '../../contexts/FeedbackContext';
+import { useServices } from '../../contexts/ServicesContext';
+import { usePlace } from '../../hooks/catalog/useCatalog';
+import { useOpenPlace } from '../../hooks/catalog/useOpenPlace';
+import { useErrorToast } from '../../hooks/common/useErrorToast';
+import { MenuRow } from '../common/MenuRow';
+import { Sheet } from '../common/Sheet';
+
+const DELETION_TEXTS = {
+  check_off: { title: 'Delete this check-off from the trip?', message: 'It stays checked off in My List.' },
+  update: { title: 'Delete this update?', message: 'Its words and any photo are removed for good.' },
+};
+
+interface EventSheetProps {
+  event: TripEvent;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function EventSheet({ event, isOpen, onClose }: EventSheetProps) {
+  const navigation = useNavigation();
+  const { mediaStore, trips } = useServices();
+  const { requestConfirmation } = useFeedback();
+  const showError = useErrorToast();
+  const openPlace = useOpenPlace();
+  const place = usePlace(event.placeId);
+  const { photoKey } = event;
+
+  function viewPhoto(key: string): void {
+    onClose();
+    navigation.navigate('PhotoViewer', { photos: [{ url: mediaStore.urlFor(key) }], initialIndex: 0 });
+  }
+
+  function viewPlace(placeId: string): void {
+    onClose();
+    openPlace(placeId);
+  }
+
+  async function deleteEvent(): Promise<void> {
+    onClose();
+    const confirmation = { ...DELETION_TEXTS[event.kind], confirmLabel: 'Delete', isDestructive: true };
+    if (await requestConfirmation(confirmation)) await trips.events.deleteEvent(event);
+  }
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      title={event.kind === 'update' ? 'Your update' : 'Your check-off'}
+      onClose={onClose}
+    >
+      <View>
+        {photoKey !== null && (
+          <MenuRow title="View photo" iconName="image" tone="info" onPress={() => viewPhoto(photoKey)} />
+        )}
+        {place && (
+          <MenuRow
+            title="View place"
+            subtitle={place.name}
+            iconName="location"
+            onPress={() => viewPlace(place.id)}
+          />
+        )}
+        <MenuRow
+          title="Delete from trip"
+          iconName="trash"
+          tone="error"
+          trailing={null}
+          onPress={() => void deleteEvent().catch(showError)}
+        />
+      </View>
+    </Sheet>
+  );
+}

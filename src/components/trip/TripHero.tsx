@@ -1,0 +1,55 @@
+import { DEFAULT_TRIP_ILLUSTRATION_ID, type Place } from '@fantail/domain';
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RADII } from '../../constants/theme';
+import { AppText } from '../common/AppText';
+import { Scrim } from '../common/Scrim';
+import { Illustration } from '../places/Illustration';
+import { PlacePicture } from '../places/PlacePicture';
+
+interface TripHeroProps extends PropsWithChildren {
+  title: string;
+  subtitle: string;
+  place: Place | undefined;
+}
+
+/** A trip's title on a picture of `place`. `children` form the row at the top. */
+export function TripHero({ title, subtitle, place, children }: TripHeroProps) {
+  return (
+    <View style={styles.hero}>
+      {place ? (
+        <PlacePicture place={place} style={StyleSheet.absoluteFill} />
+      ) : (
+        <Illustration illustrationId={DEFAULT_TRIP_ILLUSTRATION_ID} />
+      )}
+      <Scrim height="80%" />
+      <View style={styles.topRow}>{children}</View>
+      <View style={styles.text}>
+        <AppText role="heading" variant="heading" color="onAccent" maxFontSizeMultiplier={1.3}>
+          {title}
+        </AppText>
+        <AppText variant="secondary" color="onAccent" maxFontSizeMultiplier={1.4}>
+          {subtitle}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: {
+    minHeight: 172,
+    justifyContent: 'space-between',
+    gap: 28,
+    borderRadius: RADII.photo,
+    overflow: 'hidden',
+  },
+  topRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: 12,
+    paddingTop: 4,
+  },
+  text: { paddingHorizontal: 16, paddingBottom: 14 },
+});

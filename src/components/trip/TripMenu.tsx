@@ -1,0 +1,87 @@
+import type { Trip } from '@fantail/domain';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useFeedback } from '../../contexts/FeedbackContext';
+import { useServices } from '../../contexts/ServicesContext';
+import { useErrorToast } from '../../hooks/common/useErrorToast';
+import { useIsOnline } from '../../hooks/common/useIsOnline';
+import { MenuRow } from '../common/MenuRow';
+import { PillButton } from '../common/PillButton';
+import { Sheet } from '../common/Sheet';
+
+interface TripMenuProps {
+  trip: Trip;
+  onReplaceLink: () => void;
+}
+
+export function TripMenu({ trip, onReplaceLink }: TripMenuProps) {
+  const navigation = useNavigation();
+  const { trips } = useServices();
+  const { requestConfirmation } = useFeedback();
+  const showError = useErrorToast();
+  const isOnline = useIsOnline();
+  const [isOpen, setIsOpen] = useState(false);
+
+  function runMenuAction(action: () => void): void {
+    setIsOpen(false);
+    action();
+  }
+
+  async function stopTrip(): Promise<void> {
+    const linkMessage = isOnline
+      ? 'Your link will stop working for everyone.'
+      : 'You’re offline, so your link stays live until this phone reconnects.';
+    const isConfirmed = await requestConfirmation({
+      title: 'Stop this trip?',
+      message: `${linkMessage} The trip moves to Past trips and can’t be restarted.`,
+      confirmLabel: 'Stop sharing',
+      isDestructive: true,
+    });
+    if (isConfirmed) await trips.stopTrip(trip.id);
+  }
+
+  return (
+    <>
+      <PillButton
+        label="Manage"
+        accessibilityLabel="Manage trip"
+        tone="overlay"
+        iconName="settings-sharp"
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet isOpen={isOpen} title="Manage your trip" onClose={() => setIsOpen(false)}>
+        <View>
+          <MenuRow
+            title="See what followers see"
+            iconName="eye"
+            tone="success"
+            onPress={() => runMenuAction(() => navigation.navigate('FollowTrip', { token: trip.shareToken }))}
+          />
+          <MenuRow
+            title="Rename trip"
+            iconName="pencil"
+            tone="violet"
+            onPress={() =>
+              runMenuAction(() => navigation.navigate('RenameTrip', { tripId: trip.id, title: trip.title }))
+            }
+          />
+          <MenuRow
+            title="Replace link"
+            subtitle={isOnline ? 'If it has reached the wrong people' : 'Needs a connection'}
+            iconName="link"
+            tone="info"
+            onPress={() => runMenuAction(onReplaceLink)}
+          />
+          <MenuRow
+            title="Stop trip"
+            subtitle="Turns off the link and keeps your feed"
+            iconName="stop-circle"
+            tone="error"
+            onPress={() => runMenuAction(() => void stopTrip().catch(showError))}
+          />
+        </View>
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import type { Trip } from '@fantail/domain';
+import { useState } from 'react';
+import { Screen } from '../components/common/Screen';
+import { ScreenHeader } from '../components/common/ScreenHeader';
+import { ShareUpdateForm } from '../components/trip/ShareUpdateForm';
+import { StartTripForm } from '../components/trip/StartTripForm';
+import { TripSkeleton } from '../components/trip/TripSkeleton';
+import { useTrips } from '../hooks/trips/useTrips';
+import { useUpdateDraft } from '../hooks/trips/useUpdateDraft';
+import type { ScreenProps } from '../navigation/types';
+
+export function ShareUpdateScreen({ navigation, route: { params } }: ScreenProps<'ShareUpdate'>) {
+  const { activeTrip, isPending } = useTrips();
+  const { draftText, saveDraftText } = useUpdateDraft();
+  // The form keeps its text when another device stops the trip.
+  const [lastActiveTrip, setLastActiveTrip] = useState<Trip | undefined>(activeTrip);
+  if (activeTrip && activeTrip !== lastActiveTrip) setLastActiveTrip(activeTrip);
+  const trip = activeTrip ?? (lastActiveTrip && { ...lastActiveTrip, active: false });
+
+  function renderContent() {
+    if (isPending || draftText === undefined) return <TripSkeleton />;
+    if (!trip) return <StartTripForm isFollowedByUpdate />;
+    return (
+      <ShareUpdateForm
+        trip={trip}
+        placeId={params?.placeId}
+        initialText={draftText ?? ''}
+        onTextChange={saveDraftText}
+        onRemovePlace={() => navigation.setParams({ placeId: undefined })}
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title="Share update"
+        subtitle={isPending ? undefined : (trip?.title ?? 'First, start a trip to share it on')}
+        backKind="close"
+      />
+      {renderContent()}
+    </Screen>
+  );
+}
