@@ -1,0 +1,107 @@
+import path from 'node:path';
+import { getPlace } from '../../seed/getPlace';
+import { seedPost } from '../../seed/seedPost';
+import type { PreviewDriver } from '../createPreviewDriver';
+import type { ScenariosByName } from '../Scenario';
+
+const PLACE = getPlace('milford-sound');
+const EXTERNAL_URL_PATTERN = /^https:/;
+const PHOTO_PATHS = ['fiordland-national-park', 'lake-tekapo', 'cathedral-cove'].map((illustrationId) =>
+  path.resolve(`src/assets/illustrations/${illustrationId}.webp`),
+);
+
+/** Opens a place with every external request failing, or answered with an illustration when `hasPhotos` is set. */
+async function openPlace(driver: PreviewDriver, placeId: string, { hasPhotos = false } = {}): Promise<void> {
+  await driver.page.route(EXTERNAL_URL_PATTERN, (route) =>
+    hasPhotos
+      ? route.fulfill({ path: PHOTO_PATHS[route.request().url().length % PHOTO_PATHS.length] })
+      : route.abort(),
+  );
+  await driver.openApp(`/places/${placeId}`);
+}
+
+export const SCENARIOS: ScenariosByName = {
+  async page(driver) {
+    await openPlace(driver, PLACE.id);
+    await driver.waitForText('Today');
+    await driver.captureScreen('place');
+    await driver.pressControl(/Read\smore$/);
+    await driver.scrollToText(/Show\sless/);
+    await driver.captureScreen('place-description');
+    await driver.scrollToText('Make the most of it');
+    await driver.captureScreen('place-things-to-do');
+    await driver.pressControl('Tips', 'tab');
+    await driver.captureScreen('place-tips');
+    await driver.scrollToText('Good to know');
+    await driver.captureScreen('place-facts');
+    await driver.scrollToText(/^Articles$/);
+    await driver.captureScreen('place-articles');
+    await driver.pressControl('Things to Do', 'tab');
+    await driver.page.getByRole('button', { name: 'Milford Sound Lookout Track' }).first().click();
+    await driver.captureScreen('place-activity');
+  },
+
+  async community(driver) {
+    const { id: placeId } = getPlace('franz-josef-glacier');
+    const author = { uid: 'screenshot-author', displayName: 'Sample Traveller' };
+    await seedPost(driver.admin, author, {
+      id: '00000000-0000-4000-8000-00000000f001',
+      placeId,
+      kind: 'thing_to_do',
+      text: 'Take a torch into the bush behind the village after dark, then switch it off and wait for the glow-worms.',
+    });
+    await seedPost(driver.admin, author, { id: '00000000-0000-4000-8000-00000000f002', placeId });
+    await openPlace(driver, placeId);
+    await driver.signIn();
+    await driver.pressControl('Check Off');
+    await driver.pressControl('Not now');
+    await driver.waitForText('Today');
+    await driver.captureScreen('place-checked-off');
+    await driver.pressControl(/^Add Take a torch/);
+    await driver.scrollToText('Make the most of it');
+    await driver.captureScreen('place-community-things-to-do');
+    await driver.pressControl('Tips', 'tab');
+    await driver.scrollToText('Arrive early', 400);
+    await driver.captureScreen('place-community-tips');
+    await driver.pressControl('Things to Do', 'tab');
+    await driver.pressControl(/^Take a torch/);
+    await driver.captureScreen('place-community-activity');
+  },
+
+  async photos(driver) {
+    await openPlace(driver, PLACE.id, { hasPhotos: true });
+    await driver.waitForText(/CC BY-SA/);
+    await driver.captureScreen('place-photo');
+    await driver.pressControl(/^View photo 1 of/);
+    await driver.captureScreen('photo-viewer');
+    await driver.page.mouse.dblclick(160, 300, { delay: 40 });
+    await driver.captureScreen('photo-viewer-zoomed');
+    await driver.page.route(EXTERNAL_URL_PATTERN, (route) => route.abort());
+    await driver.pressControl('Next photo');
+    await driver.waitForText(/^2 \//);
+    await driver.pressControl('Next photo');
+    await driver.captureScreen('photo-viewer-failed');
+  },
+
+  async article(driver) {
+    await openPlace(driver, PLACE.id);
+    await driver.page.getByText('Wikipedia').click();
+    await driver.waitForText('Couldn’t load this page');
+    await driver.captureScreen('article-failed');
+    await driver.page.route(EXTERNAL_URL_PATTERN, () => undefined);
+    await driver.pressControl('Try again');
+    await driver.captureScreen('article-loading');
+    await driver.setOffline(true);
+    await driver.captureScreen('article-offline');
+    await driver.page.route(EXTERNAL_URL_PATTERN, (route) =>
+      route.fulfill({ contentType: 'text/html', body: '<h1>Sample page</h1><p>The article loads here.</p>' }),
+    );
+    await driver.setOffline(false);
+    await driver.captureScreen('article');
+  },
+
+  async unavailable(driver) {
+    await openPlace(driver, 'unknown');
+    await driver.captureScreen('place-unavailable');
+  },
+};

@@ -1,0 +1,27 @@
+import { useState } from 'react';
+import { AppText } from '../common/AppText';
+import { Touchable } from '../common/Touchable';
+import { createExcerpt } from './createExcerpt';
+
+interface ExpandableTextProps {
+  text: string;
+  maxCollapsedLength: number;
+}
+
+/** The whole paragraph is the touch target of "Read more". */
+export function ExpandableText({ text, maxCollapsedLength }: ExpandableTextProps) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const excerpt = createExcerpt(text, maxCollapsedLength);
+  if (excerpt === null) return <AppText>{text}</AppText>;
+
+  return (
+    <Touchable aria-expanded={isExpanded} onPress={() => setIsExpanded(!isExpanded)}>
+      <AppText>
+        {isExpanded ? text : excerpt}{' '}
+        <AppText variant="item" color="primaryText">
+          {isExpanded ? 'Show\u00a0less' : 'Read\u00a0more'}
+        </AppText>
+      </AppText>
+    </Touchable>
+  );
+}
