@@ -1,27 +1,39 @@
-import { Image, type ImageContentFit } from 'expo-image';
+import { Image, type ImageContentFit, type ImageLoadEventData } from 'expo-image';
+import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
 import { DURATIONS_MS } from '../../constants/theme';
+import { usePhotoSource } from '../../hooks/photos/usePhotoSource';
+import type { PhotoSize } from '../../services/photoCache/photoUrls';
 
-export interface RemotePhotoProps {
+interface RemotePhotoProps {
   url: string;
   /** Selects the width that is requested from a host that has several. */
-  size: 'card' | 'full';
+  size: PhotoSize;
   contentFit?: ImageContentFit;
-  onLoad?: () => void;
+  onLoad?: (event: ImageLoadEventData) => void;
+  /** Also called when the device is offline and the photo is not stored. */
   onError?: () => void;
 }
 
-// SCAFFOLD
 /** Fills its parent, fades in when loaded, and draws nothing when loading fails. */
-export function RemotePhoto({ url, contentFit = 'cover', onLoad, onError }: RemotePhotoProps) {
+export function RemotePhoto({ url, size, contentFit = 'cover', onLoad, onError }: RemotePhotoProps) {
+  const { source, hasFailed, discardSource } = usePhotoSource(url, size);
+  const reportFailure = useEffectEvent(() => onError?.());
+
+  useEffect(() => {
+    if (hasFailed) reportFailure();
+  }, [hasFailed, url]);
+
+  if (!source) return null;
   return (
     <Image
-      source={{ uri: url }}
+      source={source}
+      cachePolicy="memory"
       recyclingKey={url}
       contentFit={contentFit}
       transition={DURATIONS_MS.normal}
       onLoad={onLoad}
-      onError={onError}
+      onError={discardSource}
       style={StyleSheet.absoluteFill}
     />
   );

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { RADII } from '../../constants/theme';
 import { createThemedStyles, useTheme } from '../../contexts/ThemeContext';
@@ -24,9 +24,19 @@ interface PhotoFieldProps {
   label?: string;
   /** A validation error of the form. */
   errorMessage?: string;
+  /** Draws a thumbnail, for a form in which some entries of `paths` are not local files. */
+  renderPhoto?: (path: string) => ReactNode;
 }
 
-export function PhotoField({ paths, onChange, directory, maxCount, label, errorMessage }: PhotoFieldProps) {
+export function PhotoField({
+  paths,
+  onChange,
+  directory,
+  maxCount,
+  label,
+  errorMessage,
+  renderPhoto,
+}: PhotoFieldProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const [gridWidth, setGridWidth] = useState(0);
@@ -57,7 +67,7 @@ export function PhotoField({ paths, onChange, directory, maxCount, label, errorM
       <View style={styles.grid} onLayout={(event) => setGridWidth(event.nativeEvent.layout.width)}>
         {paths.map((path, index) => (
           <View key={path} style={tileStyle}>
-            <LocalPhoto path={path} accessibilityLabel={`Photo ${index + 1}`} />
+            {renderPhoto?.(path) ?? <LocalPhoto path={path} accessibilityLabel={`Photo ${index + 1}`} />}
             <IconButton
               iconName="close"
               accessibilityLabel={`Remove photo ${index + 1}`}

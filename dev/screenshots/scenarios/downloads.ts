@@ -1,0 +1,48 @@
+import { seedListItems } from '../../seed/seedListItems';
+import { serveCatalogPhotos } from '../deviceActions';
+import type { ScenariosByName } from '../Scenario';
+
+export const SCENARIOS: ScenariosByName = {
+  async list(driver) {
+    await driver.openApp('/downloads');
+    await driver.captureScreen('downloads-empty');
+    const host = await serveCatalogPhotos(driver);
+    const { uid } = await driver.signIn();
+    await seedListItems(driver.admin, uid, ['milford-sound', 'cathedral-cove', 'taranaki-maunga']);
+    await driver.pressControl('Download My List');
+    await driver.page.getByText('Weather updated').waitFor({ timeout: 90_000 });
+
+    host.nextStatuses = [200, 200, 200, 200, 200, 200, 'stall'];
+    await driver.pressControl('Download Northland');
+    await driver.waitForText(/^6 of/);
+    await driver.captureScreen('downloads-running');
+    await driver.pressControl('Cancel Northland');
+
+    host.nextStatuses = [404, 404];
+    await driver.pressControl('Download Auckland');
+    await driver.waitForText('no longer available');
+    await driver.captureScreen('downloads-dead-urls');
+    await driver.pressControl('Delete Auckland');
+    await driver.captureScreen('downloads-delete');
+    await driver.pressControl('Delete photos');
+    await driver.scrollToText('Clear viewed photos');
+    await driver.captureScreen('downloads-viewed');
+  },
+
+  async failures(driver) {
+    await driver.openApp('/downloads');
+    const host = await serveCatalogPhotos(driver);
+    host.nextStatuses = [200, 200, 200, 200, 500, 500, 500];
+    await driver.pressControl('Download Northland');
+    await driver.waitForText('The connection dropped');
+    await driver.page.evaluate(() => {
+      window.preview.services.device.fileStore.getFreeByteCount = async () => 0;
+    });
+    await driver.pressControl('Download Auckland');
+    await driver.waitForText('out of space');
+    await driver.captureScreen('downloads-failures');
+    await driver.setOffline(true);
+    await driver.pressControl('Resume Northland');
+    await driver.captureScreen('downloads-offline');
+  },
+};

@@ -1,0 +1,25 @@
+import { createLoopbackFetch } from '../../../dev/fakes/createLoopbackFetch';
+import type { TestPhone } from '../createTestPhone';
+
+export function createPhotoResponse(byteCount = 100_000) {
+  return new Response(new Uint8Array(byteCount), { headers: { 'Content-Type': 'image/jpeg' } });
+}
+
+/** Answers the phone's HTTPS requests in process. Returns the mock that creates each response. */
+export function servePhotos({ device }: TestPhone) {
+  const createResponse = jest.fn(async (_url: string, _options: RequestInit) => createPhotoResponse());
+  const fetchLoopbackUrl = createLoopbackFetch(device.network.isConnected);
+  device.fetchUrl.mockImplementation((url, options) =>
+    url.startsWith('https:') && device.network.isConnected()
+      ? createResponse(url, options)
+      : fetchLoopbackUrl(url, options),
+  );
+  return createResponse;
+}
+
+/** A request that ends only when it is aborted. */
+export function stallRequest(_url: string, { signal }: RequestInit) {
+  return new Promise<Response>((_resolve, reject) => {
+    signal?.addEventListener('abort', () => reject(new Error('The request was aborted')));
+  });
+}
