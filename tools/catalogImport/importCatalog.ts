@@ -1,23 +1,26 @@
 import type { CatalogContent } from '@fantail/domain';
 import type { Firestore } from 'firebase-admin/firestore';
+import { MANIFEST_PATH, writeCatalogChanges } from '../../functions/src/editor/catalogDocuments';
+import { getImportRecords } from './importRecords';
+import { planImport, type ImportResult } from './planImport';
 
-// SCAFFOLD
-export async function importCatalog(firestore: Firestore, content: CatalogContent): Promise<void> {
-  const batch = firestore.batch();
-  content.categories.forEach((category) => batch.set(firestore.doc(`categories/${category.id}`), category));
-  for (const { articles, ...place } of content.places) {
-    batch.set(firestore.doc(`places/${place.id}`), place);
-    articles.forEach((article, sortOrder) =>
-      batch.set(firestore.doc(`places/${place.id}/articles/${article.id}`), {
-        ...article,
-        sortOrder,
-        status: place.status,
-      }),
-    );
-  }
-  batch.set(firestore.doc('catalog/manifest'), {
-    places: Object.fromEntries(content.places.map((place) => [place.id, place.updatedAt])),
-    categories: Object.fromEntries(content.categories.map((category) => [category.id, category.updatedAt])),
+/**
+ * Writes the new and changed entries of `content`, except those that an editor has changed or deleted. It uses
+ * one transaction, because an app removes every place that an incomplete manifest does not list.
+ */
+export function importCatalog(
+  firestore: Firestore,
+  content: CatalogContent,
+  { isDryRun = false } = {},
+): Promise<ImportResult[]> {
+  return firestore.runTransaction(async (transaction) => {
+    const manifest = await transaction.get(firestore.doc(MANIFEST_PATH));
+    const plan = await planImport(firestore, transaction, content);
+    if (isDryRun) return plan.results;
+
+    if (!manifest.exists) transaction.create(manifest.ref, { places: {}, categories: {} });
+    writeCatalogChanges(firestore, transaction, plan);
+    plan.recordsById.forEach((record, id) => transaction.set(getImportRecords(firestore).doc(id), record));
+    return plan.results;
   });
-  await batch.commit();
 }

@@ -1,0 +1,27 @@
+const MINUTES_PER_HOUR = 60;
+const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+const DURATION_PATTERN =
+  /^(?:(\d{1,3}(?:\.\d+)?)d(?:ays?)?)?(?:(\d{1,3}(?:\.\d+)?)h(?:(?:ou)?rs?)?)?(?:(\d{1,5})(?:m(?:in(?:ute)?s?)?)?)?$/;
+
+/** Parses text such as "90", "1.5 hours" or "2 hr 30 min". A number without a unit is minutes. */
+export function parseDurationMinutes(text: string): number | null {
+  const compactText = text
+    .trim()
+    .toLowerCase()
+    .replace(/\s+/g, ' ')
+    .replace(/ ?([a-z]+) ?/g, '$1');
+  const [, days = 0, hours = 0, minutes = 0] = DURATION_PATTERN.exec(compactText) ?? [];
+  const totalMinutes = Number(days) * MINUTES_PER_DAY + Number(hours) * MINUTES_PER_HOUR + Number(minutes);
+  return Math.round(totalMinutes) || null;
+}
+
+/** The inverse of `parseDurationMinutes`. It does not round. */
+export function formatExactDuration(durationMinutes: number): string {
+  const days = Math.floor(durationMinutes / MINUTES_PER_DAY);
+  const parts = [
+    { count: days, unit: days === 1 ? 'day' : 'days' },
+    { count: Math.floor((durationMinutes % MINUTES_PER_DAY) / MINUTES_PER_HOUR), unit: 'hr' },
+    { count: durationMinutes % MINUTES_PER_HOUR, unit: 'min' },
+  ];
+  return parts.flatMap(({ count, unit }) => (count > 0 ? `${count} ${unit}` : [])).join(' ');
+}

@@ -1,0 +1,26 @@
+import type { Place } from '@fantail/domain';
+import type { FunctionContext } from '../common/FunctionContext';
+import { readPlace } from './catalogDocuments';
+
+/** Reads a place and its articles from one snapshot of the database, without locks. */
+const READ_ONLY_OPTIONS = { readOnly: true } as const;
+
+export function getLatestPlace(
+  { firestore }: FunctionContext,
+  { placeId }: { placeId: string },
+): Promise<{ place: Place | null }> {
+  return firestore.runTransaction(
+    async (transaction) => ({ place: await readPlace(firestore, transaction, placeId) }),
+    READ_ONLY_OPTIONS,
+  );
+}
+
+export function listDraftPlaces({ firestore }: FunctionContext): Promise<{ places: Place[] }> {
+  return firestore.runTransaction(async (transaction) => {
+    const { docs } = await transaction.get(
+      firestore.collection('places').where('status', '==', 'draft').select(),
+    );
+    const places = await Promise.all(docs.map(({ id }) => readPlace(firestore, transaction, id)));
+    return { places: places.filter((place) => place !== null) };
+  }, READ_ONLY_OPTIONS);
+}
