@@ -61,10 +61,6 @@ export function useContributeForm(place: Place, draft: PostDraft, kind?: PostKin
       message: connectivity.store.getState().isOnline
         ? 'Thanks for sharing!'
         : 'Saved. It will send when you have signal.',
-      action: {
-        label: 'View',
-        onPress: () => navigation.navigate('CommunityPosts', { placeId: place.id }, { pop: true }),
-      },
     });
   }
 
