@@ -40,6 +40,16 @@ export const SCENARIOS: ScenariosByName = {
     await driver.pressControl('Start trip');
     await driver.waitForText('Your private link');
     await driver.captureScreen('trip-started');
+    await driver.pressControl('Past trips');
+    await driver.captureScreen('past-trips-empty');
+    await driver.pressControl('Back');
+    await driver.pressControl('Manage trip');
+    await driver.pressControl('Replace link');
+    await driver.captureScreen('trip-replace-link');
+    await driver.pressControl('Cancel');
+    await driver.pressControl('Manage trip');
+    await driver.pressControl('Rename trip');
+    await driver.captureScreen('trip-rename');
   },
 
   async active(driver) {
@@ -66,6 +76,8 @@ export const SCENARIOS: ScenariosByName = {
     await driver.captureScreen('past-trips');
     await driver.pressControl('Summer in the south', 'link');
     await driver.captureScreen('past-trip');
+    await driver.pressControl('Delete trip');
+    await driver.captureScreen('past-trip-delete');
   },
 
   async update(driver) {

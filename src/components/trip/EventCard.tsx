@@ -16,12 +16,21 @@ interface EventCardProps extends PropsWithChildren {
   place: { id: string; name: string } | null | undefined;
   /** An image that fills its parent. */
   photo: ReactNode;
+  hasOptions?: boolean;
   accessibilityHint: string;
   onPress: (() => void) | undefined;
 }
 
 /** One event of a feed. `children` are outside the pressable area. */
-export function EventCard({ event, place, photo, accessibilityHint, onPress, children }: EventCardProps) {
+export function EventCard({
+  event,
+  place,
+  photo,
+  hasOptions,
+  accessibilityHint,
+  onPress,
+  children,
+}: EventCardProps) {
   const styles = useStyles();
   const catalogPlace = usePlace(place?.id);
   const now = useCurrentTime();
@@ -31,9 +40,12 @@ export function EventCard({ event, place, photo, accessibilityHint, onPress, chi
     <View style={styles.content}>
       <View style={styles.summary}>
         <View style={styles.text}>
-          <AppText variant="secondary" color="textSecondary">
-            {formatEventTime(event.occurredAt, now)}
-          </AppText>
+          <View style={styles.timeRow}>
+            <AppText variant="secondary" color="textSecondary">
+              {formatEventTime(event.occurredAt, now)}
+            </AppText>
+            {hasOptions && <Icon name="ellipsis-horizontal" size={16} color="textSecondary" />}
+          </View>
           <AppText variant={isCheckOff ? 'item' : 'body'}>
             {isCheckOff
               ? `Checked off ${event.text ?? place?.name ?? 'a place that has left the guide'}`
@@ -90,6 +102,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   content: { gap: 10, padding: SPACING.gap },
   summary: { flexDirection: 'row', gap: 10 },
   text: { flex: 1, justifyContent: 'center', gap: 2 },
+  timeRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
   photo: {
     aspectRatio: 3 / 2,
     alignItems: 'center',

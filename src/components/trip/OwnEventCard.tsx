@@ -27,6 +27,7 @@ export function OwnEventCard({ item: { event, unsentEvent }, onPress }: OwnEvent
       event={event}
       place={place}
       photo={renderPhoto()}
+      hasOptions
       accessibilityHint="Shows options"
       onPress={onPress}
     >

@@ -33,7 +33,6 @@ export function createEventWriteHandler(
       if (photo) await uploadPhotos(mediaStore, [photo], assertActive);
       assertActive();
       const outcome = await sendTripEvent(core, uid, event);
-      if (outcome === 'denied') throw new RejectionError('Your account didn’t accept this change');
       if (outcome === 'tripDeleted' && !event.isRemoved)
         throw new RejectionError('Its trip has been deleted');
     },

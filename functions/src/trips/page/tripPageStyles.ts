@@ -59,7 +59,7 @@ main { align-items: start; }
 .summary { color: var(--text-secondary); font-size: 0.9375rem; }
 
 .trip-start { margin-top: 8px; padding: 24px 20px; border-radius: 20px; background: var(--primary-tint); text-align: center; }
-.trip-start:first-child { margin-top: 0; padding-block: 48px; }
+.trip-start:first-child { margin-top: 0; }
 .trip-start h2 { margin-bottom: 4px; color: var(--primary-text); }
 .disclaimer { padding: 12px 4px 0; color: var(--text-secondary); font-size: 0.875rem; }
 .disclaimer h2 { margin-bottom: 2px; color: var(--text); font-size: 0.9375rem; letter-spacing: 0; }
@@ -70,10 +70,10 @@ main { align-items: start; }
 }
 @media (min-width: 960px) {
   body { max-width: 1100px; padding: 0 28px; }
-  main { grid-template-columns: 380px minmax(0, 1fr); gap: 24px 28px; }
-  .hero { grid-column: 1 / -1; min-height: 360px; padding: 24px 32px 28px; font-size: 1.125rem; }
-  .hero h1 { font-size: 2.75rem; }
-  .day:first-child h2 { margin-top: 0; }
+  main { grid-template: auto 1fr / minmax(0, 1fr) 380px; column-gap: 28px; }
+  .overview { grid-area: 1 / 2 / 3; }
+  .hero { min-height: 420px; padding: 22px 28px 26px; font-size: 1.125rem; }
+  .hero h1 { font-size: 2.5rem; }
 }
 @media (min-width: 960px) and (min-height: 760px) {
   .overview { position: sticky; top: 16px; }
