@@ -45,7 +45,7 @@ export function CarCompass({ spot }: { spot: CarSpot }) {
 
   function getCompassHint(): string | null {
     if (isCompassMissing) return 'No compass reading. Face north to follow the arrow.';
-    return heading?.isCalibrated === false ? 'Move your phone in a figure 8 to steady the compass.' : null;
+    return heading?.isCalibrated === false ? 'Compass unsteady. Move your phone in a figure 8.' : null;
   }
 
   const { bearingDegrees, headline, caption } = getGuidance();
@@ -85,7 +85,7 @@ export function CarCompass({ spot }: { spot: CarSpot }) {
       {needsAccess && (
         <Button
           label="Turn on location"
-          variant="tinted"
+          style={styles.button}
           onPress={() =>
             access === 'undetermined' ? void requestAccess().catch(showError) : openSettings(access)
           }
@@ -98,5 +98,6 @@ export function CarCompass({ spot }: { spot: CarSpot }) {
 const styles = StyleSheet.create({
   card: { gap: 8, paddingVertical: SPACING.section },
   distance: { fontSize: 38, lineHeight: 46 },
+  button: { marginTop: 4 },
   hint: { opacity: 0.8 },
 });

@@ -1,4 +1,5 @@
 import { useController, type Control } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { MAX_CAR_NOTE_LENGTH, type CarSpotDetails } from '../../services/carSpot/carSpotSchemas';
 import { FormTextField } from '../common/FormTextField';
 import { PhotoField } from '../photos/PhotoField';
@@ -14,7 +15,10 @@ export function CarSpotFields({ control }: { control: Control<CarSpotDetails> })
         placeholder="Far end, by the track sign"
         hint="Your spot never leaves this phone."
         characterLimit={MAX_CAR_NOTE_LENGTH}
+        multiline
         returnKeyType="done"
+        submitBehavior="blurAndSubmit"
+        style={styles.note}
       />
       <PhotoField
         label="Photo (optional)"
@@ -26,3 +30,5 @@ export function CarSpotFields({ control }: { control: Control<CarSpotDetails> })
     </>
   );
 }
+
+const styles = StyleSheet.create({ note: { minHeight: 68 } });

@@ -1,4 +1,4 @@
-import { ActivityIndicator, Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
+import { ActivityIndicator, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { LIGHT_THEME, SPACING } from '../../constants/theme';
 import type { CarSpotActions } from '../../hooks/carSpot/useCarSpotActions';
 import { useCarSpotForm } from '../../hooks/carSpot/useCarSpotForm';
@@ -55,15 +55,19 @@ export function NewSpotForm({ actions }: { actions: CarSpotActions }) {
         <AppText color="onAccent" isCentered>
           {isLocating
             ? 'Stay by the car. Without signal, GPS can take half a minute.'
-            : 'Save the spot, and an arrow will lead you back to it.'}
+            : 'Save the spot. We’ll point the way back.'}
         </AppText>
       </GradientCard>
-      {!isLocating && <CarSpotFields control={control} />}
+      <View aria-hidden={isLocating} style={[styles.fields, isLocating && styles.lockedFields]}>
+        <CarSpotFields control={control} />
+      </View>
     </FormContent>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: 2, padding: SPACING.section },
+  fields: { gap: SPACING.gutter },
+  lockedFields: { opacity: 0.4, pointerEvents: 'none' },
   title: { marginTop: 8 },
 });

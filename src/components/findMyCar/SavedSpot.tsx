@@ -29,7 +29,9 @@ export function SavedSpot({ spot, actions }: SavedSpotProps) {
   useEffect(() => navigation.setParams({ draftNote: undefined }), [navigation]);
 
   return (
-    <ScrollContent>
+    // A new key returns the content to its top, where a failure or a warning is shown.
+    <ScrollContent key={`${spot.savedAt} ${actions.saveFailure}`}>
+      <LocationNotice saveFailure={actions.saveFailure} />
       {isAccuracyPoor(accuracyM) && (
         <Notice
           title={
@@ -47,7 +49,6 @@ export function SavedSpot({ spot, actions }: SavedSpotProps) {
         iconName="walk"
         onPress={() => openDirections({ destination: { name: 'Your car', lat, lng }, mode: 'walking' })}
       />
-      <LocationNotice saveFailure={actions.saveFailure} />
       <ButtonRow>
         <Button
           label={actions.isLocating ? 'Locating…' : 'Save Spot'}

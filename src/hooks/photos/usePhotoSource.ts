@@ -33,6 +33,9 @@ export function usePhotoSource(url: string, size: PhotoSize): PhotoSource {
     queryFn: ({ signal }) => photoCache.loadPhoto(url, size, signal).then(() => true),
     enabled: sizedPhotoId === undefined && !isDiscarded,
     gcTime: 0,
+    // One download for each mount. On a nearly full disk, the photos on screen would otherwise evict each other forever.
+    staleTime: Infinity,
+    refetchOnMount: 'always',
   });
 
   useEffect(() => {

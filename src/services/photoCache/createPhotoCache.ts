@@ -55,6 +55,7 @@ export function createPhotoCache(core: CoreServices): PhotoCache {
       const id = getPhotoId(url, 'full');
       if ((await loadIndex()).get(id)?.packIds.includes(packId)) return;
       await loadPhoto(url, 'full', signal);
+      if (signal.aborted) return;
       await changePhotos((index) => ({
         updatedPhotos: selectPhotosById(index, id).map((photo) => ({
           ...photo,

@@ -29,6 +29,10 @@ interface HostQueue {
   retryTimeMs: number;
 }
 
+interface FetcherServices extends Pick<CoreServices, 'config' | 'device'> {
+  connectivity: Pick<CoreServices['connectivity'], 'assertOnline'>;
+}
+
 type PhotoFetcher = (url: string, signal: AbortSignal) => Promise<Uint8Array>;
 
 /** Wikimedia refuses a request whose User-Agent does not identify the app and a contact. */
@@ -70,11 +74,7 @@ async function waitForRetryTime(queue: HostQueue, signal: AbortSignal): Promise<
 }
 
 /** The returned function rejects with `NetworkError` or one of its subclasses. */
-export function createPhotoFetcher({
-  config,
-  connectivity,
-  device,
-}: Pick<CoreServices, 'config' | 'connectivity' | 'device'>): PhotoFetcher {
+export function createPhotoFetcher({ config, connectivity, device }: FetcherServices): PhotoFetcher {
   const queuesByHost = new Map<string, HostQueue>();
 
   function getHostQueue(url: string): HostQueue {

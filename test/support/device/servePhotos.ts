@@ -1,12 +1,16 @@
 import { createLoopbackFetch } from '../../../dev/fakes/createLoopbackFetch';
 import type { TestPhone } from '../createTestPhone';
 
+export function createWikimediaUrl(name: string, widthPx = 960) {
+  return `https://upload.wikimedia.org/wikipedia/commons/thumb/a/ab/${name}.jpg/${widthPx}px-${name}.jpg`;
+}
+
 export function createPhotoResponse(byteCount = 100_000) {
   return new Response(new Uint8Array(byteCount), { headers: { 'Content-Type': 'image/jpeg' } });
 }
 
 /** Answers the phone's HTTPS requests in process. Returns the mock that creates each response. */
-export function servePhotos({ device }: TestPhone) {
+export function servePhotos({ device }: Pick<TestPhone, 'device'>) {
   const createResponse = jest.fn(async (_url: string, _options: RequestInit) => createPhotoResponse());
   const fetchLoopbackUrl = createLoopbackFetch(device.network.isConnected);
   device.fetchUrl.mockImplementation((url, options) =>

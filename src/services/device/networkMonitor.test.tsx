@@ -1,0 +1,63 @@
+import { waitFor } from '@testing-library/react-native';
+import { AppState, DeviceEventEmitter, NativeModules } from 'react-native';
+import { createNetworkMonitor } from './networkMonitor';
+
+// The test setup replaces the whole library. These tests replace only its native module.
+jest.unmock('@react-native-community/netinfo');
+NativeModules.RNCNetInfo.getCurrentState.mockResolvedValue({
+  type: 'cellular',
+  isConnected: true,
+  details: {},
+});
+const fetchMock = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new Error('Unexpected request'));
+
+async function startMonitor() {
+  const listener = jest.fn();
+  const unsubscribe = createNetworkMonitor().onConnectionChange(listener);
+  await waitFor(() => expect(listener).toHaveBeenCalledWith(true));
+  listener.mockClear();
+  return { listener, unsubscribe };
+}
+
+function emitNetworkState(type: string, isConnected: boolean | null) {
+  DeviceEventEmitter.emit('netInfo.networkStatusDidChange', { type, isConnected, details: null });
+}
+
+test.each([
+  ['none', false, false],
+  ['wifi', true, true],
+  ['unknown', null, true],
+])('reports the network type %s with isConnected %s as %s', async (type, isConnected, expected) => {
+  const { listener } = await startMonitor();
+
+  emitNetworkState(type, isConnected);
+
+  expect(listener).toHaveBeenLastCalledWith(expected);
+});
+
+test('sends no reachability request', async () => {
+  await startMonitor();
+
+  emitNetworkState('wifi', true);
+
+  expect(fetchMock).not.toHaveBeenCalled();
+});
+
+test('reports nothing after it is unsubscribed', async () => {
+  const { listener, unsubscribe } = await startMonitor();
+
+  unsubscribe();
+  emitNetworkState('none', false);
+
+  expect(listener).not.toHaveBeenCalled();
+});
+
+test('reports only the active app state as the foreground', () => {
+  const listener = jest.fn();
+  createNetworkMonitor().onForeground(listener);
+  const emitAppState = jest.mocked(AppState.addEventListener).mock.lastCall?.[1];
+
+  (['inactive', 'background', 'active'] as const).forEach((state) => emitAppState?.(state));
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});
