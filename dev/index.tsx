@@ -1,10 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
-import { getReactNativePersistence } from 'firebase/auth';
 import { Platform } from 'react-native';
 import { App } from '../src/App';
 import { PHONE_VIEWS } from '../src/components/phoneViews';
+import { createAuthPersistence } from '../src/services/auth/createAuthPersistence';
 import { createServices } from '../src/services/createServices';
 import { createDeviceAdapters } from '../src/services/device/createDeviceAdapters';
 import { createDevAppConfig } from './createDevAppConfig';
@@ -25,7 +25,10 @@ const services = createServices({
   },
   crashReporter: consoleCrashReporter,
   device: createDeviceAdapters(),
-  firebase: createEmulatorClient({ host, persistence: getReactNativePersistence(AsyncStorage) }),
+  firebase: createEmulatorClient({
+    host,
+    persistence: createAuthPersistence(AsyncStorage, consoleCrashReporter),
+  }),
   identityProviders: { apple: Platform.OS === 'ios' ? apple : null, google },
   storage: AsyncStorage,
 });

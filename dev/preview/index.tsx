@@ -18,7 +18,7 @@ import { PreviewTileMap } from './PreviewTileMap';
 const device = createPreviewDeviceAdapters();
 
 const services = createServices({
-  config: createDevAppConfig(window.location.hostname),
+  config: { ...createDevAppConfig(window.location.hostname), hasGoogleMapsKey: true },
   crashReporter: consoleCrashReporter,
   device,
   firebase: createEmulatorClient({ host: window.location.hostname, persistence: browserLocalPersistence }),

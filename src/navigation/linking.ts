@@ -11,6 +11,7 @@ export function createLinkingOptions(pagesBaseUrl: string): LinkingOptions<RootS
         Tabs: { screens: { Home: '', Map: 'map', MyList: 'list', Trip: 'trip', Profile: 'profile' } },
         PlaceDetail: 'places/:placeId',
         FindMyCar: 'car',
+        Downloads: 'downloads',
         FollowTrip: 't/:token',
         SignInLink: 'sign-in',
       },

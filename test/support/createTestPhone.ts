@@ -1,5 +1,4 @@
 import { deleteApp } from 'firebase/app';
-import { getReactNativePersistence } from 'firebase/auth';
 import { setLogLevel } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 import { createDevAppConfig } from '../../dev/createDevAppConfig';
@@ -8,18 +7,20 @@ import { DEV_PORTS, LOOPBACK_HOST } from '../../dev/environment';
 import { createFakeIdentityProviders } from '../../dev/fakes/createFakeIdentityProviders';
 import type { TestLogin } from '../../dev/testLogins';
 import type { AppConfig } from '../../src/config/AppConfig';
+import { createAuthPersistence } from '../../src/services/auth/createAuthPersistence';
 import { createServices, type Services } from '../../src/services/createServices';
 import { createInMemoryStorage } from './createInMemoryStorage';
 import { createFakeDeviceAdapters } from './device/createFakeDeviceAdapters';
 import { startTcpProxy } from './startTcpProxy';
 import { waitUntil } from './waitUntil';
 
-/** In the "unreachable" and "stalled" modes the system reports a connection, but no request succeeds. */
+/** Only in the "offline" mode does the system report that there is no connection. */
 const NETWORK_MODES = {
   online: { isConnected: true, proxyMode: 'forward' },
   offline: { isConnected: false, proxyMode: 'reset' },
   unreachable: { isConnected: true, proxyMode: 'reset' },
   stalled: { isConnected: true, proxyMode: 'stall' },
+  unacknowledged: { isConnected: true, proxyMode: 'dropResponses' },
 } as const;
 
 export interface TestPhoneOptions {
@@ -32,8 +33,8 @@ export interface TestPhoneOptions {
 
 export type TestPhone = Awaited<ReturnType<typeof createTestPhone>>;
 
-const cleanupFunctions: (() => Promise<void>)[] = [];
-afterEach(() => Promise.all(cleanupFunctions.splice(0).map((cleanUp) => cleanUp())));
+const activePhones = new Set<{ dispose(): Promise<void> }>();
+afterEach(() => Promise.all([...activePhones].map((phone) => phone.dispose())));
 
 // Firestore logs every cut connection and denied write, which these tests cause on purpose.
 setLogLevel('silent');
@@ -63,7 +64,7 @@ export async function createTestPhone({
   let currentNetworkMode = networkMode;
 
   function startServices(): Services {
-    const persistence = getReactNativePersistence(storage);
+    const persistence = createAuthPersistence(storage, crashReporter);
     return createServices({
       config: { ...createDevAppConfig(LOOPBACK_HOST), ...config },
       crashReporter,
@@ -109,12 +110,13 @@ export async function createTestPhone({
     },
     waitUntilSynced: () =>
       waitUntil(() => expect(phone.services.writeQueues.store.getState().changes).toEqual([]), 60_000),
+    async dispose() {
+      activePhones.delete(phone);
+      await stopServices();
+      Object.values(proxies).forEach((proxy) => proxy.close());
+    },
   };
-
-  cleanupFunctions.push(async () => {
-    await stopServices();
-    Object.values(proxies).forEach((proxy) => proxy.close());
-  });
+  activePhones.add(phone);
 
   if (user) await phone.signIn(user);
   setNetworkMode(networkMode);

@@ -2,21 +2,21 @@ import { once } from 'node:events';
 import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 import { LOOPBACK_HOST } from '../../dev/environment';
 
-/** "reset" destroys every connection. "stall" accepts connections and discards their bytes. */
-export type ProxyMode = 'forward' | 'reset' | 'stall';
+/** "reset" destroys every connection. "stall" discards all bytes, and "dropResponses" only the server's. */
+export type ProxyMode = 'forward' | 'reset' | 'stall' | 'dropResponses';
 
 /** Starts a loopback proxy to `targetPort` that can cut the connection. */
 export async function startTcpProxy(targetPort: number) {
   const sockets = new Set<Socket>();
   let mode: ProxyMode = 'forward';
 
-  function forwardData(source: Socket, destination: Socket) {
+  function forwardData(source: Socket, destination: Socket, forwardingModes: ProxyMode[]) {
     sockets.add(source);
-    source.on('data', (chunk) => mode === 'forward' && destination.write(chunk));
+    source.on('data', (chunk) => forwardingModes.includes(mode) && destination.write(chunk));
     source.on('error', () => destination.destroy());
     source.on('close', () => {
       sockets.delete(source);
-      if (mode !== 'stall') destination.end();
+      if (forwardingModes.includes(mode)) destination.end();
     });
   }
 
@@ -27,15 +27,15 @@ export async function startTcpProxy(targetPort: number) {
   const server = createServer((client) => {
     if (mode === 'reset') return void client.resetAndDestroy();
     const upstream = connect(targetPort, LOOPBACK_HOST);
-    forwardData(client, upstream);
-    forwardData(upstream, client);
+    forwardData(client, upstream, ['forward', 'dropResponses']);
+    forwardData(upstream, client, ['forward']);
   });
   await once(server.listen(0, LOOPBACK_HOST), 'listening');
 
   return {
     port: (server.address() as AddressInfo).port,
     setMode(nextMode: ProxyMode) {
-      if (nextMode !== mode && nextMode !== 'stall') destroySockets();
+      if (nextMode !== mode && ['forward', 'reset'].includes(nextMode)) destroySockets();
       mode = nextMode;
     },
     close() {
