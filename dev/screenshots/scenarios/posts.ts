@@ -103,8 +103,8 @@ export const SCENARIOS: ScenariosByName = {
     await driver.signIn();
     await driver.scrollToText('From travellers');
     await driver.captureScreen('home-recent-posts');
-    await driver.pressControl(/^Mere at Wharariki/, 'link');
-    await capturePosts(driver, 'Community Posts', 'posts');
+    await driver.openApp(`/places/${PLACE_ID}`);
+    await capturePosts(driver, 'Wild, windy', 'posts');
     await driver.pressControl('See all posts');
     await driver.captureScreen('posts-all');
     await driver.pressControl(`Options for the post by ${LONG_NAME}`);

@@ -1,11 +1,11 @@
 import type { PendingPhoto } from '@fantail/domain';
 import type { DeviceAdapters } from '../device/DeviceAdapters';
+import { UPLOAD_TIMEOUT_MS } from '../device/FileStore';
 import { RejectionError } from '../errors';
 import { REQUEST_TIMEOUT_MS } from '../network/runWithTimeout';
 import { TransferError, type MediaStore } from './createMediaStore';
 
 const RETRY_DELAYS_MS = [500, 1000, 2000];
-const UPLOAD_TIMEOUT_MS = 120_000;
 
 /** Assigns the photo at `path` its random key. Keep the result, so that every attempt uses the same key. */
 export function createPendingPhoto(device: Pick<DeviceAdapters, 'createUuid'>, path: string): PendingPhoto {

@@ -1,0 +1,133 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { admin, readDocument } from '../support/admin';
+import { createSourcePhoto } from '../support/device/createFakePhotoProvider';
+import { interceptUploads } from '../support/interceptUploads';
+import { createUniqueText, renderPlaceSignedIn, seedUniquePost, writeTip } from '../support/postActions';
+import { readUserPosts } from '../support/readUserPosts';
+import { renderApp } from '../support/renderApp';
+import { fillField, openPlace, pressControl } from '../support/userActions';
+
+async function addTwoPhotos(phone: Awaited<ReturnType<typeof renderApp>>) {
+  phone.device.photos.pickPhotos.mockResolvedValueOnce([createSourcePhoto(), createSourcePhoto()]);
+  await pressControl('Add yours');
+  await pressControl('Photo', 'radio');
+  await pressControl('Gallery');
+  await screen.findByLabelText('Remove photo 2');
+}
+
+async function reportAsNewUser(slug: string, authorName: string) {
+  const { phone } = await renderPlaceSignedIn(slug);
+  await pressControl(`Options for the post by ${authorName}`);
+  await pressControl('Report');
+  await pressControl('Spam or advertising', 'radio');
+  await pressControl('Send report');
+  await screen.findByText(/^Thanks for telling us/);
+  await phone.waitUntilSynced();
+  screen.unmount();
+}
+
+test('shows a validation error for a tip of 5 characters and sends nothing', async () => {
+  const { phone, user } = await renderPlaceSignedIn('rere-falls');
+  await writeTip('Great');
+
+  await pressControl('Post');
+
+  expect(await screen.findByText('Write at least 10 characters')).toBeOnTheScreen();
+  expect(await phone.services.posts.queue.loadEntries(user.uid)).toEqual([]);
+  expect(await readUserPosts(user.uid)).toEqual([]);
+});
+
+test('shows a photo post to another user, whose phone downloads both photos', async () => {
+  const caption = createUniqueText('Dawn on day');
+  const author = await renderPlaceSignedIn('east-cape');
+  await addTwoPhotos(author.phone);
+  await fillField('Caption (optional)', caption);
+  const expectedPhotos = await Promise.all(
+    author.phone.device.photos.encodeJpeg.mock.results.map(({ value }) => value),
+  );
+
+  await pressControl('Post');
+  await screen.findByText('Thanks for sharing!');
+  await author.phone.waitUntilSynced();
+  screen.unmount();
+  const { fileStore } = (await renderPlaceSignedIn('east-cape')).phone.device;
+
+  expect(await screen.findByText(caption)).toBeOnTheScreen();
+  expect(expectedPhotos).toHaveLength(2);
+  await waitFor(() =>
+    expect([...fileStore.bytesByPath.values()].map(String)).toEqual(
+      expect.arrayContaining(expectedPhotos.map(String)),
+    ),
+  );
+});
+
+test('hides a post that three users report, and tells its author why', async () => {
+  const { post: otherPost } = await seedUniquePost('wainui-beach');
+  const { author, post } = await seedUniquePost('wainui-beach');
+
+  for (let index = 0; index < 3; index++) await reportAsNewUser('wainui-beach', author.displayName);
+
+  await renderPlaceSignedIn('wainui-beach');
+  await pressControl('See all posts');
+  expect(await screen.findByText(otherPost.text)).toBeOnTheScreen();
+  expect(screen.queryByText(post.text)).not.toBeOnTheScreen();
+  expect(await readDocument(`posts/${post.id}`)).toMatchObject({ status: 'hidden', reportCount: 3 });
+  screen.unmount();
+  await renderApp({ user: author });
+  await openPlace('wainui-beach');
+  expect(await screen.findByText(/reported this post as spam or advertising/)).toBeOnTheScreen();
+}, 180_000);
+
+test('marks a post "Sending…" on Place Detail until the server accepts it', async () => {
+  const { phone, user } = await renderPlaceSignedIn('rere-falls');
+  phone.setNetworkMode('offline');
+  await writeTip('Bring a boogie board');
+
+  await pressControl('Post');
+  await screen.findByText('Sending…');
+  phone.setNetworkMode('online');
+
+  await waitFor(() => expect(screen.queryByText('Sending…')).not.toBeOnTheScreen());
+  expect(await readUserPosts(user.uid)).toMatchObject([{ text: 'Bring a boogie board', status: 'visible' }]);
+});
+
+test('marks a post "Failed — retry" after three upload retries, and sends it on Retry', async () => {
+  const { phone, user } = await renderPlaceSignedIn('rere-falls');
+  interceptUploads(phone, ['fail', 'fail', 'fail', 'fail']);
+  await addTwoPhotos(phone);
+  await pressControl('Post');
+  await screen.findByText('Failed — retry');
+
+  await pressControl('Retry');
+  await phone.waitUntilSynced();
+
+  expect(await readUserPosts(user.uid)).toMatchObject([{ kind: 'photo', photoKeys: { length: 2 } }]);
+});
+
+test('keeps the 21st post of an hour on the phone until it is discarded', async () => {
+  const { phone, user } = await renderPlaceSignedIn('rere-falls');
+  await admin.firestore.doc(`rateLimits/posts_${user.uid}`).set({ usageTimesMs: Array(20).fill(Date.now()) });
+  await writeTip('One tip too many');
+  await pressControl('Post');
+  await screen.findByText('Slow down — try again later');
+  expect(screen.getByText('One tip too many')).toBeOnTheScreen();
+
+  await pressControl('Discard');
+  await pressControl('Delete post');
+  await phone.waitUntilSynced();
+
+  expect(screen.queryByText('One tip too many')).not.toBeOnTheScreen();
+});
+
+test('requires stars for a recommendation', async () => {
+  const { user } = await renderPlaceSignedIn('rere-falls');
+  await pressControl('Recommend');
+  await fillField('Your review', 'The rockslide is great fun');
+  await pressControl('Post');
+  await screen.findByText('Choose 1 to 5 stars');
+
+  await pressControl('4 stars', 'radio');
+  await pressControl('Post');
+
+  await waitFor(async () => expect(await readUserPosts(user.uid)).toMatchObject([{ rating: 4 }]));
+});
