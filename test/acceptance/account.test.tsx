@@ -1,0 +1,275 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { readEmailLinks, readLatestEmailLink } from '../../dev/seed/readEmailLinks';
+import { seedListItems } from '../../dev/seed/seedListItems';
+import { EMAIL_LINK_REQUEST_QUERY } from '../../src/services/accounts/emailLinkRequest';
+import { admin, createTestUser, readCollection, readDocument } from '../support/admin';
+import type { TestPhone } from '../support/createTestPhone';
+import {
+  createEmailAddress,
+  getCodeFromBrowser,
+  getLinkPageUrl,
+  requestEmailLink,
+} from '../support/emailLinks';
+import { stubResponse } from '../support/stubResponse';
+import { renderApp, restartApp } from '../support/renderApp';
+import { fillField, openTab, pressControl } from '../support/userActions';
+
+/** Opens Sign in with a pending action, whose result is "0 of 13 done". */
+async function renderSignIn() {
+  const phone = await renderApp();
+  await openTab('My List');
+  await pressControl('Add all 13 national parks');
+  return phone;
+}
+
+async function renderInbox() {
+  const phone = await renderSignIn();
+  const email = createEmailAddress();
+  await fillField('Email address', ` ${email.toUpperCase()} `);
+  await pressControl('Email me a link');
+  await screen.findByText('Check your inbox');
+  return { phone, email, ...(await readLatestEmailLink(email)) };
+}
+
+function openLink(oobCode: string) {
+  jest.mocked(Linking.addEventListener).mock.lastCall?.[1]({ url: `fantail://sign-in?oobCode=${oobCode}` });
+}
+
+async function submitLinkOrCode(text: string) {
+  await fillField('Link or code', text);
+  await pressControl('Sign in');
+}
+
+function endCooldown(phone: TestPhone, email: string) {
+  return phone.services.queryStore.saveValue(EMAIL_LINK_REQUEST_QUERY, {
+    email,
+    sentAt: '2020-01-01T00:00:00.000Z',
+  });
+}
+
+describe('provider sign-in', () => {
+  test('shows progress on the pressed button', async () => {
+    const phone = await renderSignIn();
+    phone.selectLogin.mockReturnValue(new Promise(() => undefined));
+
+    await pressControl('Continue with Apple');
+
+    expect(await screen.findByRole('button', { name: 'Continue with Apple', busy: true })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Continue with Google' })).toBeDisabled();
+  });
+
+  test('keeps the pending action while the server is unreachable', async () => {
+    const phone = await renderSignIn();
+    phone.selectLogin.mockResolvedValue(await createTestUser());
+    phone.setNetworkMode('unreachable');
+
+    await pressControl('Continue with Google');
+    await screen.findByText(/Can’t reach Fantail/);
+    phone.setNetworkMode('online');
+    await pressControl('Continue with Google');
+
+    expect(await screen.findByText('0 of 13 done')).toBeOnTheScreen();
+  });
+
+  test('keeps the pending action after a refusal', async () => {
+    const phone = await renderSignIn();
+    const disabledUser = await createTestUser();
+    await admin.auth.updateUser(disabledUser.uid, { disabled: true });
+    phone.selectLogin.mockResolvedValueOnce(disabledUser).mockResolvedValue(await createTestUser());
+
+    await pressControl('Continue with Google');
+    await screen.findByText(/This account has been disabled/);
+    await pressControl('Continue with Apple');
+
+    expect(await screen.findByText('0 of 13 done')).toBeOnTheScreen();
+  });
+
+  test('clears the pending action when Sign in is closed', async () => {
+    const { storage } = await renderSignIn();
+    await waitFor(() => expect(storage.values.has('device/pendingAction')).toBe(true));
+
+    await pressControl('Close');
+
+    await waitFor(() => expect(storage.values.has('device/pendingAction')).toBe(false));
+  });
+});
+
+describe('an e-mail link on the same phone', () => {
+  test('signs in on a warm start and completes the pending action', async () => {
+    const { oobCode } = await renderInbox();
+
+    openLink(oobCode);
+
+    expect(await screen.findByText('0 of 13 done')).toBeOnTheScreen();
+  });
+
+  test('signs in on a cold start and completes the pending action', async () => {
+    const { phone, email } = await renderInbox();
+    jest.mocked(Linking.getInitialURL).mockResolvedValueOnce(await getLinkPageUrl(email));
+
+    await restartApp(phone);
+    await openTab('My List');
+
+    expect(await screen.findByText('0 of 13 done')).toBeOnTheScreen();
+  });
+
+  test('signs in when pasted', async () => {
+    const { oobLink } = await renderInbox();
+
+    await submitLinkOrCode(` <${oobLink}>\n`);
+
+    expect(await screen.findByText('0 of 13 done')).toBeOnTheScreen();
+  });
+
+  test('can be retried after it was opened offline', async () => {
+    const { phone, oobCode } = await renderInbox();
+    phone.setNetworkMode('offline');
+
+    openLink(oobCode);
+    await screen.findByText(/Can’t reach Fantail/);
+    phone.setNetworkMode('online');
+    await pressControl('Sign in');
+
+    expect(await screen.findByText('0 of 13 done')).toBeOnTheScreen();
+  });
+
+  test('offers a new link in place of a used one', async () => {
+    const { phone, email, oobCode } = await renderInbox();
+    await getCodeFromBrowser(email);
+    await endCooldown(phone, email);
+
+    openLink(oobCode);
+    await screen.findByText('This link has already been used');
+    await pressControl('Send a new link');
+
+    expect(await screen.findByText('Check your inbox')).toBeOnTheScreen();
+    expect(await readEmailLinks(email)).toHaveLength(1);
+  });
+
+  test('says that it has expired', async () => {
+    const { oobCode } = await renderInbox();
+    stubResponse('accounts:signInWithEmailLink', 400, { error: { message: 'EXPIRED_OOB_CODE' } });
+
+    openLink(oobCode);
+
+    expect(await screen.findByText('This link has expired')).toBeOnTheScreen();
+  });
+
+  test('is not sent again during the cooldown', async () => {
+    const { email } = await renderInbox();
+
+    await pressControl('Use a different address');
+    await pressControl('Email me a link');
+
+    expect(await screen.findByRole('button', { name: /Send a new link in \d+ s/ })).toBeDisabled();
+    expect(await readEmailLinks(email)).toHaveLength(1);
+  });
+
+  test('is sent again after the cooldown', async () => {
+    const { phone, email } = await renderInbox();
+    await endCooldown(phone, email);
+
+    await pressControl('Send a new link');
+
+    expect(await screen.findByText('New link sent')).toBeOnTheScreen();
+    expect(await readEmailLinks(email)).toHaveLength(2);
+  });
+
+  test('does not replace a signed-in account', async () => {
+    await renderApp({ user: await createTestUser() });
+
+    openLink((await requestEmailLink(createEmailAddress())).oobCode);
+
+    expect(await screen.findByText('You’re already signed in')).toBeOnTheScreen();
+  });
+});
+
+describe('an e-mail link on another device', () => {
+  test('gives a code that signs in and completes the pending action', async () => {
+    const { email } = await renderInbox();
+
+    await submitLinkOrCode(await getCodeFromBrowser(email));
+
+    expect(await screen.findByText('0 of 13 done')).toBeOnTheScreen();
+  });
+
+  test('gives a code that can be entered after a restart', async () => {
+    const { phone, email } = await renderInbox();
+    await restartApp(phone);
+
+    await openTab('Profile');
+    await pressControl('Sign in');
+    await pressControl('I have a link or code');
+    await submitLinkOrCode(await getCodeFromBrowser(email));
+
+    expect(await screen.findByRole('heading', { name: 'Traveller' })).toBeOnTheScreen();
+    expect(screen.getByText(email)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['1234', /type all 8 digits/],
+    ['1234 5678', /That code isn’t right/],
+  ])('explains the refused code %j and keeps the text', async (code, expectedMessage) => {
+    await renderInbox();
+
+    await submitLinkOrCode(code);
+
+    expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Link or code')).toHaveDisplayValue(code);
+  });
+
+  test('asks for the address when that device has the app', async () => {
+    const email = createEmailAddress();
+    await renderSignIn();
+
+    openLink((await requestEmailLink(email)).oobCode);
+    await screen.findByText('Finish signing in');
+    await fillField('Email address', email);
+    await pressControl('Sign in');
+
+    expect(await screen.findByText('0 of 13 done')).toBeOnTheScreen();
+  });
+});
+
+describe('account deletion', () => {
+  async function renderDeletion() {
+    const user = await createTestUser();
+    await seedListItems(admin, user.uid, ['piha']);
+    const phone = await renderApp({ user });
+    await openTab('Profile');
+    await screen.findByLabelText('Still to do: 1');
+    await pressControl('Delete account');
+    return { phone, uid: user.uid };
+  }
+
+  async function confirmDeletion() {
+    await pressControl('Delete my account');
+    await pressControl('Delete everything');
+  }
+
+  test('removes the account from the server and the phone', async () => {
+    const { phone, uid } = await renderDeletion();
+
+    await confirmDeletion();
+
+    expect(await screen.findByText('Make Fantail yours')).toBeOnTheScreen();
+    await expect(admin.auth.getUser(uid)).rejects.toMatchObject({ code: 'auth/user-not-found' });
+    expect(await readCollection(`users/${uid}/listItems`)).toEqual([]);
+    expect(JSON.stringify([...phone.storage.values])).not.toContain(uid);
+    expect(phone.crashReporter.recordError).not.toHaveBeenCalled();
+  });
+
+  test('shows a failure and can be repeated', async () => {
+    const { phone, uid } = await renderDeletion();
+    phone.setNetworkMode('unreachable');
+
+    await confirmDeletion();
+    await screen.findByText('Deleting didn’t finish');
+    phone.setNetworkMode('online');
+    await confirmDeletion();
+
+    expect(await screen.findByText('Your account has been deleted')).toBeOnTheScreen();
+    expect(await readDocument(`users/${uid}`)).toBeUndefined();
+  });
+});

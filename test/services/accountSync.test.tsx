@@ -1,0 +1,199 @@
+import { createPlaceTarget } from '@fantail/domain';
+import { randomUUID } from 'node:crypto';
+import { createFakeCredential } from '../../dev/fakes/createFakeIdentityProviders';
+import { getPlace } from '../../dev/seed/getPlace';
+import type { TestLogin } from '../../dev/testLogins';
+import { getProfileQuery } from '../../src/services/accounts/profileQuery';
+import { admin, createTestUser, readCollection, readDocument } from '../support/admin';
+import { createTestPhone, type TestPhone } from '../support/createTestPhone';
+import { createEmailAddress } from '../support/emailLinks';
+import { restoreFetch, stubResponse } from '../support/stubResponse';
+import { waitUntil } from '../support/waitUntil';
+
+function createNewLogin(displayName: string): TestLogin {
+  return { uid: randomUUID(), displayName, email: createEmailAddress(), role: 'traveller' };
+}
+
+function createAppleIdentity(login: TestLogin, displayName: string | null = null) {
+  return {
+    credential: createFakeCredential(login, 'apple.com'),
+    displayName,
+    authorizationCode: 'apple-code',
+  };
+}
+
+function loadProfile({ services }: TestPhone) {
+  return services.queryStore.loadValue(getProfileQuery(services.session.requireUid()));
+}
+
+async function createSyncedPhone(user: TestLogin) {
+  const phone = await createTestPhone({ user });
+  await waitUntil(async () => expect(await loadProfile(phone)).not.toBeNull());
+  return phone;
+}
+
+function listUserKeys({ storage, device }: TestPhone, uid: string) {
+  return [...storage.values.keys(), ...device.fileStore.bytesByPath.keys()].filter((key) =>
+    key.includes(uid),
+  );
+}
+
+describe('a first sign-in', () => {
+  test('creates the profile by itself after the first call fails', async () => {
+    const handleCall = stubResponse('/createProfile', 503, {});
+    const phone = await createTestPhone();
+    phone.selectLogin.mockResolvedValue(createNewLogin('Hemi Walker'));
+
+    await phone.services.accounts.signInWithProvider(phone.services.identityProviders.google);
+    await waitUntil(() => expect(handleCall).toHaveBeenCalled());
+    restoreFetch();
+
+    await waitUntil(async () =>
+      expect(await loadProfile(phone)).toMatchObject({ displayName: 'Hemi Walker' }),
+    );
+  });
+
+  test('keeps the name that Apple provides once, across a failed attempt and a restart', async () => {
+    const login = createNewLogin('');
+    const requestIdentity = jest
+      .fn()
+      .mockResolvedValueOnce(createAppleIdentity(login, 'Hemi Walker'))
+      .mockResolvedValue(createAppleIdentity(login));
+    const phone = await createTestPhone({ networkMode: 'unreachable' });
+
+    await expect(phone.services.accounts.signInWithProvider({ requestIdentity })).rejects.toThrow(
+      'network-request-failed',
+    );
+    phone.setNetworkMode('online');
+    await phone.restartServices();
+    await phone.services.accounts.signInWithProvider({ requestIdentity });
+
+    await waitUntil(async () =>
+      expect(await loadProfile(phone)).toMatchObject({ displayName: 'Hemi Walker' }),
+    );
+  });
+
+  test('explains an exhausted e-mail quota', async () => {
+    const { services } = await createTestPhone();
+    stubResponse('accounts:sendOobCode', 400, {
+      error: { message: 'QUOTA_EXCEEDED : Exceeded daily quota' },
+    });
+
+    await expect(services.accounts.sendEmailLink(createEmailAddress())).rejects.toThrow(
+      'any more sign-in emails today',
+    );
+  });
+});
+
+test('refreshes the ID token when the stored role changes', async () => {
+  const user = await createTestUser();
+  const { auth } = (await createSyncedPhone(user)).services.firebase;
+
+  await admin.auth.setCustomUserClaims(user.uid, { role: 'editor' });
+  await admin.firestore.doc(`users/${user.uid}`).update({ role: 'editor' });
+
+  await waitUntil(async () =>
+    expect((await auth.currentUser?.getIdTokenResult())?.claims.role).toBe('editor'),
+  );
+});
+
+test('queues only the latest of two offline name changes', async () => {
+  const phone = await createSyncedPhone(await createTestUser());
+  phone.setNetworkMode('offline');
+
+  await phone.services.accounts.setDisplayName('Hemi');
+  await phone.services.accounts.setDisplayName('Hēmi');
+
+  expect(phone.services.writeQueues.store.getState().changes).toMatchObject([
+    { description: 'Change your name to Hēmi' },
+  ]);
+});
+
+describe('deletion', () => {
+  test('is not undone by a second phone’s queue, and clears that phone', async () => {
+    const user = await createTestUser();
+    const [firstPhone, secondPhone] = [await createSyncedPhone(user), await createSyncedPhone(user)];
+    secondPhone.setNetworkMode('offline');
+    await secondPhone.services.list.addItems([createPlaceTarget(getPlace('piha'))]);
+    await secondPhone.services.accounts.setDisplayName('Hemi');
+    await secondPhone.device.fileStore.writeText(`users/${user.uid}/avatar/photo.jpg`, 'photo');
+    await secondPhone.services.accounts.setAvatar(`users/${user.uid}/avatar/photo.jpg`);
+
+    await firstPhone.services.accounts.deleteAccount();
+    secondPhone.setNetworkMode('online');
+
+    await waitUntil(() => expect(listUserKeys(secondPhone, user.uid)).toEqual([]));
+    expect(secondPhone.services.session.store.getState().uid).toBeNull();
+    expect(await readDocument(`users/${user.uid}`)).toBeUndefined();
+    expect(await readCollection(`users/${user.uid}/listItems`)).toEqual([]);
+  });
+
+  test('keeps another account’s unsent changes on the same phone', async () => {
+    const phone = await createSyncedPhone(await createTestUser());
+    phone.setNetworkMode('offline');
+    await phone.services.accounts.setDisplayName('Hemi');
+    await phone.services.session.signOut();
+    phone.setNetworkMode('online');
+    await phone.signIn(await createTestUser());
+
+    await phone.services.accounts.deleteAccount();
+
+    expect(phone.services.writeQueues.store.getState().changes).toHaveLength(1);
+  });
+
+  test('removes at the next launch the files that it could not remove', async () => {
+    const user = await createTestUser();
+    const phone = await createSyncedPhone(user);
+    await phone.device.fileStore.writeText(`users/${user.uid}/export.json`, '{}');
+    jest
+      .spyOn(phone.device.fileStore, 'deleteDirectory')
+      .mockRejectedValueOnce(new Error('The directory is busy'));
+    await phone.services.accounts.deleteAccount();
+
+    await phone.restartServices();
+
+    await waitUntil(() => expect(listUserKeys(phone, user.uid)).toEqual([]));
+  });
+});
+
+describe('deletion of an Apple account', () => {
+  async function createApplePhone() {
+    const user = await createTestUser();
+    const { services } = await createTestPhone();
+    const requestIdentity = jest.fn().mockResolvedValue(createAppleIdentity(user));
+    services.identityProviders.apple = { requestIdentity };
+    await services.accounts.signInWithProvider({ requestIdentity });
+    await waitUntil(() => services.session.requireUid());
+    return { accounts: services.accounts, requestIdentity, uid: user.uid };
+  }
+
+  test('sends a new authorization code for revocation', async () => {
+    const { accounts } = await createApplePhone();
+    const handleCall = stubResponse('/deleteAccount', 200, { result: {} });
+
+    await accounts.deleteAccount();
+
+    expect(JSON.parse(String(handleCall.mock.lastCall?.[0]?.body)).data.appleAuthorization).toEqual({
+      code: 'apple-code',
+      idToken: expect.any(String),
+    });
+  });
+
+  test('continues when Apple fails', async () => {
+    const { accounts, requestIdentity, uid } = await createApplePhone();
+    requestIdentity.mockRejectedValue(new Error('The authorization attempt failed'));
+
+    await accounts.deleteAccount();
+
+    expect(await readDocument(`users/${uid}`)).toBeUndefined();
+  });
+
+  test('stops when the user cancels Apple’s sheet', async () => {
+    const { accounts, requestIdentity, uid } = await createApplePhone();
+    requestIdentity.mockResolvedValue(null);
+
+    await expect(accounts.deleteAccount()).rejects.toThrow('Nothing has been deleted');
+
+    expect(await readDocument(`users/${uid}`)).toBeDefined();
+  });
+});
