@@ -1,17 +1,17 @@
+import type { NamedCoordinates } from '../catalog';
 import type { ListItem } from '../list';
 import type { RoutePoint } from './RoadNetwork';
-import type { PlanLocation } from './routePlanSettings';
 import type { RouteSegment, RouteTotals } from './routeSegments';
 
 /** A visit of at least this length can be split across days. */
 export const FULL_DAY_VISIT_MINUTES = 600;
 
 /** One place with its To Do items. The coordinates are those of `accessName`, where the route ends. */
-export interface PlanStop extends PlanLocation {
+export interface PlanStop extends NamedCoordinates {
   placeId: string;
   accessName: string;
   visitMinutes: number;
-  items: ListItem[];
+  items: Pick<ListItem, 'activityId' | 'title' | 'note'>[];
 }
 
 export interface PlanWaypoint {

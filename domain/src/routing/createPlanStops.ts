@@ -30,7 +30,7 @@ function getDaytimeMinutes(durationMinutes: number): number {
 }
 
 /** Activities happen during the visit to their place, so the longer of the two times applies. */
-function calculateVisitMinutes(place: Place, items: ListItem[]): number {
+function calculateVisitMinutes(place: Place, items: PlanStop['items']): number {
   const activityMinutes = items
     .filter((item) => item.activityId !== null)
     .map((item) => place.activities.find(({ id }) => id === item.activityId)?.durationMinutes)
@@ -39,12 +39,14 @@ function calculateVisitMinutes(place: Place, items: ListItem[]): number {
   return Math.max(activityMinutes, hasPlaceItem ? getDaytimeMinutes(place.visitDurationMinutes) : 0);
 }
 
-/** Returns one stop for each published place in `items`, in an order that does not depend on theirs. */
+/** Returns one stop for each published place in `items`, in list order. */
 export function createPlanStops(graph: RoadGraph, items: ListItem[], catalog: Catalog): PlanStop[] {
-  const placeIds = [...new Set(items.map((item) => item.placeId))].sort();
+  const placeIds = [...new Set(items.map((item) => item.placeId))];
   const places = placeIds.flatMap((placeId) => catalog.placesById.get(placeId) ?? []);
   return places.map((place) => {
-    const placeItems = items.filter((item) => item.placeId === place.id);
+    const placeItems = items
+      .filter((item) => item.placeId === place.id)
+      .map(({ activityId, title, note }) => ({ activityId, title, note }));
     const { name: accessName, lat, lng } = getRouteDestination(graph, place);
     const travelMinutes = findRoadEnd(graph, place)?.includedTravelMinutes ?? 0;
     const visitMinutes = Math.max(

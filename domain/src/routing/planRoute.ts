@@ -1,3 +1,4 @@
+import type { NamedCoordinates } from '../catalog';
 import { runToCompletion, type Computation } from './Computation';
 import { createItinerary } from './createItinerary';
 import type { RoadGraph } from './createRoadGraph';
@@ -6,7 +7,7 @@ import { findRoadAccess, type RoadAccess } from './findRoadAccess';
 import { findShortestPaths, type ShortestPathTree } from './findShortestPaths';
 import { searchStopOrder } from './optimizeStopOrder';
 import type { PlanStop, RoutePlan } from './RoutePlan';
-import type { PlanLocation, RoutePlanOptions } from './routePlanSettings';
+import type { RoutePlanOptions } from './routePlanSettings';
 import { calculateRouteTotals, type RouteSegment } from './routeSegments';
 import type { OnwardRoute } from './selectOvernightIndex';
 
@@ -29,7 +30,7 @@ function createTerminal(graph: RoadGraph, access: RoadAccess, stop: PlanStop | n
   return { ...access, stop, tree: findShortestPaths(graph, access.node), accessMinutes };
 }
 
-function createEndpoint(graph: RoadGraph, location: PlanLocation): Terminal {
+function createEndpoint(graph: RoadGraph, location: NamedCoordinates): Terminal {
   const access = findRoadAccess(graph, location);
   if (access) return createTerminal(graph, access, null);
   throw new RangeError(
@@ -91,9 +92,13 @@ export function* planRouteInSteps(
   const endLocation = (options.endKind === 'location' && options.end) || options.start;
   const end = options.endKind === 'lastStop' ? null : createEndpoint(graph, endLocation);
 
+  // Sorting makes the plan independent of the list's order, which the user can replace with the plan's.
+  const includedStops = stops
+    .filter(({ placeId }) => !options.excludedPlaceIds.includes(placeId))
+    .sort((first, second) => (first.placeId < second.placeId ? -1 : 1));
   const stopTerminals: Terminal[] = [];
   const unreachableStops: PlanStop[] = [];
-  for (const stop of stops.filter(({ placeId }) => !options.excludedPlaceIds.includes(placeId))) {
+  for (const stop of includedStops) {
     const access = findRoadAccess(graph, stop);
     if (isReachable(start.tree, access)) stopTerminals.push(createTerminal(graph, access, stop));
     else unreachableStops.push(stop);

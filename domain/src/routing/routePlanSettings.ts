@@ -1,4 +1,5 @@
 import { array, number, object, string, type InferType } from 'yup';
+import type { NamedCoordinates } from '../catalog';
 import { calculateDistanceKm, coordinatesSchema, dateField, uuidField, type Coordinates } from '../common';
 import { getRoadNode, type RoadGraph } from './createRoadGraph';
 
@@ -23,19 +24,16 @@ const DOMESTIC_AIRPORT_CITY_NAMES = [
   'Invercargill',
 ];
 
-const planLocationSchema = coordinatesSchema.shape({
-  name: string().required(),
-  placeId: uuidField.nullable(),
-});
+const locationSchema = coordinatesSchema.shape({ name: string().required() });
 
 /** The stored choices from which a plan is derived. A null `start` or `startDate` selects the default. */
 export const routePlanSettingsSchema = object({
-  start: planLocationSchema.nullable().default(null),
+  start: locationSchema.nullable().default(null),
   endKind: string()
     .required()
     .oneOf(['roundTrip', 'lastStop', 'location'] as const),
   /** Set when `endKind` is "location". */
-  end: planLocationSchema.nullable().default(null),
+  end: locationSchema.nullable().default(null),
   startDate: dateField.nullable(),
   drivingHoursPerDay: number().required().min(MIN_DRIVING_HOURS_PER_DAY).max(MAX_DRIVING_HOURS_PER_DAY),
   vehicle: string()
@@ -44,12 +42,11 @@ export const routePlanSettingsSchema = object({
   excludedPlaceIds: array(uuidField).required(),
 });
 
-export type PlanLocation = InferType<typeof planLocationSchema>;
 export type RoutePlanSettings = InferType<typeof routePlanSettingsSchema>;
 
 /** The settings with their defaults filled in. */
 export interface RoutePlanOptions extends RoutePlanSettings {
-  start: PlanLocation;
+  start: NamedCoordinates;
   startDate: string;
 }
 
@@ -63,21 +60,31 @@ export const DEFAULT_ROUTE_PLAN_SETTINGS: RoutePlanSettings = {
   excludedPlaceIds: [],
 };
 
-export function getTownLocation(graph: RoadGraph, name: string): PlanLocation {
+export function getTownLocation(graph: RoadGraph, name: string): NamedCoordinates {
   const { lat, lng } = getRoadNode(graph, name);
-  return { name, lat, lng, placeId: null };
+  return { name, lat, lng };
 }
 
-export function getAirportCities(graph: RoadGraph): PlanLocation[] {
+export function getAirportCities(graph: RoadGraph): NamedCoordinates[] {
   const cityNames = [...INTERNATIONAL_AIRPORT_CITY_NAMES, ...DOMESTIC_AIRPORT_CITY_NAMES];
   return cityNames.map((name) => getTownLocation(graph, name));
 }
 
 /** Returns the international airport city nearest to `stops` in total. Their order has no effect. */
-export function selectDefaultStart(graph: RoadGraph, stops: Coordinates[]): PlanLocation {
+function selectDefaultStart(graph: RoadGraph, stops: Coordinates[]): NamedCoordinates {
   const calculateTotalKm = (city: Coordinates): number =>
     stops.reduce((total, stop) => total + calculateDistanceKm(city, stop), 0);
   return INTERNATIONAL_AIRPORT_CITY_NAMES.map((name) => getTownLocation(graph, name)).reduce(
     (nearest, city) => (calculateTotalKm(city) < calculateTotalKm(nearest) ? city : nearest),
   );
+}
+
+export function resolveRoutePlanOptions(
+  graph: RoadGraph,
+  settings: RoutePlanSettings,
+  stops: Coordinates[],
+  today: string,
+): RoutePlanOptions {
+  const start = settings.start ?? selectDefaultStart(graph, stops);
+  return { ...settings, start, startDate: settings.startDate ?? today };
 }

@@ -1,3 +1,25 @@
-export type PlannerRoutes = { RoutePlan: undefined; Passport: undefined };
+import { PassportScreen } from '../../screens/PassportScreen';
+import { RouteEndpointScreen } from '../../screens/RouteEndpointScreen';
+import { RouteMapScreen } from '../../screens/RouteMapScreen';
+import { RoutePlanScreen } from '../../screens/RoutePlanScreen';
+import { FORM_SCREEN_OPTIONS, Stack } from '../Stack';
 
-export const plannerScreens = <></>;
+export type PlannerRoutes = {
+  RoutePlan: undefined;
+  RouteEndpoint: { endpoint: 'start' | 'end' };
+  RouteMap: undefined;
+  Passport: undefined;
+};
+
+export const plannerScreens = (
+  <>
+    <Stack.Screen name="RoutePlan" getComponent={() => RoutePlanScreen} />
+    <Stack.Screen
+      name="RouteEndpoint"
+      getComponent={() => RouteEndpointScreen}
+      options={FORM_SCREEN_OPTIONS}
+    />
+    <Stack.Screen name="RouteMap" getComponent={() => RouteMapScreen} />
+    <Stack.Screen name="Passport" getComponent={() => PassportScreen} />
+  </>
+);

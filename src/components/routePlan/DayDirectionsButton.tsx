@@ -1,0 +1,66 @@
+import { getDrivingDestinations, type NamedCoordinates, type PlanDay } from '@fantail/domain';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useDirections } from '../../hooks/map/useDirections';
+import { MAX_DIRECTIONS_WAYPOINTS } from '../../services/directions/createDirectionsUrls';
+import { MenuRow } from '../common/MenuRow';
+import { PillButton } from '../common/PillButton';
+import { Sheet } from '../common/Sheet';
+
+interface DirectionsPart {
+  waypoints: NamedCoordinates[];
+  destination: NamedCoordinates;
+}
+
+function splitIntoParts(points: NamedCoordinates[]): DirectionsPart[] {
+  const partPoints = points.slice(0, MAX_DIRECTIONS_WAYPOINTS + 1);
+  const destination = partPoints.at(-1);
+  if (!destination) return [];
+  return [
+    { waypoints: partPoints.slice(0, -1), destination },
+    ...splitIntoParts(points.slice(partPoints.length)),
+  ];
+}
+
+export function DayDirectionsButton({ day, dayNumber }: { day: PlanDay; dayNumber: number }) {
+  const { openDirections } = useDirections();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const parts = splitIntoParts(getDrivingDestinations(day));
+  const [firstPart] = parts;
+  if (!firstPart) return null;
+
+  function openPart(part: DirectionsPart): void {
+    setIsSheetOpen(false);
+    openDirections(part);
+  }
+
+  return (
+    <>
+      <PillButton
+        label="Directions"
+        accessibilityLabel={`Directions for day ${dayNumber}`}
+        iconName="navigate"
+        onPress={() => (parts.length === 1 ? openPart(firstPart) : setIsSheetOpen(true))}
+      />
+      {parts.length > 1 && (
+        <Sheet
+          isOpen={isSheetOpen}
+          title={`Day ${dayNumber} directions`}
+          onClose={() => setIsSheetOpen(false)}
+        >
+          <View>
+            {parts.map((part, index) => (
+              <MenuRow
+                key={index}
+                title={`Part ${index + 1}: to ${part.destination.name}`}
+                subtitle={part.waypoints.map(({ name }) => name).join(', ')}
+                iconName="navigate"
+                onPress={() => openPart(part)}
+              />
+            ))}
+          </View>
+        </Sheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,23 @@
+import { StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { Screen } from '../components/common/Screen';
+import { ScreenHeader } from '../components/common/ScreenHeader';
+import { PlanMap } from '../components/routePlan/PlanMap';
+import { formatPlanSummary } from '../components/routePlan/planText';
+import { useRoutePlan } from '../hooks/routePlan/useRoutePlan';
+import { useRoutePlanOptions } from '../hooks/routePlan/useRoutePlanOptions';
+
+/** Opens above Route plan, whose result it shares. */
+export function RouteMapScreen() {
+  const { plan } = useRoutePlan(useRoutePlanOptions());
+  return (
+    <Screen>
+      <ScreenHeader title="Route map" subtitle={plan && formatPlanSummary(plan)} />
+      <SafeAreaView edges={['bottom']} style={styles.fill}>
+        {plan && <PlanMap plan={plan} isInteractive style={styles.fill} />}
+      </SafeAreaView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -1,0 +1,160 @@
+import { createCatalog } from '@fantail/domain';
+import { screen, waitFor } from '@testing-library/react-native';
+import { BUNDLED_CONTENT } from '../../content';
+import { getPlace } from '../../dev/seed/getPlace';
+import { restartApp } from '../support/renderApp';
+import { renderSeededList } from '../support/renderSeededList';
+import { fillField, openTab, pressControl } from '../support/userActions';
+
+async function renderOfflinePlan(seedItems) {
+  const { phone, user } = await renderSeededList(seedItems);
+  phone.setNetworkMode('offline');
+  await pressControl('Plan route');
+  await screen.findByText('Day 1');
+  const loadListTitles = async () =>
+    (await phone.services.list.loadItems(user.uid)).map((item) => item.title);
+  return { phone, loadListTitles };
+}
+
+function getStopLabels() {
+  return screen.getAllByLabelText(/^Stop \d+:/).map((row) => row.props.accessibilityLabel);
+}
+
+function getDailyDrivingMinutes() {
+  return screen.getAllByText(/^\w{3} \d+ \w{3} · .* driving$/).map(({ props: { children: summary } }) => {
+    const [hours, minutes] = [/(\d+) hr/, /(\d+) min/].map((pattern) =>
+      Number(pattern.exec(summary)?.[1] ?? 0),
+    );
+    return hours * 60 + minutes;
+  });
+}
+
+test('plans Auckland to Queenstown offline with one ferry, every stop once and no day over the limit', async () => {
+  await renderOfflinePlan(['lake-tekapo', 'huka-falls', 'picton', 'lake-pukaki']);
+
+  await pressControl(/^Start: /);
+  await pressControl('Auckland, airport city');
+  await pressControl('Finish: Round trip');
+  await pressControl('Queenstown, airport city');
+  await screen.findByText('Finish: Queenstown');
+
+  expect(screen.getAllByText('Cook Strait ferry')).toHaveLength(1);
+  expect(getStopLabels()).toEqual([
+    'Stop 1: Huka Falls',
+    'Stop 2: Picton',
+    'Stop 3: Lake Tekapo',
+    'Stop 4: Lake Pukaki',
+  ]);
+  expect(Math.max(...getDailyDrivingMinutes())).toBeLessThanOrEqual(300);
+  expect(screen.getByText(/ignore closures, traffic/)).toBeOnTheScreen();
+});
+
+test('restores the plan after a restart', async () => {
+  const { phone } = await renderOfflinePlan(['akaroa']);
+  await pressControl('Vehicle: Car');
+  await pressControl('Campervan', 'radio');
+  await pressControl('Driving: 5 hr a day');
+  await pressControl('Up to 3 hours', 'radio');
+  await pressControl(/^First day: /);
+  await fillField('Date', '2099-03-02');
+  await screen.findByText(/^Mon 2 Mar · /);
+
+  await restartApp(phone);
+  await openTab('My List');
+  await pressControl('Plan route');
+
+  expect(await screen.findByText(/^Mon 2 Mar · /)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Vehicle: Campervan')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Driving: 3 hr a day')).toBeOnTheScreen();
+});
+
+test('warns about an arrival after sunset', async () => {
+  await renderOfflinePlan(['hanmer-springs']);
+
+  await pressControl(/^First day: /);
+  await fillField('Date', '2099-06-21');
+
+  expect(await screen.findByText(/^After sunset \([45]:\d\d pm\)$/)).toBeOnTheScreen();
+});
+
+test('leaves a stop out and adds it back', async () => {
+  await renderOfflinePlan(['piha']);
+
+  await pressControl('Stop 1: Piha');
+  await pressControl('Leave out of this plan');
+  await screen.findByText('No stops to plan yet');
+  await pressControl('Add back Piha');
+
+  expect(await screen.findByLabelText('Stop 1: Piha')).toBeOnTheScreen();
+});
+
+test('reorders My List only on request, with Undo', async () => {
+  const { loadListTitles } = await renderOfflinePlan(['taupo', 'piha', 'hamilton']);
+  await pressControl('Finish: Round trip');
+  await pressControl('One way');
+  await screen.findByLabelText('Stop 3: Taupō');
+  expect(await loadListTitles()).toEqual(['Taupō', 'Piha', 'Hamilton']);
+
+  await pressControl('Use this order in My List');
+  await waitFor(async () => expect(await loadListTitles()).toEqual(['Piha', 'Hamilton', 'Taupō']));
+  await pressControl('Undo');
+
+  await waitFor(async () => expect(await loadListTitles()).toEqual(['Taupō', 'Piha', 'Hamilton']));
+});
+
+test('starts from the current position', async () => {
+  const { phone } = await renderOfflinePlan(['piha']);
+  phone.device.location.setState({ position: { lat: -37.8, lng: 174.87, accuracyM: 5 } });
+
+  await pressControl(/^Start: /);
+  await pressControl('My current position');
+
+  expect(await screen.findByLabelText('Start: From Raglan area')).toBeOnTheScreen();
+});
+
+test('refuses a current position outside New Zealand', async () => {
+  const { phone } = await renderOfflinePlan(['piha']);
+  phone.device.location.setState({ position: { lat: 51.5, lng: -0.12, accuracyM: 5 } });
+
+  await pressControl(/^Start: /);
+  await pressControl('My current position');
+
+  expect(await screen.findByText(/^Your position isn’t near New Zealand’s road network/)).toBeOnTheScreen();
+});
+
+test('lists an unreachable place and an unpublished one outside the plan', async () => {
+  const { phone } = await renderOfflinePlan(['piha', 'raglan', 'thames']);
+  const places = [
+    getPlace('piha'),
+    { ...getPlace('raglan'), name: 'Pitt Island', lat: -44.28, lng: -176.22 },
+  ];
+
+  phone.services.catalog.store.setState({ catalog: createCatalog({ ...BUNDLED_CONTENT, places }) });
+
+  expect(await screen.findByText('No road or ferry in our map')).toBeOnTheScreen();
+  expect(screen.getByText('No longer in the guide')).toBeOnTheScreen();
+  expect(getStopLabels()).toEqual(['Stop 1: Piha']);
+});
+
+test('opens the map app with the stops of a day', async () => {
+  const { phone } = await renderOfflinePlan(['karekare']);
+
+  await pressControl('Directions for day 1');
+
+  expect(phone.device.system.openUrl).toHaveBeenCalledWith(
+    expect.stringMatching(/destination=-36\.852,174\.762.*waypoints?=-36\.986,174\.48$/),
+  );
+});
+
+test('shares the plan as GPX', async () => {
+  const { phone } = await renderOfflinePlan([{ slug: 'wanaka', note: 'Wānaka & Hāwea' }]);
+
+  await pressControl('Plan options');
+  await pressControl('Share as GPX');
+
+  expect(phone.device.system.shareTextFile).toHaveBeenCalledWith({
+    fileName: 'fantail-route-plan.gpx',
+    mimeType: 'application/gpx+xml',
+    text: expect.stringContaining('<name>1. Wānaka</name><desc>Wānaka &amp; Hāwea</desc>'),
+  });
+});
