@@ -35,7 +35,7 @@ export function createServices(adapters: Adapters): Services {
   deleteUnreferencedPhotos(core).catch(core.crashReporter.recordError);
   return {
     ...core,
-    accounts: createAccountService(core, mediaStore),
+    accounts: createAccountService(core, mediaStore, photoCache),
     carSpot: createCarSpotService(core),
     catalog,
     downloads: createDownloadService(core, photoCache),
