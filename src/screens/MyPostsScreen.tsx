@@ -2,6 +2,7 @@ import { Button } from '../components/common/Button';
 import { EmptyState } from '../components/common/EmptyState';
 import { Screen } from '../components/common/Screen';
 import { ScreenHeader } from '../components/common/ScreenHeader';
+import { IllustrationStack } from '../components/places/IllustrationStack';
 import { PostList } from '../components/posts/PostList';
 import { SignInRequired } from '../components/posts/SignInRequired';
 import { useUid } from '../hooks/common/useSession';
@@ -11,7 +12,7 @@ export function MyPostsScreen({ navigation }: ScreenProps<'MyPosts'>) {
   const uid = useUid();
   const emptyState = (
     <EmptyState
-      iconName="chatbubbles"
+      picture={<IllustrationStack illustrationIds={['nugget-point', 'wharariki-beach', 'lake-tekapo']} />}
       title="You haven’t posted yet"
       message="Open any place and tap Add yours to share a tip, a thing to do or your photos."
     >

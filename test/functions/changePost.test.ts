@@ -7,7 +7,7 @@ import {
   callDeletePost,
   callReportPost,
   callUpdatePost,
-  createFutureContext,
+  createOffsetClockContext,
   reportAsNewUsers,
 } from '../support/postCalls';
 import { createTestUpload } from '../support/uploads';
@@ -29,7 +29,7 @@ function readStoredPost() {
 
 describe('editing', () => {
   test('is accepted within 24 hours', async () => {
-    await callUpdatePost(post, { text: 'Pack two raincoats.' }, createFutureContext(23.9 * 60));
+    await callUpdatePost(post, { text: 'Pack two raincoats.' }, createOffsetClockContext(23.9 * 60));
 
     expect(await readStoredPost()).toMatchObject({
       text: 'Pack two raincoats.',
@@ -38,7 +38,7 @@ describe('editing', () => {
   });
 
   test('is refused after 24 hours', async () => {
-    await expect(callUpdatePost(post, {}, createFutureContext(24 * 60 + 1))).rejects.toThrow(
+    await expect(callUpdatePost(post, {}, createOffsetClockContext(24 * 60 + 1))).rejects.toThrow(
       'only be edited for 24 hours',
     );
   });
@@ -89,7 +89,7 @@ describe('deleting', () => {
   test('removes the post, its reports and its photos at any age', async () => {
     await reportAsNewUsers(post, ['spam']);
 
-    await callDeletePost(post, createFutureContext(400 * 24 * 60));
+    await callDeletePost(post, createOffsetClockContext(400 * 24 * 60));
 
     expect(await readStoredPost()).toBeUndefined();
     expect(await readCollection(`posts/${post.id}/reports`)).toEqual([]);

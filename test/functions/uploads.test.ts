@@ -7,7 +7,7 @@ import { removeUnattachedUploads } from '../../functions/src/media/removeUnattac
 import { attachUploads } from '../../functions/src/media/uploadRecords';
 import { createIsolatedProjectId } from '../support/admin';
 import { createTestContext } from '../support/createTestContext';
-import { createFutureContext } from '../support/postCalls';
+import { createOffsetClockContext } from '../support/postCalls';
 import { createMediaKey, createTestUpload } from '../support/uploads';
 
 const { firestore } = getEmulatorAdmin(createIsolatedProjectId());
@@ -20,7 +20,7 @@ beforeEach(() => {
 });
 
 function getContextAfterHours(hourCount: number) {
-  return { ...createFutureContext(hourCount * 60), firestore };
+  return { ...createOffsetClockContext(hourCount * 60), firestore };
 }
 
 function signKey(key: string, signContext = context) {

@@ -12,7 +12,7 @@ import { syncEventPhoto } from '../../functions/src/trips/eventPhotos';
 import { importCatalog } from '../../tools/catalogImport/importCatalog';
 import { createIsolatedProjectId } from '../support/admin';
 import { createTestContext } from '../support/createTestContext';
-import { callCreatePost, createFutureContext } from '../support/postCalls';
+import { callCreatePost, createOffsetClockContext } from '../support/postCalls';
 import { createTestUpload } from '../support/uploads';
 
 const MINUTES_PER_YEAR = 365 * 24 * 60;
@@ -55,7 +55,7 @@ test.each([
   const unusedKey = await createTestUpload(context, uid);
   await attachUpload(uid, usedKey);
 
-  await removeUnattachedUploads({ ...createFutureContext(MINUTES_PER_YEAR), firestore });
+  await removeUnattachedUploads({ ...createOffsetClockContext(MINUTES_PER_YEAR), firestore });
 
   expect(await Promise.all([usedKey, unusedKey].map(context.mediaBucket.hasObject))).toEqual([true, false]);
 });

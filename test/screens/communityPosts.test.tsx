@@ -48,6 +48,19 @@ describe('reading', () => {
     expect(new Set(feed?.posts.map(({ id }) => id)).size).toBe(25);
   });
 
+  test('refreshes the loaded pages, and only the first page after a restart', async () => {
+    const phone = await createTestPhone({ projectId: await seedIsolatedPosts(Array(25).fill({})) });
+    const refreshFeed = () =>
+      phone.services.queryStore.refreshValue(getPostFeedQuery(phone.services, PLACE_FILTER));
+    await refreshFeed();
+    await fetchOlderPosts(phone.services, PLACE_FILTER);
+    expect((await refreshFeed()).posts).toHaveLength(20);
+
+    await phone.restartServices();
+
+    expect((await refreshFeed()).posts).toHaveLength(10);
+  });
+
   test('shows the posts last seen, newest first, after an offline restart', async () => {
     const projectId = await seedIsolatedPosts([
       { text: 'Posted in January', createdAt: '2026-01-01T00:00:00.000Z' },

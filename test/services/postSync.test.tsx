@@ -1,4 +1,5 @@
 import type { PostContent } from '@fantail/domain';
+import { setImmediate as flushMicrotasks } from 'node:timers/promises';
 import { getPlace } from '../../dev/seed/getPlace';
 import { createPost } from '../../functions/src/posts/createPost';
 import { admin, createTestUser } from '../support/admin';
@@ -105,8 +106,7 @@ describe('uploads', () => {
     await waitUntil(() => expect(attemptedKeys).toHaveLength(4));
 
     phone.setNetworkMode('offline');
-    await phone.restartServices();
-    await phone.services.posts.queue.loadEntries(user.uid);
+    await flushMicrotasks();
     await reconnect();
 
     expect(await readUserPosts(user.uid)).toHaveLength(1);

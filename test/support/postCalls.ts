@@ -9,9 +9,9 @@ import { updatePost } from '../../functions/src/posts/updatePost';
 import { createTestUser } from './admin';
 import { createTestContext } from './createTestContext';
 
-/** Returns a context whose clock is `minuteCount` minutes ahead. */
-export function createFutureContext(minuteCount: number) {
-  return createTestContext({ getNow: () => new Date(Date.now() + minuteCount * 60_000) });
+/** Returns a context whose clock differs from the real time by `offsetMinutes`. */
+export function createOffsetClockContext(offsetMinutes: number) {
+  return createTestContext({ getNow: () => new Date(Date.now() + offsetMinutes * 60_000) });
 }
 
 export function createPostRequest(fields: Partial<CreatePostRequest> = {}): CreatePostRequest {

@@ -93,7 +93,7 @@ export const SCENARIOS: ScenariosByName = {
     await addPost(driver, {
       ageHours: 5,
       authorName: LONG_NAME,
-      text: 'Check the tides before you set out. '.repeat(6),
+      text: 'Check the tides before you set out. '.repeat(20),
     });
     await addPost(driver, { ageHours: 50, kind: 'photo', text: '', photoCount: 5 });
     await Promise.all(
@@ -115,7 +115,7 @@ export const SCENARIOS: ScenariosByName = {
     await driver.pressControl('Spam or advertising', 'radio');
     await driver.captureScreen('report');
     await driver.setOffline(true);
-    await driver.pressControl(`Block ${LONG_NAME} instead`);
+    await driver.pressControl('Block this person instead');
     await driver.captureScreen('posts-blocked');
     await driver.page.mouse.move(160, 300);
     await driver.page.mouse.wheel(0, 10_000);

@@ -31,6 +31,17 @@ export function PostFields({ control, editedPost }: PostFieldsProps) {
   const kind = useWatch({ control, name: 'kind' });
   const rating = useController({ control, name: 'rating' });
   const photos = useController({ control, name: 'photoKeys' });
+  const textField = (
+    <FormTextField
+      control={control}
+      name="text"
+      {...TEXT_PROMPTS[kind]}
+      hint="Anyone can see this, with your name."
+      characterLimit={MAX_POST_TEXT_LENGTH}
+      multiline
+    />
+  );
+
   return (
     <>
       {kind === 'recommendation' && (
@@ -40,14 +51,7 @@ export function PostFields({ control, editedPost }: PostFieldsProps) {
           errorMessage={rating.fieldState.error?.message}
         />
       )}
-      <FormTextField
-        control={control}
-        name="text"
-        {...TEXT_PROMPTS[kind]}
-        hint="Anyone can see this, with your name."
-        characterLimit={MAX_POST_TEXT_LENGTH}
-        multiline
-      />
+      {kind !== 'photo' && textField}
       <PhotoField
         paths={photos.field.value}
         onChange={photos.field.onChange}
@@ -62,6 +66,7 @@ export function PostFields({ control, editedPost }: PostFieldsProps) {
           )
         }
       />
+      {kind === 'photo' && textField}
     </>
   );
 }

@@ -7,6 +7,7 @@ import { Card } from '../common/Card';
 import { CardList } from '../common/CardList';
 import { EmptyState } from '../common/EmptyState';
 import { PillButton } from '../common/PillButton';
+import { ScrollContent } from '../common/ScrollContent';
 
 function BlockedUserCard({ user }: { user: BlockedUser }) {
   const setUserBlocked = useSetUserBlocked();
@@ -31,19 +32,24 @@ function BlockedUserCard({ user }: { user: BlockedUser }) {
 export function BlockedUserList() {
   const blockedUsers = useBlockedUsers();
   if (!blockedUsers) return null;
-  return (
-    <CardList
-      data={blockedUsers}
-      keyExtractor={(user) => user.id}
-      renderItem={({ item }) => <BlockedUserCard user={item} />}
-      ListEmptyComponent={
+  if (blockedUsers.length === 0) {
+    return (
+      <ScrollContent>
         <EmptyState
           iconName="shield-checkmark"
           tone="success"
           title="You haven’t blocked anyone"
           message="To stop seeing someone’s posts, open the menu on any of them and choose Block."
         />
-      }
+      </ScrollContent>
+    );
+  }
+
+  return (
+    <CardList
+      data={blockedUsers}
+      keyExtractor={(user) => user.id}
+      renderItem={({ item }) => <BlockedUserCard user={item} />}
     />
   );
 }

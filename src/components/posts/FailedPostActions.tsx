@@ -1,4 +1,6 @@
 import type { DisplayedPost, PostQueueEntry } from '@fantail/domain';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useErrorToast } from '../../hooks/common/useErrorToast';
@@ -6,10 +8,12 @@ import { useDeletePost } from '../../hooks/posts/useDeletePost';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
 import { Notice } from '../common/Notice';
+import { PillButton } from '../common/PillButton';
 
-/** The reason why a post or an edit was not sent, with Discard and Retry. */
+/** The reason why a post or an edit was not sent, with Edit, Discard and Retry. */
 export function FailedPostActions({ post }: { post: DisplayedPost }) {
   const { queue } = useServices().posts;
+  const navigation = useNavigation();
   const { requestConfirmation } = useFeedback();
   const showError = useErrorToast();
   const deletePost = useDeletePost();
@@ -29,7 +33,15 @@ export function FailedPostActions({ post }: { post: DisplayedPost }) {
 
   return (
     <>
-      <Notice tone="error" title="Failed — retry" message={entry.rejectionMessage} />
+      <Notice tone="error" title="Failed — retry" message={entry.rejectionMessage}>
+        <PillButton
+          label="Edit post"
+          tone="error"
+          iconName="create"
+          onPress={() => navigation.navigate('EditPost', { post })}
+          style={styles.editButton}
+        />
+      </Notice>
       <ButtonRow>
         <Button label="Discard" variant="tinted" onPress={() => void discardEntry(entry).catch(showError)} />
         <Button
@@ -41,3 +53,7 @@ export function FailedPostActions({ post }: { post: DisplayedPost }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  editButton: { alignSelf: 'flex-start', marginLeft: -10, marginTop: -8, marginBottom: -12 },
+});

@@ -10,6 +10,7 @@ import { fetchOlderPosts } from '../../services/posts/postFeeds';
 import { Button } from '../common/Button';
 import { CardList } from '../common/CardList';
 import { Notice } from '../common/Notice';
+import { ScrollContent } from '../common/ScrollContent';
 import { PostCard } from './PostCard';
 import { PostFeedPlaceholder } from './PostFeedPlaceholder';
 import { RetryNotice } from './RetryNotice';
@@ -27,7 +28,6 @@ export function PostList({ filter, emptyState }: PostListProps) {
   const olderPage = useMutation({ mutationFn: () => fetchOlderPosts(services, filter) });
   // An automatic refresh must not show the spinner, which shifts the list on iOS.
   const [isPulled, setIsPulled] = useState(false);
-  const hasPosts = feed.posts.length > 0;
 
   async function refreshPosts(): Promise<void> {
     setIsPulled(true);
@@ -37,6 +37,14 @@ export function PostList({ filter, emptyState }: PostListProps) {
 
   function loadOlderPosts(): void {
     if (feed.hasOlderPosts && !olderPage.isPending) olderPage.mutate();
+  }
+
+  if (feed.posts.length === 0 && !feed.hasOlderPosts) {
+    return (
+      <ScrollContent>
+        <PostFeedPlaceholder feed={feed}>{emptyState}</PostFeedPlaceholder>
+      </ScrollContent>
+    );
   }
 
   const header = (
@@ -77,10 +85,7 @@ export function PostList({ filter, emptyState }: PostListProps) {
           colors={[colors.primaryButton]}
         />
       }
-      ListHeaderComponent={hasPosts && feed.hasFailed ? header : null}
-      ListEmptyComponent={
-        feed.hasOlderPosts ? null : <PostFeedPlaceholder feed={feed}>{emptyState}</PostFeedPlaceholder>
-      }
+      ListHeaderComponent={feed.hasFailed ? header : null}
       ListFooterComponent={feed.hasOlderPosts ? footer : null}
     />
   );

@@ -75,12 +75,7 @@ export function ReportForm({ post }: { post: Post }) {
           />
         ))}
       </View>
-      <Button
-        label={`Block ${post.authorName} instead`}
-        variant="plain"
-        iconName="ban"
-        onPress={blockAuthor}
-      />
+      <Button label="Block this person instead" variant="plain" iconName="ban" onPress={blockAuthor} />
     </FormContent>
   );
 }

@@ -57,11 +57,8 @@ export function useContributeForm(place: Place, draft: PostDraft, kind?: PostKin
     isFinished.current = true;
     await queryStore.saveValue(draft.query, null).catch(crashReporter.recordError);
     navigation.goBack();
-    showToast({
-      message: connectivity.store.getState().isOnline
-        ? 'Thanks for sharing!'
-        : 'Saved. It will send when you have signal.',
-    });
+    if (!connectivity.store.getState().isOnline)
+      showToast({ message: 'Saved. It will send when you have signal.' });
   }
 
   function requestSignIn(): void {

@@ -1,12 +1,18 @@
 import { postContentSchema, type PostContent } from '@fantail/domain';
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useRef } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useForm, type FieldErrors, type UseFormReturn } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { useErrorToast } from '../common/useErrorToast';
 
 interface PostForm extends UseFormReturn<PostContent> {
   /** Validates the form and calls `saveContent`, unless an earlier call is running or has succeeded. */
   submitOnce: (saveContent: (content: PostContent) => Promise<void>) => void;
+}
+
+/** An invalid text field gets the focus. The keyboard can cover the error of any other field. */
+function revealErrors(errors: FieldErrors<PostContent>): void {
+  if (!errors.text) Keyboard.dismiss();
 }
 
 export function usePostForm(defaultValues: PostContent): PostForm {
@@ -20,7 +26,7 @@ export function usePostForm(defaultValues: PostContent): PostForm {
       if (isSubmitted.current) return;
       isSubmitted.current = true;
       await saveContent(content);
-    });
+    }, revealErrors);
     submitForm().catch((error: unknown) => {
       isSubmitted.current = false;
       showError(error);

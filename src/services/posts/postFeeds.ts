@@ -18,13 +18,16 @@ import { getCacheKey, getUserKey } from '../storage/storageKeys';
 export const POST_STALE_TIME_MS = 10_000;
 
 const PAGE_SIZE = 10;
-/** A refresh re-reads the pages that the user has loaded, up to this many posts, and drops the rest. */
-const MAX_REFRESHED_POST_COUNT = 50;
+const MAX_REFRESHED_PAGE_COUNT = 5;
 
 const postFeedSchema = object({
   posts: array(postSchema).required(),
   /** The position after which older posts may follow. Null when the feed is complete. */
   cursor: postSchema.pick(['createdAt', 'id']).nullable().defined(),
+  /** The number of pages that a refresh reads. It is reset when the feed is restored from storage. */
+  pageCount: number()
+    .default(1)
+    .transform(() => 1),
 });
 
 type PostFeed = InferType<typeof postFeedSchema>;
@@ -32,9 +35,10 @@ type PostFeed = InferType<typeof postFeedSchema>;
 async function fetchPosts(
   { firebase }: CoreServices,
   filter: PostFilter,
-  postCount: number,
+  pageCount: number,
   cursor: PostFeed['cursor'],
 ): Promise<PostFeed> {
+  const postCount = pageCount * PAGE_SIZE;
   const { docs } = await getDocsFromServer(
     query(
       collection(firebase.firestore, 'posts'),
@@ -47,7 +51,7 @@ async function fetchPosts(
   );
   const posts = docs.map((snapshot) => postSchema.validateSync(snapshot.data()));
   const lastPost = posts[postCount - 1];
-  return { posts, cursor: lastPost ? { createdAt: lastPost.createdAt, id: lastPost.id } : null };
+  return { posts, pageCount, cursor: lastPost ? { createdAt: lastPost.createdAt, id: lastPost.id } : null };
 }
 
 /** The newest posts that match `filter`. Each combination of filter fields needs a composite index. */
@@ -59,9 +63,8 @@ export function getPostFeedQuery(core: CoreServices, filter: PostFilter): Fetche
     ...storedQuery,
     staleTimeMs: POST_STALE_TIME_MS,
     async fetchValue() {
-      const storedCount = (await core.queryStore.loadValue<PostFeed>(storedQuery))?.posts.length ?? 0;
-      const pageCount = Math.max(1, Math.ceil(storedCount / PAGE_SIZE));
-      return fetchPosts(core, filter, Math.min(MAX_REFRESHED_POST_COUNT, pageCount * PAGE_SIZE), null);
+      const pageCount = (await core.queryStore.loadValue<PostFeed>(storedQuery))?.pageCount ?? 1;
+      return fetchPosts(core, filter, Math.min(pageCount, MAX_REFRESHED_PAGE_COUNT), null);
     },
   };
 }
@@ -75,7 +78,9 @@ export async function fetchOlderPosts(core: CoreServices, filter: PostFilter): P
   const page = await runWithTimeout(fetchPosts(core, filter, PAGE_SIZE, cursor));
   // A refresh during the request can move the cursor, and the page would then leave a gap.
   await core.queryStore.updateValue(feedQuery, (feed) =>
-    feed?.cursor?.id === cursor.id ? { posts: [...feed.posts, ...page.posts], cursor: page.cursor } : feed,
+    feed?.cursor?.id === cursor.id
+      ? { posts: [...feed.posts, ...page.posts], cursor: page.cursor, pageCount: feed.pageCount + 1 }
+      : feed,
   );
 }
 
@@ -93,7 +98,7 @@ export async function updatePostFeeds(core: CoreServices, post: Post, result: Po
     core.queryStore.updateValue(getPostFeedQuery(core, filter), (feed) => {
       const otherPosts = feed?.posts.filter((storedPost) => storedPost.id !== id) ?? [];
       if (result && matchesPostFilter(result, filter))
-        return { posts: [result, ...otherPosts], cursor: feed?.cursor ?? null };
+        return { cursor: null, pageCount: 1, ...feed, posts: [result, ...otherPosts] };
       return feed && { ...feed, posts: otherPosts };
     }),
   );
