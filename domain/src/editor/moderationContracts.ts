@@ -47,7 +47,7 @@ export const LIST_EDITORS = {
 export const SET_USER_ROLE = {
   name: 'setUserRole',
   requestSchema: object({
-    email: emailField,
+    email: emailField.required('Enter an email address'),
     role: string().required().oneOf(USER_ROLES),
   }),
   responseSchema: LIST_EDITORS.responseSchema,

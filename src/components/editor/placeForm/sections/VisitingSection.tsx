@@ -1,0 +1,23 @@
+import { MAX_PLACE_NOTE_LENGTH } from '@fantail/domain';
+import { MonthsField } from '../fields/MonthsField';
+import { PlaceTextField } from '../fields/PlaceTextField';
+
+export function VisitingSection() {
+  return (
+    <>
+      <PlaceTextField
+        name="visitDuration"
+        hint="Such as 45 min or 2 hr 30 min. Route plans use it."
+        autoCapitalize="none"
+      />
+      <MonthsField />
+      <PlaceTextField
+        name="safetyNote"
+        placeholder="Rips, tides, avalanche paths…"
+        hint="Optional."
+        characterLimit={MAX_PLACE_NOTE_LENGTH}
+        multiline
+      />
+    </>
+  );
+}

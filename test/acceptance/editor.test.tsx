@@ -1,0 +1,158 @@
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { doc, getDocFromServer } from 'firebase/firestore';
+import { randomUUID } from 'node:crypto';
+import { getPlace } from '../../dev/seed/getPlace';
+import { seedListItems } from '../../dev/seed/seedListItems';
+import { seedPost } from '../../dev/seed/seedPost';
+import { admin, createTestUser } from '../support/admin';
+import { createTestContext } from '../support/createTestContext';
+import { createTestPhone } from '../support/createTestPhone';
+import {
+  createEntryName,
+  fillNewDraft,
+  openEditorMode,
+  openPlaceForm,
+  readEntry,
+  renderEditorMode,
+  seedPlace,
+} from '../support/editorActions';
+import { createActivityValues, updatePlace } from '../support/editorFixtures';
+import { renderApp, renderPhone, restartApp } from '../support/renderApp';
+import { enterSearchQuery, fillField, openPlace, openTab, pressControl } from '../support/userActions';
+import { waitUntil } from '../support/waitUntil';
+
+async function reportPostAsNewUser(authorName) {
+  const phone = await renderApp({ user: await createTestUser() });
+  await openPlace('mount-eden');
+  await pressControl(`Options for the post by ${authorName}`);
+  await pressControl('Report');
+  await pressControl('Spam or advertising', 'radio');
+  await pressControl('Send report');
+  await screen.findByText(/^Thanks for telling us/);
+  await phone.waitUntilSynced();
+  screen.unmount();
+}
+
+async function renderListWithItem(fields) {
+  const user = await createTestUser();
+  await seedListItems(admin, user.uid, [{ slug: 'piha', ...fields }]);
+  const phone = await renderApp({ user });
+  await waitUntil(() =>
+    expect(phone.services.catalog.store.getState().catalog.placesById.has(fields.placeId)).toBe(true),
+  );
+  await openTab('My List');
+  await screen.findByText(fields.title);
+  expect(screen.queryByText('No longer in the guide')).toBeNull();
+}
+
+test('hides a post that three users report, and shows it in the editor queue', async () => {
+  const author = await createTestUser({ displayName: `Ben ${randomUUID().slice(0, 8)}` });
+  const placeId = getPlace('mount-eden').id;
+  const otherPost = await seedPost(admin, await createTestUser(), {
+    placeId,
+    text: `Sunrise ${randomUUID()}`,
+  });
+  const post = await seedPost(admin, author, { placeId, text: `Cheap vans ${randomUUID()}` });
+
+  await reportPostAsNewUser(author.displayName);
+  await reportPostAsNewUser(author.displayName);
+  await reportPostAsNewUser(author.displayName);
+
+  await renderApp();
+  await openPlace('mount-eden');
+  await screen.findByText(otherPost.text);
+  expect(screen.queryByText(post.text)).toBeNull();
+  screen.unmount();
+
+  await renderEditorMode();
+  await pressControl(/^Reports waiting: [1-9]/);
+  const card = within(await screen.findByLabelText(`Reported post by ${author.displayName}`));
+  expect(card.getByText(post.text)).toBeOnTheScreen();
+  expect(card.getByText('Spam or advertising × 3')).toBeOnTheScreen();
+}, 180_000);
+
+test('takes a place from draft to published to unpublished, as a traveller sees it', async () => {
+  const name = createEntryName();
+  const travellerPhone = await createTestPhone({ user: await createTestUser() });
+  const editorPhone = await renderEditorMode();
+
+  await fillNewDraft(name);
+  await pressControl('Save draft');
+  await screen.findByText('Draft saved');
+  const draftReference = doc(
+    travellerPhone.services.firebase.firestore,
+    'places',
+    (await readEntry('places', name)).id,
+  );
+  await expect(getDocFromServer(draftReference)).rejects.toMatchObject({ code: 'permission-denied' });
+
+  await pressControl('Region');
+  await pressControl('Southland', 'radio');
+  await pressControl('Basics');
+  await fillField('Summary', 'A quiet cove');
+  await fillField('Description', 'A sheltered cove that exists only in tests.');
+  await pressControl('Tips');
+  await pressControl('Add a tip');
+  await fillField('Tip', 'Go at low tide.');
+  await pressControl('Things to do');
+  await pressControl('Add a thing to do');
+  await fillField('Title', 'Count the limpets');
+  await fillField('How long it takes', '1.5 hours');
+  await pressControl('Publish');
+  await screen.findByText(`${name} is published`);
+  screen.unmount();
+
+  await renderPhone(travellerPhone);
+  await enterSearchQuery(name);
+  expect(await screen.findByRole('link', { name: `${name}, Southland` })).toBeOnTheScreen();
+  screen.unmount();
+
+  await renderPhone(editorPhone);
+  await openEditorMode();
+  await openPlaceForm({ name, status: 'published' });
+  await pressControl('Unpublish');
+  await pressControl('Unpublish place');
+  await screen.findByText(`${name} is unpublished`);
+  await waitUntil(async () =>
+    expect(await travellerPhone.device.fileStore.readText('catalog/overlay.json')).not.toContain(name),
+  );
+
+  travellerPhone.setNetworkMode('offline');
+  await restartApp(travellerPhone);
+  await enterSearchQuery(name);
+  expect(await screen.findByText('No places match')).toBeOnTheScreen();
+}, 180_000);
+
+test('shows a published change in a traveller’s running app', async () => {
+  const place = await seedPlace('published');
+  await renderApp();
+  await enterSearchQuery(place.name);
+  fireEvent.press(await screen.findByRole('link', { name: `${place.name}, Southland` }));
+
+  await updatePlace(createTestContext(), place, { description: 'The track has reopened.' });
+
+  expect(await screen.findByText('The track has reopened.')).toBeOnTheScreen();
+});
+
+test('keeps an unpublished place on a list, marked as no longer in the guide', async () => {
+  const place = await seedPlace('published');
+  await renderListWithItem({ id: place.id, placeId: place.id, title: place.name });
+
+  await updatePlace(createTestContext(), place, {}, 'draft');
+
+  await waitFor(() =>
+    expect(screen.getByRole('link', { name: place.name })).toHaveTextContent(/No longer in the guide/),
+  );
+});
+
+test('keeps a removed activity on a list, marked as no longer in the guide', async () => {
+  const place = await seedPlace('published');
+  const [{ id, title }] = place.activities;
+  await renderListWithItem({ id, placeId: place.id, activityId: id, title });
+
+  await updatePlace(createTestContext(), place, { activities: [createActivityValues('Watch the tide')] });
+
+  await waitFor(() =>
+    expect(screen.getByRole('link', { name: title })).toHaveTextContent(/No longer in the guide/),
+  );
+});
