@@ -4,9 +4,9 @@ const LIGHT_MAP_COLORS = {
   water: '#cfe7f5',
   shallows: '#ddeff9',
   shoreline: '#a9cde2',
-  land: '#eff3e0',
+  land: '#ecf2dc',
   park: '#dcebcb',
-  regionBorder: '#c3cdb0',
+  regionBorder: '#c6d2b0',
   highway: '#e9bd7c',
   road: '#ffffff',
   townLabel: '#4c5560',
@@ -16,16 +16,16 @@ const LIGHT_MAP_COLORS = {
 export type MapColors = typeof LIGHT_MAP_COLORS;
 
 const DARK_MAP_COLORS: MapColors = {
-  water: '#101b2d',
-  shallows: '#15243b',
-  shoreline: '#3b5169',
-  land: '#28333a',
-  park: '#263d38',
-  regionBorder: '#4a5860',
-  highway: '#7d6c4f',
-  road: '#3d4950',
-  townLabel: '#c6ccd4',
-  waterLabel: '#7f9fc4',
+  water: '#152c47',
+  shallows: '#1a3553',
+  shoreline: '#4d6b84',
+  land: '#364548',
+  park: '#335044',
+  regionBorder: '#576769',
+  highway: '#917d58',
+  road: '#4d5c60',
+  townLabel: '#d5dbe1',
+  waterLabel: '#8fb2d9',
 };
 
 export function getMapColors({ isDark }: Theme): MapColors {

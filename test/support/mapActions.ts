@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 /** Reports a layout to each mounted map. A map draws nothing before that, and Jest performs no layout. */
@@ -10,5 +11,7 @@ export async function layoutMaps(size = { width: 390, height: 760 }) {
 
 /** Taps the interactive outline map at a position in screen points. */
 export async function tapOutlineMap(position: { x: number; y: number }) {
-  await act(async () => fireGestureHandler(getByGestureTestId('map-tap'), [position]));
+  await act(async () =>
+    fireGestureHandler(getByGestureTestId('map-tap'), [{ state: State.ACTIVE, ...position }]),
+  );
 }

@@ -5,6 +5,9 @@ import { MARKER_COLORS } from '../../src/constants/mapTheme';
 /** Pixels per point of the drawing, which is then scaled down to each screen density. */
 const DRAWING_SCALE = 12;
 
+/** Separates a pin's white outline from light map tiles. */
+const HAIRLINE_COLOR = '#b9bcc4';
+
 const ICON_FONT = {
   family: 'Ionicons',
   path: require.resolve('@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf'),
@@ -47,7 +50,7 @@ function getGlyph(iconName: string): string {
 export async function drawPinImage({ size, color, iconName, text }: PinImage): Promise<Buffer> {
   const radius = size / 2;
   const disc = color
-    ? `<circle r="${radius}" fill="#17151f" opacity="0.2"/><circle r="${radius - 0.75}" fill="${MARKER_COLORS.outline}"/><circle r="${radius - 2.75}" fill="${color}"/>`
+    ? `<circle r="${radius - 0.25}" fill="${HAIRLINE_COLOR}"/><circle r="${radius - 0.75}" fill="${MARKER_COLORS.outline}"/><circle r="${radius - 2.75}" fill="${color}"/>`
     : '';
   const pixelSize = size * DRAWING_SCALE;
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${pixelSize}" height="${pixelSize}" viewBox="${-radius} ${-radius} ${size} ${size}">${disc}</svg>`;

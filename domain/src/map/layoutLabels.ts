@@ -1,6 +1,9 @@
-import { hasIntersection } from './bounds';
+import { containsPoint, hasIntersection } from './bounds';
 import type { MapSize } from './camera';
 import type { MapBounds, MapPoint } from './projection';
+
+/** The area around an anchor that later labels keep clear, since a dot can be drawn there. */
+const ANCHOR_FRAME = { x: -3, y: -3, width: 6, height: 6 };
 
 export type LabelSide = 'right' | 'left' | 'bottom' | 'top';
 
@@ -42,8 +45,10 @@ export function layoutLabels<Candidate extends LabelCandidate>(
   obstacles: readonly MapBounds[],
   viewport: MapSize,
 ): (Candidate & LabelLayout)[] {
-  const occupiedFrames = [...obstacles];
+  const labelFrames: MapBounds[] = [];
   return candidates.flatMap((candidate) => {
+    if (labelFrames.some((frame) => containsPoint(frame, candidate.anchor))) return [];
+    const occupiedFrames = [...obstacles, ...labelFrames];
     const getScreenFrame = ({ frame }: LabelLayout) => translateFrame(frame, candidate.anchor);
     const freeLayouts = listLayouts(candidate).filter((layout) => {
       const screenFrame = getScreenFrame(layout);
@@ -52,7 +57,7 @@ export function layoutLabels<Candidate extends LabelCandidate>(
     const bestLayout =
       freeLayouts.find((layout) => isInsideViewport(getScreenFrame(layout), viewport)) ?? freeLayouts[0];
     if (!bestLayout) return [];
-    occupiedFrames.push(getScreenFrame(bestLayout));
+    labelFrames.push(getScreenFrame(bestLayout), translateFrame(ANCHOR_FRAME, candidate.anchor));
     return [{ ...candidate, ...bestLayout }];
   });
 }

@@ -9,25 +9,35 @@ import { ZoomButtons } from './ZoomButtons';
 
 const MAX_TILE_ZOOM = 19;
 
-export function MapControls({ cameraControls }: { cameraControls: MapCameraControls }) {
+interface MapControlsProps {
+  cameraControls: MapCameraControls;
+  /** Hides the zoom controls, to leave room for the map above a card on a small phone. */
+  isCompact: boolean;
+}
+
+export function MapControls({ cameraControls, isCompact }: MapControlsProps) {
   const navigation = useNavigation();
   const { source } = useMapSource();
   const { camera, moveCamera, showCoordinates, showCountry } = cameraControls;
   return (
     <View style={styles.controls}>
-      <ZoomButtons
-        camera={camera}
-        maxZoom={source === 'tiles' ? MAX_TILE_ZOOM : undefined}
-        onChange={moveCamera}
-      />
-      <View style={styles.row}>
-        <IconButton
-          iconName="scan"
-          accessibilityLabel="Show all of New Zealand"
-          variant="floating"
-          size={SIZES.touchTarget}
-          onPress={showCountry}
+      {!isCompact && (
+        <ZoomButtons
+          camera={camera}
+          maxZoom={source === 'tiles' ? MAX_TILE_ZOOM : undefined}
+          onChange={moveCamera}
         />
+      )}
+      <View style={styles.row}>
+        {!isCompact && (
+          <IconButton
+            iconName="scan"
+            accessibilityLabel="Show all of New Zealand"
+            variant="floating"
+            size={SIZES.touchTarget}
+            onPress={showCountry}
+          />
+        )}
         <IconButton
           iconName="car"
           accessibilityLabel="Find My Car"

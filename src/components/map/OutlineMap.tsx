@@ -55,5 +55,5 @@ export function OutlineMap({ accessibilityLabel, fitCoordinates = [], style, ...
 
 const styles = StyleSheet.create({
   staticMap: { flex: 1, pointerEvents: 'none' },
-  zoomButtons: { position: 'absolute', right: 10, bottom: 10 },
+  zoomButtons: { position: 'absolute', right: 10, bottom: 24 },
 });

@@ -106,7 +106,10 @@ export function PlaceMap({ size, initialPlace }: PlaceMapProps) {
         </View>
       </View>
       <View style={styles.bottom}>
-        <MapControls cameraControls={cameraControls} />
+        <MapControls
+          cameraControls={cameraControls}
+          isCompact={selectedPlace !== undefined || places.length === 0}
+        />
         {selectedPlace && (
           <PlacePreviewCard place={selectedPlace} userLocation={userLocation} onClose={clearSelection} />
         )}

@@ -37,7 +37,7 @@ export function useDirections(): Directions {
     }
     const shouldCopy = await requestConfirmation({
       title: 'No map app opened',
-      message: `You can paste these coordinates into any map or GPS.\n${destination.name}: ${formatCoordinates(destination)}`,
+      message: `${destination.name} is at ${formatCoordinates(destination)}. You can paste that into any map or GPS.`,
       confirmLabel: 'Copy coordinates',
     });
     if (shouldCopy) copyCoordinates(destination);

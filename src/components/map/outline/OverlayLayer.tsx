@@ -25,11 +25,13 @@ export function OverlayLayer({
   isInteractive,
   ...markerSources
 }: OverlayLayerProps) {
-  const clusteredPins = usePinClusters(pins, selectedPinId, unprojectCamera(settledCamera).zoom);
+  // A cluster that cannot be opened would only hide its pins.
+  const clusterZoom = markerSources.onClusterPress ? unprojectCamera(settledCamera).zoom : Infinity;
+  const clusteredPins = usePinClusters(pins, selectedPinId, clusterZoom);
   const { selectedPin, singlePins } = clusteredPins;
   const bounds = getVisibleBounds(settledCamera, size, isInteractive ? OFFSCREEN_MARGIN : 0);
-  const markers = createMarkers(clusteredPins, markerSources).filter(({ coordinates }) =>
-    containsPoint(bounds, projectCoordinates(coordinates)),
+  const markers = createMarkers(clusteredPins, markerSources, settledCamera.resolution).filter(
+    ({ coordinates }) => containsPoint(bounds, projectCoordinates(coordinates)),
   );
   const labelledPins = selectedPin ? [selectedPin, ...singlePins] : singlePins;
   const labels = createLabels({ camera: settledCamera, size, bounds, pins: labelledPins, markers });

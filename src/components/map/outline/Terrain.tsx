@@ -6,6 +6,7 @@ import roads from '../../../../content/roads.json';
 import { getMapColors } from '../../../constants/mapTheme';
 import { useTheme } from '../../../contexts/ThemeContext';
 
+const MIN_HIGHWAY_ZOOM = 5.8;
 const MIN_HIGH_DETAIL_ZOOM = 7;
 
 const getHighwayPath = memoizeOne(() => getHighwayLines(roads).map(createLinePath).join(''));
@@ -34,14 +35,16 @@ interface TerrainProps {
 export function Terrain({ bounds, zoom, resolution }: TerrainProps) {
   const colors = getMapColors(useTheme());
   const { islands, lakes } = getLandPaths(bounds, zoom);
-  const highwayWidth = Math.max(0.5, (zoom - 4) * 0.42);
+  const highwayWidth = (zoom - 4) * 0.42;
   return (
     <G fill="none" strokeLinejoin="round" strokeLinecap="round">
       <Path d={islands} stroke={colors.shallows} strokeWidth={zoom * 1.2 * resolution} />
       <Path d={islands} fill={colors.land} stroke={colors.shoreline} strokeWidth={0.7 * resolution} />
       <Path d={outline.regionBorders} stroke={colors.regionBorder} strokeWidth={0.7 * resolution} />
       <Path d={lakes} fill={colors.water} stroke={colors.shoreline} strokeWidth={0.6 * resolution} />
-      <Path d={getHighwayPath()} stroke={colors.highway} strokeWidth={highwayWidth * resolution} />
+      {zoom >= MIN_HIGHWAY_ZOOM && (
+        <Path d={getHighwayPath()} stroke={colors.highway} strokeWidth={highwayWidth * resolution} />
+      )}
     </G>
   );
 }

@@ -23,8 +23,9 @@ const MAX_LINE_LENGTH = 19;
 const CHARACTER_WIDTH = 6.2;
 const LABEL_PADDING = 10;
 
-/** A town's second gap clears a marker that covers the town. */
-const GAPS_BY_KIND = { pin: [17], town: [6, 20], water: [0] };
+/** The wider gaps clear a marker that covers the labelled position. */
+const GAPS_BY_KIND = { pin: [2, 17], town: [6, 18, 28], water: [0] };
+const ATTRIBUTION_FRAME = { x: -100, y: -20, width: 100, height: 20 };
 
 const WATER_BODIES = [
   { name: 'Tasman Sea', lat: -38.6, lng: 168.4, minZoom: 4 },
@@ -88,8 +89,9 @@ export function createLabels({ camera, size, bounds, pins, markers }: LabelOptio
       anchor: getScreenPoint(projectCoordinates(source), camera, size),
       gaps: GAPS_BY_KIND[source.kind],
     }));
-  const obstacles = markers.map(({ coordinates, symbolFrame }) =>
+  const markerFrames = markers.map(({ coordinates, symbolFrame }) =>
     translateFrame(symbolFrame, getScreenPoint(projectCoordinates(coordinates), camera, size)),
   );
-  return layoutLabels(candidates, obstacles, size);
+  const attributionFrame = translateFrame(ATTRIBUTION_FRAME, { x: size.width, y: size.height });
+  return layoutLabels(candidates, [...markerFrames, attributionFrame], size);
 }

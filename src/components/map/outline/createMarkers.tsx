@@ -1,4 +1,4 @@
-import type { Coordinates, MapBounds } from '@fantail/domain';
+import { projectCoordinates, type Coordinates, type MapBounds } from '@fantail/domain';
 import type { ReactNode } from 'react';
 import { MARKER_COLORS } from '../../../constants/mapTheme';
 import { SIZES } from '../../../constants/theme';
@@ -8,6 +8,8 @@ import { ClusterSymbol } from './ClusterSymbol';
 import {
   DISC_DIAMETER,
   DiscSymbol,
+  DotSymbol,
+  NUMBER_DIAMETER,
   NumberSymbol,
   TEARDROP_SIZE,
   TeardropSymbol,
@@ -62,6 +64,22 @@ function createPinMarker(pin: MapPin, isSelected: boolean, { onPinPress }: Marke
   };
 }
 
+/** A stop whose number would overlap an earlier number is drawn as a dot, below the numbers. */
+function createStopMarkers(stops: readonly NumberedMarker[], resolution: number): OutlineMarker[] {
+  const dots: OutlineMarker[] = [];
+  const numbers: OutlineMarker[] = [];
+  for (const stop of stops) {
+    const point = projectCoordinates(stop);
+    const hasOverlap = numbers
+      .map(({ coordinates }) => projectCoordinates(coordinates))
+      .some(({ x, y }) => Math.hypot(x - point.x, y - point.y) < NUMBER_DIAMETER * resolution);
+    const marker = { ...DISC_SHAPE, id: `stop-${stop.id}`, coordinates: stop, label: `Stop ${stop.number}` };
+    if (hasOverlap) dots.push({ ...marker, symbol: <DotSymbol /> });
+    else numbers.push({ ...marker, symbol: <NumberSymbol number={stop.number} /> });
+  }
+  return [...dots, ...numbers];
+}
+
 function createLocationMarkers({ carLocation, userLocation, onCarPress }: MarkerSources): OutlineMarker[] {
   const markers: OutlineMarker[] = [];
   if (userLocation) {
@@ -90,6 +108,7 @@ function createLocationMarkers({ carLocation, userLocation, onCarPress }: Marker
 export function createMarkers(
   { clusters, singlePins, selectedPin }: ClusteredPins,
   sources: MarkerSources,
+  resolution: number,
 ): OutlineMarker[] {
   const { numberedMarkers = [], onClusterPress } = sources;
   return [
@@ -102,13 +121,7 @@ export function createMarkers(
       label: cluster.label,
       onPress: onClusterPress && (() => onClusterPress(cluster)),
     })),
-    ...numberedMarkers.map((marker) => ({
-      ...DISC_SHAPE,
-      id: `stop-${marker.id}`,
-      coordinates: marker,
-      symbol: <NumberSymbol number={marker.number} />,
-      label: `Stop ${marker.number}`,
-    })),
+    ...createStopMarkers(numberedMarkers, resolution),
     ...createLocationMarkers(sources),
     ...(selectedPin ? [createPinMarker(selectedPin, true, sources)] : []),
   ];

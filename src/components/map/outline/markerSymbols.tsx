@@ -7,6 +7,7 @@ import { Icon } from '../../common/Icon';
 import type { MapPin } from '../mapTypes';
 
 export const DISC_DIAMETER = 28;
+export const NUMBER_DIAMETER = 24;
 export const TEARDROP_SIZE = { width: 44, height: 50 };
 
 const TEARDROP_PATH = 'M22 48C17 40 4 32 4 20a18 18 0 0 1 36 0c0 12-13 20-18 28z';
@@ -50,6 +51,10 @@ export function NumberSymbol({ number }: { number: number }) {
   );
 }
 
+export function DotSymbol() {
+  return <View style={[styles.disc, styles.dot]} />;
+}
+
 export function UserSymbol() {
   return (
     <View style={styles.userHalo}>
@@ -78,7 +83,13 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  numberDisc: { minWidth: 24, height: 24, paddingHorizontal: 2, backgroundColor: MARKER_COLORS.accent },
+  numberDisc: {
+    minWidth: NUMBER_DIAMETER,
+    height: NUMBER_DIAMETER,
+    paddingHorizontal: 2,
+    backgroundColor: MARKER_COLORS.accent,
+  },
+  dot: { minWidth: 10, height: 10, borderWidth: 1.5, backgroundColor: MARKER_COLORS.accent },
   userHalo: { padding: 10, borderRadius: RADII.pill, backgroundColor: MARKER_COLORS.userHalo },
   userDot: { minWidth: 18, height: 18, borderWidth: 3, backgroundColor: MARKER_COLORS.user },
 });

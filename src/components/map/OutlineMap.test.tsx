@@ -1,0 +1,143 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { State } from 'react-native-gesture-handler';
+import { layoutMaps, tapOutlineMap } from '../../../test/support/mapActions';
+import { OutlineMap } from './OutlineMap';
+
+const QUEENSTOWN = { lat: -45.031, lng: 168.663 };
+const AUCKLAND = { lat: -36.85, lng: 174.76 };
+const CENTER = { x: 256, y: 256 };
+const HIDDEN = { includeHiddenElements: true };
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
+function finishAnimations() {
+  return act(() => jest.advanceTimersByTimeAsync(1000));
+}
+
+async function renderMap(props) {
+  const onPress = jest.fn();
+  render(<OutlineMap accessibilityLabel="Route map" onPress={onPress} {...props} />);
+  await layoutMaps({ width: 512, height: 512 });
+  await finishAnimations();
+  return async function getCoordinatesAt(position) {
+    await tapOutlineMap(position);
+    await finishAnimations();
+    return onPress.mock.lastCall[0];
+  };
+}
+
+async function performGesture(testId, events) {
+  act(() => fireGestureHandler(getByGestureTestId(testId), events));
+  await finishAnimations();
+}
+
+describe('a static map', () => {
+  test('is one image to a screen reader', async () => {
+    await renderMap({ numberedMarkers: [{ id: 'first', number: 1, ...QUEENSTOWN }] });
+
+    expect(screen.getByRole('img')).toHaveAccessibleName('Route map');
+    expect(screen.getByText('1', HIDDEN)).toBeOnTheScreen();
+  });
+
+  test('follows fitCoordinates', async () => {
+    await renderMap({ fitCoordinates: [QUEENSTOWN] });
+
+    screen.rerender(<OutlineMap accessibilityLabel="Route map" fitCoordinates={[AUCKLAND]} />);
+
+    expect(screen.getByText('Auckland', HIDDEN)).toBeOnTheScreen();
+    expect(screen.queryByText('Queenstown', HIDDEN)).toBeNull();
+  });
+
+  test('names only the main towns across the whole country', async () => {
+    await renderMap();
+
+    expect(screen.getByText('Dunedin', HIDDEN)).toBeOnTheScreen();
+    expect(screen.queryByText('Glenorchy', HIDDEN)).toBeNull();
+  });
+
+  test('names small towns at a close zoom', async () => {
+    await renderMap({ fitCoordinates: [QUEENSTOWN] });
+
+    expect(screen.getByText('Glenorchy', HIDDEN)).toBeOnTheScreen();
+  });
+
+  test('shows Wellington and the Chatham Islands together, without the rest of the world', async () => {
+    await renderMap({
+      fitCoordinates: [
+        { lat: -41.29, lng: 174.78 },
+        { lat: -43.95, lng: -176.56 },
+      ],
+    });
+
+    expect(screen.getByText('Wellington', HIDDEN)).toBeOnTheScreen();
+    expect(screen.getByText('Chatham Islands', HIDDEN)).toBeOnTheScreen();
+    expect(screen.queryByText('Dunedin', HIDDEN)).toBeNull();
+  });
+});
+
+// At zoom 9, 256 points span 0.703° of longitude.
+describe('an interactive map', () => {
+  const renderInteractiveMap = () => renderMap({ isInteractive: true, fitCoordinates: [QUEENSTOWN] });
+
+  test('reports the tapped coordinates', async () => {
+    const getCoordinatesAt = await renderInteractiveMap();
+
+    expect(await getCoordinatesAt({ x: 512, y: 256 })).toEqual({
+      lat: expect.closeTo(-45.031),
+      lng: expect.closeTo(169.366),
+    });
+  });
+
+  test('pans with a drag', async () => {
+    const getCoordinatesAt = await renderInteractiveMap();
+
+    await performGesture('map-pan', [
+      { state: State.ACTIVE, translationX: 0 },
+      { state: State.ACTIVE, translationX: -256 },
+      { state: State.END, translationX: -256, velocityX: 0 },
+    ]);
+
+    expect((await getCoordinatesAt(CENTER)).lng).toBeCloseTo(169.366);
+  });
+
+  test('draws the area that a fling reaches', async () => {
+    await renderInteractiveMap();
+
+    await performGesture('map-pan', [{ state: State.END, translationX: 0, velocityX: -5000 }]);
+
+    expect(screen.getByText('Oamaru', HIDDEN)).toBeOnTheScreen();
+  });
+
+  test('zooms about the centre of a pinch', async () => {
+    const getCoordinatesAt = await renderInteractiveMap();
+
+    await performGesture('map-pinch', [
+      { state: State.ACTIVE, scale: 1 },
+      { state: State.ACTIVE, scale: 2, focalX: 512, focalY: 256 },
+    ]);
+
+    expect((await getCoordinatesAt(CENTER)).lng).toBeCloseTo(169.015);
+  });
+
+  test('zooms in one level about a double tap', async () => {
+    const getCoordinatesAt = await renderInteractiveMap();
+
+    await performGesture('map-double-tap', [{ state: State.ACTIVE, x: 512, y: 256 }]);
+
+    expect((await getCoordinatesAt(CENTER)).lng).toBeCloseTo(169.015);
+  });
+
+  test.each([
+    ['Zoom in', 169.015],
+    ['Zoom out', 170.069],
+  ])('changes one level with "%s"', async (name, expectedEdgeLng) => {
+    const getCoordinatesAt = await renderInteractiveMap();
+
+    fireEvent.press(screen.getByRole('button', { name }));
+    await finishAnimations();
+
+    expect((await getCoordinatesAt({ x: 512, y: 256 })).lng).toBeCloseTo(expectedEdgeLng);
+  });
+});

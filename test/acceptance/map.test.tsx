@@ -1,0 +1,297 @@
+import { createCatalog } from '@fantail/domain';
+import { screen, waitFor, within } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { BUNDLED_CONTENT } from '../../content';
+import { getPlace } from '../../dev/seed/getPlace';
+import { seedListItems } from '../../dev/seed/seedListItems';
+import { admin, createTestUser } from '../support/admin';
+import { createTestPhone } from '../support/createTestPhone';
+import { layoutMaps, tapOutlineMap } from '../support/mapActions';
+import { renderPhone, restartApp } from '../support/renderApp';
+import { enterSearchQuery, openPlace, openTab, pressControl } from '../support/userActions';
+
+const NEAR_PIHA = { lat: -36.95332, lng: 174.48283, accuracyM: 8 };
+const GRANTED_LOCATION = { access: 'precise', position: NEAR_PIHA };
+const ONLINE_WITH_KEY = { networkMode: 'online', config: { hasGoogleMapsKey: true } };
+
+async function launchApp({ location = {}, ...phoneOptions } = {}) {
+  const phone = await createTestPhone({ networkMode: 'offline', ...phoneOptions });
+  phone.device.location.setState(location);
+  await renderPhone(phone);
+  return phone;
+}
+
+async function openMap() {
+  await openTab('Map');
+  await layoutMaps();
+  await screen.findByText(/^(Offline|Detailed) map$/);
+}
+
+async function renderMap(options?) {
+  const phone = await launchApp(options);
+  await openMap();
+  return phone;
+}
+
+async function renderListMap(seedItems) {
+  const user = await createTestUser();
+  await seedListItems(admin, user.uid, seedItems);
+  const phone = await renderMap({ user, networkMode: 'online' });
+  await pressControl('My List');
+  await screen.findByText(`${seedItems.length} places`);
+  phone.setNetworkMode('offline');
+  await screen.findByTestId('outline-map');
+}
+
+async function selectPlace(name: string) {
+  await pressControl(/^\d+ places$/);
+  await pressControl(name, 'radio');
+}
+
+function replaceCatalog(phone, content) {
+  phone.services.catalog.store.setState({ catalog: createCatalog({ ...BUNDLED_CONTENT, ...content }) });
+}
+
+async function findPinSymbol(name: string) {
+  return within(await screen.findByRole('button', { name })).getByTestId('pin-symbol');
+}
+
+describe('pins', () => {
+  test('a pin opens a preview card that leads to Place Detail', async () => {
+    await renderMap();
+
+    await pressControl('Kaikōura');
+    await pressControl('View Kaikōura', 'link');
+
+    expect(await screen.findByRole('button', { name: 'Show Kaikōura on the map' })).toBeOnTheScreen();
+  });
+
+  test('a tap on the map closes the preview card', async () => {
+    await renderMap();
+    await pressControl('Kaikōura');
+    await screen.findByText('View place');
+
+    await tapOutlineMap({ x: 20, y: 300 });
+
+    await waitFor(() => expect(screen.queryByText('View place')).not.toBeOnTheScreen());
+  });
+
+  test('a cluster zooms in until its pins separate', async () => {
+    const phone = await renderMap();
+    replaceCatalog(phone, { places: [getPlace('piha'), getPlace('auckland')] });
+    await screen.findByText('2 places');
+
+    await pressControl(/^2 places near/);
+
+    expect(await screen.findByRole('button', { name: 'Piha' })).toBeOnTheScreen();
+  });
+
+  test('a cluster of places at one position lists them', async () => {
+    const phone = await renderMap();
+    replaceCatalog(phone, {
+      places: [getPlace('piha'), { ...getPlace('piha'), id: 'lion-rock', name: 'Lion Rock' }],
+    });
+    await screen.findByText('2 places');
+
+    await pressControl(/^2 places near/);
+    await pressControl('Lion Rock', 'radio');
+
+    expect(await screen.findByRole('link', { name: 'View Lion Rock' })).toBeOnTheScreen();
+  });
+
+  test('a pin takes the new colour of its category', async () => {
+    const phone = await renderMap();
+
+    replaceCatalog(phone, {
+      places: [getPlace('piha')],
+      categories: BUNDLED_CONTENT.categories.map((category) => ({ ...category, color: '#123456' })),
+    });
+
+    expect(await findPinSymbol('Piha')).toHaveStyle({ backgroundColor: '#123456' });
+  });
+
+  test('only a checked-off place is dimmed', async () => {
+    await renderListMap(['piha', { slug: 'kaikoura', doneAt: '2027-01-04T00:00:00.000Z' }]);
+
+    expect(await findPinSymbol('Kaikōura')).toHaveStyle({ opacity: 0.45 });
+    expect(await findPinSymbol('Piha')).not.toHaveStyle({ opacity: 0.45 });
+  });
+});
+
+describe('filters', () => {
+  test('a category chip leaves that category, and the list names each of its places', async () => {
+    await renderMap();
+
+    await pressControl('National Parks');
+    await pressControl('13 places');
+
+    expect(await screen.findAllByRole('radio')).toHaveLength(13);
+  });
+
+  test('an empty My List explains itself and offers all places', async () => {
+    await renderMap();
+    await pressControl('My List');
+    await screen.findByText('Nothing on your list yet');
+
+    await pressControl('Show all places');
+
+    expect(await screen.findByRole('button', { name: 'Kaikōura' })).toBeOnTheScreen();
+  });
+
+  test('the map moves when no matching place is in view', async () => {
+    const phone = await renderMap({ location: GRANTED_LOCATION });
+    replaceCatalog(phone, { places: [getPlace('piha'), getPlace('kaikoura')] });
+    await pressControl('Show my location');
+    await screen.findByText('Helensville', { includeHiddenElements: true });
+
+    await pressControl('Cities');
+
+    expect(await screen.findByRole('button', { name: 'Kaikōura' })).toBeOnTheScreen();
+  });
+});
+
+describe('map source', () => {
+  test('without a key, iOS uses Apple tiles and Android the outline', async () => {
+    await renderMap({ networkMode: 'online' });
+
+    expect(
+      screen.getByTestId(Platform.select({ ios: 'apple-tile-map', android: 'outline-map' })),
+    ).toBeOnTheScreen();
+  });
+
+  test('the outline replaces Google tiles when the connection drops, and keeps the selection', async () => {
+    const phone = await renderMap(ONLINE_WITH_KEY);
+    await screen.findByTestId('google-tile-map');
+    await pressControl('Piha');
+
+    phone.setNetworkMode('offline');
+
+    const outlineMap = within(await screen.findByTestId('outline-map'));
+    expect(outlineMap.getByRole('button', { name: 'Piha', selected: true })).toBeOnTheScreen();
+  });
+
+  test('choosing the offline map persists across a restart', async () => {
+    const phone = await renderMap(ONLINE_WITH_KEY);
+    await pressControl('Detailed map');
+    await pressControl('Use the offline map');
+    await screen.findByTestId('outline-map');
+
+    await restartApp(phone);
+    await openMap();
+
+    expect(screen.getByTestId('outline-map')).toBeOnTheScreen();
+  });
+});
+
+describe('location', () => {
+  test('opening Home and Map asks for no permission and shows no user dot', async () => {
+    const phone = await renderMap();
+
+    expect(phone.device.location.getState().access).toBe('undetermined');
+    expect(screen.queryByLabelText('Your location')).not.toBeOnTheScreen();
+    expect(screen.queryByText('Near you', { includeHiddenElements: true })).not.toBeOnTheScreen();
+  });
+
+  test('the locate button asks for permission and zooms to the user dot', async () => {
+    await renderMap({ location: { position: NEAR_PIHA } });
+
+    await pressControl('Show my location');
+
+    expect(await screen.findByText('Helensville', { includeHiddenElements: true })).toBeOnTheScreen();
+    expect(screen.getByLabelText('Your location')).toBeOnTheScreen();
+  });
+
+  test('a denied permission offers Settings and shows no user dot', async () => {
+    const phone = await renderMap({ location: { promptResult: 'denied' } });
+
+    await pressControl('Show my location');
+    await pressControl('Settings');
+
+    expect(phone.device.system.openSettings).toHaveBeenCalled();
+    expect(screen.queryByLabelText('Your location')).not.toBeOnTheScreen();
+  });
+
+  test('locating outside New Zealand says so', async () => {
+    await renderMap({ location: { position: { lat: 51.5, lng: -0.12, accuracyM: 8 } } });
+
+    await pressControl('Show my location');
+
+    expect(await screen.findByText(/not in New Zealand/)).toBeOnTheScreen();
+  });
+
+  test('the GPS stops when another tab opens', async () => {
+    const { location } = (await renderMap({ location: GRANTED_LOCATION })).device;
+    await waitFor(() => expect(location.getActiveWatchCount()).toBe(1));
+
+    await openTab('Home');
+
+    await waitFor(() => expect(location.getActiveWatchCount()).toBe(0));
+  });
+
+  test('a saved spot has a car pin that opens Find My Car', async () => {
+    await renderMap({ location: GRANTED_LOCATION });
+    await pressControl('Find My Car');
+    await pressControl('Save Spot');
+    await screen.findByRole('button', { name: /^Navigate/ });
+    await pressControl('Back');
+
+    await pressControl('Your car');
+
+    expect(await screen.findByRole('button', { name: /^Navigate/ })).toBeOnTheScreen();
+  });
+
+  test('Home shows "Near you" with straight-line distances', async () => {
+    await launchApp({ location: GRANTED_LOCATION });
+
+    expect(await screen.findByText('Near you')).toBeOnTheScreen();
+    expect(screen.getAllByText(/straight line/)[0]).toHaveTextContent('1.0 km straight line');
+  });
+
+  test('search sorts by straight-line distance', async () => {
+    await launchApp({ location: GRANTED_LOCATION });
+    await enterSearchQuery('beach');
+
+    await pressControl('Nearest');
+
+    await screen.findByText('1.0 km straight line');
+    expect(screen.getAllByText(/straight line/)[0]).toHaveTextContent('1.0 km straight line');
+  });
+});
+
+describe('Place Detail', () => {
+  test('the mini-map opens the Map tab at the place, whatever filter was set', async () => {
+    await renderMap();
+    await pressControl('Mountains');
+    await openTab('Home');
+    await openPlace('piha');
+
+    await pressControl('Show Piha on the map');
+
+    expect(await screen.findByRole('link', { name: 'View Piha' })).toBeOnTheScreen();
+  });
+
+  test('directions name the access point and open the map app there', async () => {
+    const { openUrl } = (await renderMap()).device.system;
+    await selectPlace('Mount Aspiring National Park');
+    await pressControl('Directions to Mount Aspiring National Park');
+    await screen.findByText('Directions to Makarora');
+
+    await pressControl('Open Maps');
+
+    await waitFor(() =>
+      expect(openUrl.mock.calls).toEqual([[expect.stringContaining('=-44.23257,169.23257&')]]),
+    );
+  });
+
+  test('the coordinates can be copied when no map app opens', async () => {
+    const { system } = (await launchApp()).device;
+    system.openUrl.mockRejectedValue(new Error('No URL handler'));
+    await openPlace('piha');
+    await pressControl('Directions');
+    await screen.findByText('No map app opened');
+
+    await pressControl('Copy coordinates');
+
+    await waitFor(() => expect(system.copyText).toHaveBeenCalledWith('-36.95332, 174.47158'));
+  });
+});
