@@ -9,7 +9,7 @@ import {
   startAfter,
   where,
 } from 'firebase/firestore';
-import { array, object, type InferType } from 'yup';
+import { array, number, object, type InferType } from 'yup';
 import type { CoreServices } from '../createCoreServices';
 import { runWithTimeout } from '../network/runWithTimeout';
 import type { FetchedQuery } from '../queries/StoredQuery';
@@ -75,7 +75,7 @@ export async function fetchOlderPosts(core: CoreServices, filter: PostFilter): P
   const cursor = (await core.queryStore.loadValue(feedQuery))?.cursor;
   if (!cursor) return;
   core.connectivity.assertOnline();
-  const page = await runWithTimeout(fetchPosts(core, filter, PAGE_SIZE, cursor));
+  const page = await runWithTimeout(fetchPosts(core, filter, 1, cursor));
   // A refresh during the request can move the cursor, and the page would then leave a gap.
   await core.queryStore.updateValue(feedQuery, (feed) =>
     feed?.cursor?.id === cursor.id
