@@ -27,11 +27,7 @@ function DownloadSections() {
     <>
       <StorageSummary index={index} />
       {!isOnline && (
-        <Notice
-          tone="neutral"
-          iconName="cloud-offline"
-          message="You’re offline. Connect to download more photos."
-        />
+        <Notice tone="neutral" iconName="cloud-offline" message="You’re offline. Connect to download more." />
       )}
       <SectionHeader title="Your list" subtitle="Photos and the latest weather" iconName="bookmark" />
       {listPack.placeIds.length > 0 || hasFiles(listPack) ? (

@@ -70,7 +70,9 @@ test('explains a full disk', async () => {
 
   await pressControl('Download Southland');
 
-  expect(await screen.findByText('This phone is out of space. Free some up, then resume.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('This phone is out of space. Free some up, then try again.'),
+  ).toBeOnTheScreen();
 });
 
 test('counts the photos that no longer exist', async () => {

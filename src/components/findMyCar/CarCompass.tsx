@@ -10,6 +10,7 @@ import {
   type CarGuidance,
 } from '../../services/carSpot/carGuidance';
 import type { CarSpot } from '../../services/carSpot/carSpotSchemas';
+import { isLocationGranted } from '../../services/device/LocationProvider';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { GradientCard } from '../common/GradientCard';
@@ -30,6 +31,12 @@ export function CarCompass({ spot }: { spot: CarSpot }) {
   const isCompassMissing = useIsOverdue(position !== null && !heading, HEADING_TIMEOUT_MS);
   const dialSize = Math.min(MAX_DIAL_SIZE, useWindowDimensions().height * 0.27);
   const needsAccess = access !== undefined && !isGranted;
+
+  // Android reports an expired one-time permission as denied, although it still shows the prompt.
+  async function enableLocation(): Promise<void> {
+    const requestedAccess = await requestAccess();
+    if (access !== 'undetermined' && !isLocationGranted(requestedAccess)) openSettings(requestedAccess);
+  }
 
   function getGuidance(): CarGuidance {
     if (position) return calculateCarGuidance(position, spot);
@@ -86,9 +93,7 @@ export function CarCompass({ spot }: { spot: CarSpot }) {
         <Button
           label="Turn on location"
           style={styles.button}
-          onPress={() =>
-            access === 'undetermined' ? void requestAccess().catch(showError) : openSettings(access)
-          }
+          onPress={() => void enableLocation().catch(showError)}
         />
       )}
     </GradientCard>

@@ -32,7 +32,7 @@ export function describeDownloadFailure({ status }: DownloadRun, progress: PackP
     case 'rateLimited':
       return 'The photo library is busy. Resume in a few minutes.';
     case 'storageFull':
-      return 'This phone is out of space. Free some up, then resume.';
+      return 'This phone is out of space. Free some up, then try again.';
     case 'photosUnavailable':
       return `${formatCount(missingCount, 'photo is', 'photos are')} no longer available online.`;
     default:

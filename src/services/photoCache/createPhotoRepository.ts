@@ -60,14 +60,19 @@ export function createPhotoRepository({
     return index;
   }
 
-  async function applyChange({ updatedPhotos = [], deletedPhotos = [] }: IndexChange): Promise<void> {
+  function copyIndexInUsageOrder(updatedPhotos: CachedPhoto[] = []): Map<string, CachedPhoto> {
     const index = new Map(store.getState().index);
     const usedPhotos = [...usedIds].flatMap((id) => index.get(id) ?? []);
-    usedIds.clear();
     for (const photo of [...usedPhotos, ...updatedPhotos]) {
       index.delete(photo.id);
       index.set(photo.id, photo);
     }
+    return index;
+  }
+
+  async function applyChange({ updatedPhotos = [], deletedPhotos = [] }: IndexChange): Promise<void> {
+    const index = copyIndexInUsageOrder(updatedPhotos);
+    usedIds.clear();
     deletedPhotos.forEach(({ id }) => index.delete(id));
     const evictedPhotos = selectEvictedPhotos(index);
     evictedPhotos.forEach(({ id }) => index.delete(id));
@@ -80,7 +85,7 @@ export function createPhotoRepository({
   async function reserveDiskSpace(byteCount: number): Promise<void> {
     const missingByteCount = RESERVED_DISK_BYTES + byteCount - (await fileStore.getFreeByteCount());
     if (missingByteCount <= 0) return;
-    const deletedPhotos = selectEvictedPhotos(store.getState().index, missingByteCount);
+    const deletedPhotos = selectEvictedPhotos(copyIndexInUsageOrder(), missingByteCount);
     if (sumByteCounts(deletedPhotos) < missingByteCount)
       throw new StorageError(`Storing the photo requires ${missingByteCount} more free bytes`);
     await applyChange({ deletedPhotos });

@@ -14,6 +14,9 @@ const HASH_BASE = 251;
 /** The largest prime below 2^45, so that each step of the hash is an exact integer. */
 const HASH_MODULUS = 2 ** 45 - 55;
 
+/** Memoized, because each change of the index looks up every mounted photo again. */
+const photoIdsByUrl: Record<PhotoSize, Map<string, string>> = { card: new Map(), full: new Map() };
+
 export function isWikimediaUrl(url: string): boolean {
   return WIKIMEDIA_ORIGIN_PATTERN.test(url);
 }
@@ -27,11 +30,16 @@ export function getSizedPhotoUrl(url: string, size: PhotoSize): string {
   });
 }
 
+function hashText(text: string): string {
+  let hash = 0;
+  for (let index = 0; index < text.length; index++)
+    hash = (hash * HASH_BASE + text.charCodeAt(index)) % HASH_MODULUS;
+  return hash.toString(36);
+}
+
 /** Returns a hash of the sized URL, because the URL can be longer than a file name may be. */
 export function getPhotoId(url: string, size: PhotoSize): string {
-  const sizedUrl = getSizedPhotoUrl(url, size);
-  let hash = 0;
-  for (let index = 0; index < sizedUrl.length; index++)
-    hash = (hash * HASH_BASE + sizedUrl.charCodeAt(index)) % HASH_MODULUS;
-  return hash.toString(36);
+  const id = photoIdsByUrl[size].get(url) ?? hashText(getSizedPhotoUrl(url, size));
+  photoIdsByUrl[size].set(url, id);
+  return id;
 }
