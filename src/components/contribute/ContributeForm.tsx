@@ -43,7 +43,7 @@ export function ContributeForm({ place, draft, initialKind }: ContributeFormProp
           <Notice
             tone="error"
             title="You can’t post at the moment"
-            message={`An editor has suspended your account from the community. To ask why, write to ${contactEmail}.`}
+            message={`An editor has suspended your account from the community. Write to ${contactEmail} to ask why.`}
           />
         )}
         <KindPicker value={kindField.value} onChange={selectKind} />

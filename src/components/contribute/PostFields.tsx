@@ -36,7 +36,7 @@ export function PostFields({ control, editedPost }: PostFieldsProps) {
       control={control}
       name="text"
       {...TEXT_PROMPTS[kind]}
-      hint="Anyone can see this, with your name."
+      hint="Public, with your name"
       characterLimit={MAX_POST_TEXT_LENGTH}
       multiline
     />

@@ -55,5 +55,5 @@ export function FailedPostActions({ post }: { post: DisplayedPost }) {
 }
 
 const styles = StyleSheet.create({
-  editButton: { alignSelf: 'flex-start', marginLeft: -10, marginTop: -8, marginBottom: -12 },
+  editButton: { alignSelf: 'flex-start', marginLeft: -10, marginBottom: -12 },
 });

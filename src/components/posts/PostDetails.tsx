@@ -20,6 +20,6 @@ export function PostDetails({ post: { kind, rating, createdAt, editedAt } }: { p
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   text: { flexShrink: 1 },
 });
