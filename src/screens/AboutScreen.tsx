@@ -32,7 +32,7 @@ export function AboutScreen() {
           tone="violet"
           iconName="sparkles"
           title="How the guide was made"
-          message="An AI model wrote the guide’s text and drew its illustrations. It also chose the places, their categories and access points. Check details that matter before you go."
+          message="An AI model wrote the guide’s text and drew its illustrations. It also chose the places, their categories and access points, and drafted the road network. Check details that matter before you go."
         />
         <RowGroup>
           {CREDITS.map((credit) => (

@@ -15,7 +15,7 @@ export function ProfileScreen() {
   const isSignedIn = uid !== null;
   return (
     <Screen>
-      <ScreenHeader title="Profile" subtitle="You, your travels and your settings" iconName="person" />
+      <ScreenHeader title="Profile" subtitle="Your travels and settings" iconName="person" />
       <ScrollContent key={uid}>
         {isSignedIn ? <ProfileCard /> : <SignedOutCard />}
         {isSignedIn && <ProfileStatistics />}

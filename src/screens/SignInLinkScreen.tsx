@@ -23,10 +23,7 @@ export function SignInLinkScreen({ navigation, route }: ScreenProps<'SignInLink'
 
   if (!oobCode) {
     return (
-      <SignInLayout
-        title="This link is incomplete"
-        message="Open it straight from the email, or get a fresh one."
-      >
+      <SignInLayout title="This link is incomplete" message="Open it from the email, or get a fresh one.">
         <NewLinkForm />
       </SignInLayout>
     );

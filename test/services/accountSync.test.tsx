@@ -2,9 +2,12 @@ import { createPlaceTarget } from '@fantail/domain';
 import { randomUUID } from 'node:crypto';
 import { createFakeCredential } from '../../dev/fakes/createFakeIdentityProviders';
 import { getPlace } from '../../dev/seed/getPlace';
+import { seedPost } from '../../dev/seed/seedPost';
 import type { TestLogin } from '../../dev/testLogins';
 import { getProfileQuery } from '../../src/services/accounts/profileQuery';
+import { getPostFeedQuery } from '../../src/services/posts/postFeeds';
 import { admin, createTestUser, readCollection, readDocument } from '../support/admin';
+import { invokeCallable } from '../support/callables';
 import { createTestPhone, type TestPhone } from '../support/createTestPhone';
 import { createEmailAddress } from '../support/emailLinks';
 import { restoreFetch, stubResponse } from '../support/stubResponse';
@@ -126,6 +129,66 @@ describe('deletion', () => {
     expect(secondPhone.services.session.store.getState().uid).toBeNull();
     expect(await readDocument(`users/${user.uid}`)).toBeUndefined();
     expect(await readCollection(`users/${user.uid}/listItems`)).toEqual([]);
+  });
+
+  async function createPhoneWithUnsentChange() {
+    const user = await createTestUser();
+    const phone = await createSyncedPhone(user);
+    phone.setNetworkMode('offline');
+    await phone.services.accounts.setDisplayName('Hemi');
+    phone.services.lifecycle.dispose();
+    phone.setNetworkMode('online');
+    return { phone, uid: user.uid };
+  }
+
+  test('clears a second phone whose app was closed at the time', async () => {
+    const { phone, uid } = await createPhoneWithUnsentChange();
+    await invokeCallable(
+      'deleteAccount',
+      { idToken: String(await phone.services.firebase.auth.currentUser?.getIdToken()) },
+      { uid },
+    );
+
+    await phone.restartServices();
+
+    await waitUntil(() => expect(listUserKeys(phone, uid)).toEqual([]));
+  });
+
+  test('is not assumed when a disabled account loses its session', async () => {
+    const { phone, uid } = await createPhoneWithUnsentChange();
+    const handleCall = stubResponse('/getAccountStatus', 200, { result: { isDeleted: false } });
+    await admin.auth.updateUser(uid, { disabled: true });
+
+    await phone.restartServices();
+    await waitUntil(() => expect(handleCall).toHaveBeenCalled());
+
+    expect(await phone.services.accounts.queue.loadEntries(uid)).toHaveLength(1);
+  });
+
+  test('removes the user’s post and photo from the device’s shared caches', async () => {
+    const user = await createTestUser();
+    const phone = await createSyncedPhone(user);
+    const { accounts, photoCache, queryStore } = phone.services;
+    const { placeId } = await seedPost(admin, user, { placeId: randomUUID() });
+    await queryStore.refreshValue(getPostFeedQuery(phone.services, { status: 'visible', placeId }));
+    await phone.device.fileStore.writeBytes(
+      `users/${user.uid}/photo.jpg`,
+      Uint8Array.of(0xff, 0xd8, 0xff, 0xd9),
+    );
+    await accounts.setAvatar(`users/${user.uid}/photo.jpg`);
+    await phone.waitUntilSynced();
+    await photoCache.loadPhoto(
+      String((await loadProfile(phone))?.avatarUrl),
+      'card',
+      new AbortController().signal,
+    );
+
+    await accounts.deleteAccount();
+
+    expect(JSON.stringify([...phone.storage.values])).not.toContain(user.uid);
+    expect([...phone.device.fileStore.bytesByPath.keys()].filter((path) => path.endsWith('.jpg'))).toEqual(
+      [],
+    );
   });
 
   test('keeps another account’s unsent changes on the same phone', async () => {

@@ -1,4 +1,4 @@
-import { object, string, type InferType } from 'yup';
+import { boolean, object, string, type InferType } from 'yup';
 import { emptySchema, revisionField, uidField } from '../common';
 import { mediaKeyField } from '../media';
 import { MAX_DISPLAY_NAME_LENGTH } from './displayName';
@@ -39,6 +39,13 @@ export const DELETE_ACCOUNT = {
     appleAuthorization: appleAuthorizationSchema.nullable().default(null),
   }),
   responseSchema: emptySchema,
+};
+
+/** Needs no sign-in, because a device asks after Firebase has ended its session. */
+export const GET_ACCOUNT_STATUS = {
+  name: 'getAccountStatus',
+  requestSchema: object({ uid: uidField }),
+  responseSchema: object({ isDeleted: boolean().required() }),
 };
 
 export type AppleAuthorization = InferType<typeof appleAuthorizationSchema>;

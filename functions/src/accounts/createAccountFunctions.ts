@@ -1,4 +1,10 @@
-import { CREATE_PROFILE, DELETE_ACCOUNT, REDEEM_SIGN_IN_CODE, SET_AVATAR } from '@fantail/domain';
+import {
+  CREATE_PROFILE,
+  DELETE_ACCOUNT,
+  GET_ACCOUNT_STATUS,
+  REDEEM_SIGN_IN_CODE,
+  SET_AVATAR,
+} from '@fantail/domain';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
 import { requireUser } from '../common/authorization';
 import { createCallable } from '../common/createCallable';
@@ -18,6 +24,13 @@ export function createAccountFunctions(getContext: ContextGetter): Record<string
     [SET_AVATAR.name]: createCallable(getContext, SET_AVATAR, setAvatar),
     [REDEEM_SIGN_IN_CODE.name]: createCallable(getContext, REDEEM_SIGN_IN_CODE, redeemSignInCode),
     [DELETE_ACCOUNT.name]: createCallable(getContext, DELETE_ACCOUNT, deleteAccount, DELETION_OPTIONS),
+    [GET_ACCOUNT_STATUS.name]: createCallable(
+      getContext,
+      GET_ACCOUNT_STATUS,
+      async ({ firestore }, { data }) => ({
+        isDeleted: (await firestore.doc(`deletedAccounts/${data.uid}`).get()).exists,
+      }),
+    ),
     sweepDeletedAccounts: onSchedule({ schedule: 'every 60 minutes', ...DELETION_OPTIONS }, () =>
       sweepDeletedAccounts(getContext()),
     ),

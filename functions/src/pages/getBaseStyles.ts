@@ -21,6 +21,7 @@ const BASE_STYLES = `
 }
 * { box-sizing: border-box; margin: 0; }
 body {
+  display: flex; flex-direction: column; min-height: 100dvh;
   max-width: 680px; margin: 0 auto; padding: 0 16px; background: var(--background); color: var(--text);
   font: 500 1rem/1.5 'Plus Jakarta Sans', system-ui, sans-serif; overflow-wrap: anywhere;
 }
@@ -31,7 +32,7 @@ a { color: var(--primary-text); }
 :focus-visible { outline: 2px solid var(--primary); outline-offset: 2px; }
 .site-header { display: flex; align-items: center; gap: 10px; padding: 16px 0; color: var(--primary); font-size: 1.375rem; font-weight: 800; letter-spacing: -0.025em; }
 .site-header img { border-radius: 11px; }
-.site-footer { display: flex; flex-wrap: wrap; justify-content: center; padding: 16px 0 24px; }
+.site-footer { display: flex; flex-wrap: wrap; justify-content: center; margin-top: auto; padding: 16px 0 24px; }
 .site-footer a { padding: 12px 8px; color: var(--text-secondary); font-size: 0.8125rem; }
 .card { padding: 18px; border-radius: 18px; background: var(--surface); box-shadow: 0 2px 10px rgb(23 21 31 / 5%); }
 .banner { display: block; width: 100%; aspect-ratio: 2; border-radius: 24px; object-fit: cover; object-position: 50% 35%; }

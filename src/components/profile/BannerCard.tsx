@@ -17,7 +17,9 @@ export function BannerCard({ illustrationId, badge, action, children }: BannerCa
   return (
     <Card style={styles.card}>
       <View style={styles.banner}>
-        <Illustration illustrationId={illustrationId} />
+        <View style={styles.illustration}>
+          <Illustration illustrationId={illustrationId} />
+        </View>
       </View>
       <View style={styles.body}>
         <View style={styles.badgeRow}>
@@ -33,12 +35,14 @@ export function BannerCard({ illustrationId, badge, action, children }: BannerCa
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { gap: 0, padding: 0, borderRadius: RADII.photo },
   banner: {
-    height: 136,
+    height: 152,
     borderTopLeftRadius: RADII.photo,
     borderTopRightRadius: RADII.photo,
     backgroundColor: colors.primaryTint,
     overflow: 'hidden',
   },
+  // Taller than the banner, which moves the crop up to an illustration's skyline.
+  illustration: { height: 216 },
   body: { gap: 2, marginTop: -40, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.gutter },
   badgeRow: {
     flexDirection: 'row',

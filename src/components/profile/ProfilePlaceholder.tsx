@@ -9,7 +9,7 @@ const LOADING_TIMEOUT_MS = 10_000;
 export function ProfilePlaceholder() {
   const isOnline = useIsOnline();
   const isOverdue = useIsOverdue(isOnline, LOADING_TIMEOUT_MS);
-  if (isOnline && !isOverdue) return <Skeleton heights={[259]} accessibilityLabel="Loading your profile" />;
+  if (isOnline && !isOverdue) return <Skeleton heights={[275]} accessibilityLabel="Loading your profile" />;
   return (
     <Notice
       iconName="cloud-offline"

@@ -11,18 +11,19 @@ import { FormTextField } from '../common/FormTextField';
 const emailFormSchema = object({ email: emailField });
 
 interface EmailFormProps {
+  /** Defaults to the address that the last link was sent to. */
+  initialEmail?: string;
   submitLabel: string;
   isLoading: boolean;
   isDisabled?: boolean;
   onSubmit: (email: string) => void;
 }
 
-/** Starts with the address that the last link was sent to. */
-export function EmailForm({ submitLabel, isLoading, isDisabled, onSubmit }: EmailFormProps) {
+export function EmailForm({ initialEmail, submitLabel, isLoading, isDisabled, onSubmit }: EmailFormProps) {
   const linkRequest = useStoredValue(EMAIL_LINK_REQUEST_QUERY);
   const { control, handleSubmit } = useForm({
     resolver: yupResolver(emailFormSchema),
-    values: { email: linkRequest?.email ?? '' },
+    values: { email: initialEmail ?? linkRequest?.email ?? '' },
   });
   const submitForm = handleSubmit(({ email }) => {
     Keyboard.dismiss();

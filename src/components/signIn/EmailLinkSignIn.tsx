@@ -12,11 +12,11 @@ import { TermsNote } from './TermsNote';
 const UNUSABLE_LINK_PROMPTS: Record<string, { title: string; message: string }> = {
   'auth/expired-action-code': {
     title: 'This link has expired',
-    message: 'Links only last a while. We can send you a fresh one.',
+    message: 'No worries. We can send you a fresh one.',
   },
   'auth/invalid-action-code': {
     title: 'This link has already been used',
-    message: 'Each link works once. We can send you a fresh one.',
+    message: 'Each link works once, so get a fresh one.',
   },
 };
 
@@ -43,7 +43,7 @@ export function EmailLinkSignIn({ oobCode }: { oobCode: string }) {
   if (unusableLinkPrompt) {
     return (
       <SignInLayout {...unusableLinkPrompt}>
-        <NewLinkForm />
+        <NewLinkForm initialEmail={input} />
       </SignInLayout>
     );
   }

@@ -34,7 +34,7 @@ export function LinkOrCodeForm({ email }: { email: string }) {
       <TextField
         label="Link or code"
         placeholder="Paste the link or type the code"
-        hint="Reading email on another device? The link there shows a code."
+        hint="On another device, the link gives you a code."
         errorMessage={fieldState.error?.message ?? request.errorMessage}
         value={field.value}
         onChangeText={changeText}

@@ -6,9 +6,9 @@ import { Notice } from '../common/Notice';
 import { EmailForm } from './EmailForm';
 
 /** Replaces a link that cannot be used. */
-export function NewLinkForm() {
+export function NewLinkForm({ initialEmail }: { initialEmail?: string }) {
   const navigation = useNavigation();
-  const delaySeconds = useResendDelay();
+  const { resendLabel, isCoolingDown } = useResendDelay();
   const { sendRequest, isPending, errorMessage } = useAccountRequest(useServices().accounts.sendEmailLink);
 
   function sendLink(email: string): void {
@@ -22,9 +22,10 @@ export function NewLinkForm() {
     <>
       {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
       <EmailForm
-        submitLabel={delaySeconds > 0 ? `Send a new link in ${delaySeconds} s` : 'Send a new link'}
+        initialEmail={initialEmail}
+        submitLabel={resendLabel}
         isLoading={isPending}
-        isDisabled={delaySeconds > 0}
+        isDisabled={isCoolingDown}
         onSubmit={sendLink}
       />
     </>

@@ -7,16 +7,16 @@ import { Notice } from '../common/Notice';
 
 export function ResendLinkButton({ email }: { email: string }) {
   const { showToast } = useFeedback();
-  const delaySeconds = useResendDelay();
+  const { resendLabel, isCoolingDown } = useResendDelay();
   const { sendRequest, isPending, errorMessage } = useAccountRequest(useServices().accounts.sendEmailLink);
   return (
     <>
       {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
       <Button
-        label={delaySeconds > 0 ? `Send a new link in ${delaySeconds} s` : 'Send a new link'}
+        label={resendLabel}
         variant="tinted"
         isLoading={isPending}
-        isDisabled={delaySeconds > 0}
+        isDisabled={isCoolingDown}
         onPress={() => sendRequest(email, { onSuccess: () => showToast({ message: 'New link sent' }) })}
       />
     </>

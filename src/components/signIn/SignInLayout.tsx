@@ -35,7 +35,14 @@ export function SignInLayout({
   const insets = useSafeAreaInsets();
   const [sheetTop, setSheetTop] = useState(Infinity);
   const [isPictureHidden, setIsPictureHidden] = useState(false);
+  const [isIconHidden, setIsIconHidden] = useState(false);
   const topBarHeight = insets.top + TOP_BAR_HEIGHT;
+
+  function updateTopBar(scrollOffset: number): void {
+    const distanceToSheet = sheetTop - scrollOffset - topBarHeight;
+    setIsIconHidden(distanceToSheet < APP_ICON_SIZE / 2);
+    setIsPictureHidden(distanceToSheet <= 0);
+  }
 
   return (
     <Screen hasLightStatusBar={!isPictureHidden}>
@@ -43,9 +50,7 @@ export function SignInLayout({
         bottomOffset={KEYBOARD_CLEARANCE}
         bounces={false}
         keyboardShouldPersistTaps="handled"
-        onScroll={({ nativeEvent }) =>
-          setIsPictureHidden(nativeEvent.contentOffset.y >= sheetTop - topBarHeight)
-        }
+        onScroll={({ nativeEvent }) => updateTopBar(nativeEvent.contentOffset.y)}
         style={styles.scrollView}
         contentContainerStyle={styles.content}
       >
@@ -57,7 +62,7 @@ export function SignInLayout({
           onLayout={({ nativeEvent }) => setSheetTop(nativeEvent.layout.y)}
           style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, SPACING.gutter) }]}
         >
-          <AppIcon style={styles.appIcon} />
+          <AppIcon style={[styles.appIcon, isIconHidden && styles.hidden]} />
           <View style={styles.heading}>
             <AppText role="heading" variant="heading">
               {title}
@@ -86,6 +91,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   appIcon: { marginTop: -APP_ICON_SIZE / 2 },
+  hidden: { opacity: 0 },
   heading: { gap: 2 },
   topBar: {
     position: 'absolute',

@@ -16,7 +16,6 @@ export function SignInOptions({ illustrationId }: { illustrationId?: string }) {
   const linkRequest = useStoredValue(EMAIL_LINK_REQUEST_QUERY);
   const providerRequest = useAccountRequest(accounts.signInWithProvider);
   const emailRequest = useAccountRequest(accounts.sendEmailLink);
-  const errorMessage = providerRequest.errorMessage ?? emailRequest.errorMessage;
 
   function getProviderButtonProps(provider: IdentityProvider) {
     const isLoading = providerRequest.isPending && providerRequest.input === provider;
@@ -41,7 +40,7 @@ export function SignInOptions({ illustrationId }: { illustrationId?: string }) {
 
   return (
     <>
-      {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
+      {providerRequest.errorMessage ? <Notice tone="error" message={providerRequest.errorMessage} /> : null}
       {apple && (
         <Button
           label="Continue with Apple"
@@ -59,6 +58,7 @@ export function SignInOptions({ illustrationId }: { illustrationId?: string }) {
       <AppText variant="secondary" color="textSecondary" isCentered>
         or
       </AppText>
+      {emailRequest.errorMessage ? <Notice tone="error" message={emailRequest.errorMessage} /> : null}
       <EmailForm
         submitLabel="Email me a link"
         isLoading={emailRequest.isPending}

@@ -11,9 +11,14 @@ function subscribeToClock(onTick: () => void): () => void {
 }
 
 /** Counts down the seconds until another sign-in link may be sent. */
-export function useResendDelay(): number {
+export function useResendDelay(): { resendLabel: string; isCoolingDown: boolean } {
   const linkRequest = useStoredValue(EMAIL_LINK_REQUEST_QUERY);
-  return useSyncExternalStore(subscribeToClock, () =>
+  const delaySeconds = useSyncExternalStore(subscribeToClock, () =>
     linkRequest ? getResendDelaySeconds(linkRequest.sentAt, new Date()) : 0,
   );
+  const isCoolingDown = delaySeconds > 0;
+  return {
+    isCoolingDown,
+    resendLabel: isCoolingDown ? `Send a new link in ${delaySeconds} s` : 'Send a new link',
+  };
 }

@@ -4,12 +4,10 @@ import { APPLE_PROVIDER_ID } from '../auth/IdentityProvider';
 import type { CoreServices } from '../createCoreServices';
 import { isExpectedError, RejectionError } from '../errors';
 import { runWithTimeout } from '../network/runWithTimeout';
-import { getCacheKey, getDeviceKey } from '../storage/storageKeys';
+import type { PhotoCache } from '../photoCache/createPhotoCache';
+import { removeLocalAccount } from './localAccountRemoval';
 
 const DELETION_TIMEOUT_MS = 120_000;
-
-/** Holds the uid of a deleted account until its local data is gone, so that a launch can finish the removal. */
-const PENDING_REMOVAL_KEY = getDeviceKey('pendingAccountRemoval');
 
 export interface AccountDeletion {
   /** Deletes the signed-in account from the server and the device. It can be repeated after a failure. */
@@ -36,36 +34,18 @@ async function requestAppleAuthorization(
   }
 }
 
-export function createAccountDeletion(core: CoreServices): AccountDeletion {
-  const { callFunction, crashReporter, device, localStore, queryStore, session, writeQueues } = core;
+export function createAccountDeletion(core: CoreServices, photoCache: PhotoCache): AccountDeletion {
+  const { callFunction, crashReporter, session } = core;
   // The profile listener reports a deletion while this device's own request is still running.
   const runSerially = pLimit(1);
-
-  async function removeLocalData(uid: string): Promise<void> {
-    if (session.store.getState().uid === uid) await session.signOut();
-    await writeQueues.discardUserChanges(uid);
-    await queryStore.removeUserValues(uid);
-    await device.fileStore.deleteDirectory(`users/${uid}`);
-    await localStore.removeValue(PENDING_REMOVAL_KEY);
-    // Cached community pages can contain the deleted posts.
-    queryStore.invalidateValues(getCacheKey(''));
-  }
 
   function runDeletion(uid: string, appleAuthorization: AppleAuthorization | null): Promise<void> {
     return runSerially(async () => {
       if (session.store.getState().uid !== uid) return;
       await callFunction(DELETE_ACCOUNT, { uid, appleAuthorization }, DELETION_TIMEOUT_MS);
-      await localStore.writeValue(PENDING_REMOVAL_KEY, uid).catch(crashReporter.recordError);
-      await removeLocalData(uid).catch(crashReporter.recordError);
+      await removeLocalAccount(core, photoCache, uid).catch(crashReporter.recordError);
     });
   }
-
-  async function resumeLocalRemoval(): Promise<void> {
-    const uid = await localStore.readValue(PENDING_REMOVAL_KEY, uidField);
-    if (uid !== null) await removeLocalData(uid);
-  }
-
-  resumeLocalRemoval().catch(crashReporter.recordError);
 
   return {
     async deleteAccount() {

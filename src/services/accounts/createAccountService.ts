@@ -2,11 +2,13 @@ import { applyProfileWrites, displayNameField, getNextRevision, type ProfileWrit
 import type { CoreServices } from '../createCoreServices';
 import type { MediaStore } from '../media/createMediaStore';
 import { createPendingPhoto } from '../media/uploadPhotos';
+import type { PhotoCache } from '../photoCache/createPhotoCache';
 import type { WriteQueue } from '../writeQueue/WriteQueue';
 import { createAccountDeletion, type AccountDeletion } from './createAccountDeletion';
 import { createProfileWriteHandler } from './createProfileWriteHandler';
 import { createSignInActions, type SignInActions } from './createSignInActions';
 import { EMAIL_LINK_REQUEST_QUERY } from './emailLinkRequest';
+import { watchForDeletedAccounts } from './localAccountRemoval';
 import { getProfileQuery } from './profileQuery';
 import { startProfileSync } from './startProfileSync';
 
@@ -17,12 +19,17 @@ export interface AccountService extends SignInActions, Pick<AccountDeletion, 'de
   setAvatar(photoPath: string | null): Promise<void>;
 }
 
-export function createAccountService(core: CoreServices, mediaStore: MediaStore): AccountService {
+export function createAccountService(
+  core: CoreServices,
+  mediaStore: MediaStore,
+  photoCache: PhotoCache,
+): AccountService {
   const { crashReporter, queryStore, session } = core;
   const queue = core.writeQueues.createQueue(createProfileWriteHandler(core, mediaStore));
-  const { deleteAccount, finishDeletion } = createAccountDeletion(core);
+  const { deleteAccount, finishDeletion } = createAccountDeletion(core, photoCache);
 
   startProfileSync(core, finishDeletion);
+  watchForDeletedAccounts(core, photoCache);
   session.store.subscribe(({ uid }, previousState) => {
     if (uid !== null && previousState.uid === null)
       queryStore.saveValue(EMAIL_LINK_REQUEST_QUERY, null).catch(crashReporter.recordError);

@@ -13,7 +13,8 @@ input {
   display: block; width: 100%; min-height: 50px; margin-top: 6px; padding: 0 14px; border: 1.5px solid var(--border);
   border-radius: 15px; background: var(--input); color: var(--text); font-family: inherit; font-size: 1rem; font-weight: 500;
 }
-input[aria-invalid='true'] { border-color: var(--error); }
+input:focus-visible { outline-offset: -2px; }
+input[aria-invalid='true'] { border-color: var(--error); outline-color: var(--error); }
 #email-error { color: var(--error); font-size: 0.875rem; }
 `;
 
