@@ -2,8 +2,11 @@ import { createCatalog } from '@fantail/domain';
 import { screen, waitFor } from '@testing-library/react-native';
 import { BUNDLED_CONTENT } from '../../content';
 import { getPlace } from '../../dev/seed/getPlace';
+import { createShortestActivityItem } from '../../dev/seed/createShortestActivityItem';
+import { getRoutePlanSettingsQuery } from '../../src/services/routePlan/routePlanSettingsQuery';
 import { restartApp } from '../support/renderApp';
 import { renderSeededList } from '../support/renderSeededList';
+import { createPlanOptions } from '../support/routePlans';
 import { fillField, openTab, pressControl } from '../support/userActions';
 
 async function renderOfflinePlan(seedItems) {
@@ -46,7 +49,7 @@ test('plans Auckland to Queenstown offline with one ferry, every stop once and n
     'Stop 4: Lake Pukaki',
   ]);
   expect(Math.max(...getDailyDrivingMinutes())).toBeLessThanOrEqual(300);
-  expect(screen.getByText(/ignore closures, traffic/)).toBeOnTheScreen();
+  expect(screen.getByText(/ignore closures and traffic/)).toBeOnTheScreen();
 });
 
 test('restores the plan after a restart', async () => {
@@ -144,6 +147,28 @@ test('opens the map app with the stops of a day', async () => {
   expect(phone.device.system.openUrl).toHaveBeenCalledWith(
     expect.stringMatching(/destination=-36\.852,174\.762.*waypoints?=-36\.986,174\.48$/),
   );
+});
+
+test('splits directions that have more waypoints than a map app accepts', async () => {
+  const { phone } = await renderOfflinePlan(
+    ['mount-eden', 'karekare', 'piha', 'bethells-beach'].map(createShortestActivityItem),
+  );
+
+  await pressControl('Directions for day 1');
+  await pressControl('Part 2: to Auckland');
+
+  expect(phone.device.system.openUrl).toHaveBeenCalledWith(expect.not.stringContaining('waypoint'));
+});
+
+test('offers a new plan when the stored start is off the road network', async () => {
+  const { phone, user } = await renderSeededList(['piha']);
+  const settings = createPlanOptions({ start: { name: 'Sydney', lat: -33.87, lng: 151.21 } });
+  await phone.services.queryStore.saveValue(getRoutePlanSettingsQuery(user.uid), settings);
+
+  await pressControl('Plan route');
+  await pressControl('Start a new plan');
+
+  expect(await screen.findByLabelText('Start: From Auckland')).toBeOnTheScreen();
 });
 
 test('shares the plan as GPX', async () => {

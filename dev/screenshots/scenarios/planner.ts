@@ -1,6 +1,7 @@
 import { createCatalog, DEFAULT_ROUTE_PLAN_SETTINGS, type RoutePlanSettings } from '@fantail/domain';
 import { BUNDLED_CONTENT } from '../../../content';
 import { getRoutePlanSettingsQuery } from '../../../src/services/routePlan/routePlanSettingsQuery';
+import { createShortestActivityItem } from '../../seed/createShortestActivityItem';
 import { getPlace } from '../../seed/getPlace';
 import { seedListItems, type SeedItem } from '../../seed/seedListItems';
 import { seedTrip } from '../../seed/seedTrip';
@@ -102,11 +103,43 @@ export const SCENARIOS: ScenariosByName = {
       BUNDLED_CONTENT.places.map((place) => place.slug),
     );
     await driver.setOffline(true);
+    const session = await driver.page.context().newCDPSession(driver.page);
+    await driver.findControl('Plan route').waitFor();
+    await session.send('Emulation.setCPUThrottlingRate', { rate: 20 });
     await driver.pressControl('Plan route');
+    await driver.captureScreen('route-planning');
+    await session.send('Emulation.setCPUThrottlingRate', { rate: 1 });
     await driver.waitForText('Day 1');
     await driver.captureScreen('route-whole-catalog');
     await driver.pressControl('Open the full map');
     await driver.captureScreen('route-whole-catalog-map');
+  },
+
+  async routeByBoat(driver) {
+    await openList(driver, ['doubtful-sound', createShortestActivityItem('oban')]);
+    await driver.pressControl('Plan route');
+    await driver.scrollToText('Day 1', 20);
+    await driver.captureScreen('route-boat');
+    await driver.scrollToText('Day 2', 20);
+    await driver.captureScreen('route-boat-activities');
+  },
+
+  async routeDirections(driver) {
+    await openList(
+      driver,
+      ['mount-eden', 'karekare', 'piha', 'bethells-beach'].map(createShortestActivityItem),
+    );
+    await driver.pressControl('Plan route');
+    await driver.pressControl('Directions for day 1');
+    await driver.captureScreen('route-directions');
+  },
+
+  async dataExport(driver) {
+    await openList(driver, VISITED_ITEMS);
+    await driver.setOffline(true);
+    await driver.pressControl('Profile', 'tab');
+    await driver.pressControl('Export my data');
+    await driver.captureScreen('export-offline');
   },
 
   async passport(driver) {

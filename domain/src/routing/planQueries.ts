@@ -1,6 +1,7 @@
 import type { NamedCoordinates } from '../catalog';
 import type { ListItem } from '../list';
-import type { RoutePoint } from './RoadNetwork';
+import type { RoadGraph } from './createRoadGraph';
+import { findRoadAccess } from './findRoadAccess';
 import type { PlanDay, PlanStop, RoutePlan } from './RoutePlan';
 
 /** Returns the ids of `todoItems` in the plan's order. Items that are not in the plan follow in their own order. */
@@ -13,16 +14,18 @@ export function getPlannedItemIds(plan: RoutePlan, todoItems: ListItem[]): strin
 }
 
 /** Returns the points that a vehicle stops at during `day`. For a trip by boat, that is the departure wharf. */
-export function getDrivingDestinations(day: Pick<PlanDay, 'waypoints'>): RoutePoint[] {
-  return day.waypoints.flatMap(
-    ({ segments }) => segments.findLast(({ mode }) => mode !== 'passengerBoat')?.destination ?? [],
-  );
+export function getDrivingDestinations(day: PlanDay): NamedCoordinates[] {
+  return day.waypoints.flatMap(({ segments, stop }): NamedCoordinates[] => {
+    const lastDrive = segments.findLast(({ mode }) => mode !== 'passengerBoat');
+    if (!lastDrive) return [];
+    return [stop && lastDrive === segments.at(-1) ? stop : lastDrive.destination];
+  });
 }
 
-/** Returns where the vehicle is parked during `stop`. */
-export function getParkingPoint({ days }: RoutePlan, stop: PlanStop): NamedCoordinates {
-  const waypoints = days.flatMap((day) => day.waypoints);
-  const stopIndex = waypoints.findIndex((waypoint) => waypoint.stop?.placeId === stop.placeId);
-  const destinations = getDrivingDestinations({ waypoints: waypoints.slice(0, stopIndex + 1) });
-  return destinations.at(-1) ?? waypoints[0]?.point ?? stop;
+/** Returns where to drive for `stop`: the stop itself, or the departure wharf when only a boat reaches it. */
+export function getParkingPoint(graph: RoadGraph, stop: PlanStop): NamedCoordinates {
+  const node = findRoadAccess(graph, stop)?.node;
+  const segments = (node && graph.outgoingSegments[node.index]) ?? [];
+  const isBoatOnly = segments.every(({ mode }) => mode === 'passengerBoat');
+  return (isBoatOnly && segments[0]?.destination) || stop;
 }

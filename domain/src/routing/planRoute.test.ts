@@ -118,7 +118,7 @@ test.each([
   ['blue-pools', 'Blue Pools'],
   ['rangitoto-island', 'Auckland'],
 ])('parks the vehicle for %s at %s', (slug, expectedName) => {
-  const plan = planItems([slug]);
+  const [stop] = createStops([slug]);
 
-  expect(getParkingPoint(plan, plan.stops[0]).name).toBe(expectedName);
+  expect(getParkingPoint(roadGraph, stop).name).toBe(expectedName);
 });

@@ -13,6 +13,10 @@ import type { OnwardRoute } from './selectOvernightIndex';
 
 const DRIVING_TIME_FACTORS = { car: 1, campervan: 1.2 };
 
+export class UnreachableEndpointError extends Error {
+  name = 'UnreachableEndpointError';
+}
+
 /** The start, the end or a stop, with the quickest paths from it. */
 interface Terminal extends RoadAccess {
   stop: PlanStop | null;
@@ -33,7 +37,7 @@ function createTerminal(graph: RoadGraph, access: RoadAccess, stop: PlanStop | n
 function createEndpoint(graph: RoadGraph, location: NamedCoordinates): Terminal {
   const access = findRoadAccess(graph, location);
   if (access) return createTerminal(graph, access, null);
-  throw new RangeError(
+  throw new UnreachableEndpointError(
     `start and end must be on the road network, received ${location.lat}, ${location.lng}`,
   );
 }

@@ -7,7 +7,21 @@ import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { useIllustrationId } from '../../hooks/catalog/useIllustrationId';
 import { Illustration } from '../places/Illustration';
 
-const STAMP_COLORS = ['#c7441f', '#7a4fd0', '#1d8549', '#0b8384', '#a86300', '#1279bd', '#b52d60', '#3b5fd9'];
+const STAMP_COLORS = [
+  '#8a5a2b',
+  '#3b5fd9',
+  '#c7441f',
+  '#1d8549',
+  '#1279bd',
+  '#5b2a86',
+  '#b52d60',
+  '#7a4fd0',
+  '#0b8384',
+  '#5c7a1a',
+  '#24477f',
+  '#a86300',
+  '#a03a9c',
+];
 const SCALLOP_COUNT = 36;
 const TITLE_FONT_SIZE = 10;
 /** A longer title is set in a smaller font, so that it stays on the upper half of the rim. */

@@ -1,4 +1,5 @@
 import type { RoutePlan } from '@fantail/domain';
+import { StyleSheet } from 'react-native';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { useOpenPlace } from '../../hooks/catalog/useOpenPlace';
 import { useListItems } from '../../hooks/list/useListItems';
@@ -35,6 +36,7 @@ export function OmittedStops({ plan, input }: { plan: RoutePlan; input: RoutePla
                   label="Add back"
                   accessibilityLabel={`Add back ${stop.name}`}
                   iconName="add"
+                  style={styles.addButton}
                   onPress={() => input.setStopExcluded(stop.placeId, false)}
                 />
               )
@@ -52,3 +54,5 @@ export function OmittedStops({ plan, input }: { plan: RoutePlan; input: RoutePla
     </>
   );
 }
+
+const styles = StyleSheet.create({ addButton: { marginRight: 8 } });

@@ -40,7 +40,7 @@ export function PlanItinerary({ onShareGpx, ...overviewProps }: PlanItineraryPro
             <Notice
               tone="neutral"
               iconName="information-circle"
-              message="Times are estimates and ignore closures, traffic and sailing timetables. Check road conditions and book ferries before you go."
+              message="This plan doesn’t know opening hours or sailing times. Check road conditions, and book ferries and beds before you go."
             />
             <OmittedStops plan={plan} input={input} />
           </View>
@@ -68,7 +68,6 @@ export function PlanItinerary({ onShareGpx, ...overviewProps }: PlanItineraryPro
       {selection && (
         <StopSheet
           {...selection}
-          plan={plan}
           onClose={() => setSelection({ ...selection, isOpen: false })}
           onExcludedChange={input.setStopExcluded}
         />

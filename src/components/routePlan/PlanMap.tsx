@@ -3,6 +3,7 @@ import { memo } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { GRADIENTS } from '../../constants/theme';
 import { formatCount } from '../../utils/formatters';
+import type { MapPin } from '../map/mapTypes';
 import { OutlineMap } from '../map/OutlineMap';
 
 interface PlanMapProps {
@@ -13,16 +14,17 @@ interface PlanMapProps {
 
 export const PlanMap = memo(function PlanMap({ plan, isInteractive, style }: PlanMapProps) {
   const routeLine = getRouteLine(plan.segments);
-  const endpointPins = plan.days
-    .flatMap((day) => day.waypoints)
-    .filter(({ kind }, index) => index === 0 || kind === 'finish')
-    .map(({ kind, point: { name, lat, lng } }) => ({
+  const waypoints = plan.days.flatMap((day) => day.waypoints);
+  const startName = waypoints[0]?.point.name;
+  const endpointPins = waypoints
+    .filter(({ kind, point }, index) => index === 0 || (kind === 'finish' && point.name !== startName))
+    .map(({ kind, point: { name, lat, lng } }): MapPin => ({
       id: kind,
       lat,
       lng,
       label: name,
       color: GRADIENTS.parks[0],
-      iconName: 'flag' as const,
+      iconName: kind === 'finish' ? 'flag' : 'location',
     }));
   return (
     <OutlineMap

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADII, SPACING } from '../../constants/theme';
 import type { RoutePlanInput } from '../../hooks/routePlan/useRoutePlanOptions';
 import { formatCount } from '../../utils/formatters';
+import { AppText } from '../common/AppText';
 import { Chip } from '../common/Chip';
 import { ChipRow } from '../common/ChipRow';
 import { IconButton } from '../common/IconButton';
@@ -56,6 +57,9 @@ export function PlanOverview({ plan, input, isPlanning, onEditOption }: PlanOver
           ))}
         </ChipRow>
       </View>
+      <AppText variant="secondary" color="textSecondary" isCentered maxFontSizeMultiplier={1.5}>
+        Estimated times ignore closures and traffic.
+      </AppText>
       {options.startDate < today && (
         <Notice
           tone="info"
@@ -63,7 +67,13 @@ export function PlanOverview({ plan, input, isPlanning, onEditOption }: PlanOver
           title={`This plan began on ${formatCalendarDate(options.startDate)}`}
           message="Plan what’s left from wherever you are now."
         >
-          <PillButton label="Plan from today" onPress={restartFromToday} style={styles.noticeButton} />
+          <PillButton
+            label="Plan from today"
+            tone="info"
+            trailingIconName="chevron-forward"
+            onPress={restartFromToday}
+            style={styles.noticeButton}
+          />
         </Notice>
       )}
       {plan.unreachableStops.length > 0 && (
@@ -78,8 +88,8 @@ export function PlanOverview({ plan, input, isPlanning, onEditOption }: PlanOver
 const styles = StyleSheet.create({
   overview: { gap: 8, paddingBottom: 10 },
   map: { height: 220, borderRadius: RADII.card },
-  status: { position: 'absolute', top: 10, left: 10 },
-  expandButton: { position: 'absolute', right: 4, bottom: 4 },
-  chips: { marginHorizontal: -SPACING.gutter },
-  noticeButton: { alignSelf: 'flex-start' },
+  status: { position: 'absolute', top: 10, right: 10 },
+  expandButton: { position: 'absolute', top: 4, left: 4 },
+  chips: { marginHorizontal: -SPACING.gutter, marginBottom: -4 },
+  noticeButton: { alignSelf: 'flex-start', marginLeft: -10, marginVertical: -8 },
 });

@@ -1,21 +1,21 @@
-import { getParkingPoint, type PlanStop, type RoutePlan } from '@fantail/domain';
+import { getParkingPoint, type PlanStop } from '@fantail/domain';
 import { View } from 'react-native';
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useOpenPlace } from '../../hooks/catalog/useOpenPlace';
 import { useDirections } from '../../hooks/map/useDirections';
+import { getRoadGraph } from '../../services/routePlan/getRoadGraph';
 import { AppText } from '../common/AppText';
 import { MenuRow } from '../common/MenuRow';
 import { Sheet } from '../common/Sheet';
 
 interface StopSheetProps {
-  plan: RoutePlan;
   stop: PlanStop;
   isOpen: boolean;
   onClose: () => void;
   onExcludedChange: (placeId: string, isExcluded: boolean) => void;
 }
 
-export function StopSheet({ plan, stop, isOpen, onClose, onExcludedChange }: StopSheetProps) {
+export function StopSheet({ stop, isOpen, onClose, onExcludedChange }: StopSheetProps) {
   const openPlace = useOpenPlace();
   const { openDirections } = useDirections();
   const { showToast } = useFeedback();
@@ -48,7 +48,9 @@ export function StopSheet({ plan, stop, isOpen, onClose, onExcludedChange }: Sto
           title="Directions"
           iconName="navigate"
           tone="info"
-          onPress={() => closeAndRun(() => openDirections({ destination: getParkingPoint(plan, stop) }))}
+          onPress={() =>
+            closeAndRun(() => openDirections({ destination: getParkingPoint(getRoadGraph(), stop) }))
+          }
         />
         <MenuRow
           title="Leave out of this plan"

@@ -17,7 +17,7 @@ interface WaypointRowProps {
 export function WaypointRow({ waypoint, stopNumber, onSelectStop }: WaypointRowProps) {
   const { stop, isAfterSunset, sunsetTime } = waypoint;
   const activityTitles =
-    stop?.items.filter((item) => item.activityId !== null).map((item) => item.title) ?? [];
+    stop?.items.filter((item) => item.activityId !== null).map((item) => `• ${item.title}`) ?? [];
   const details = [describeWaypoint(waypoint), ...activityTitles].filter(Boolean);
   const warning = isAfterSunset && sunsetTime && `After sunset (${formatNewZealandTime(sunsetTime)})`;
 

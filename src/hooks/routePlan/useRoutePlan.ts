@@ -1,4 +1,4 @@
-import { planRouteInSteps, type RoutePlan } from '@fantail/domain';
+import { planRouteInSteps, UnreachableEndpointError, type RoutePlan } from '@fantail/domain';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useServices } from '../../contexts/ServicesContext';
@@ -26,7 +26,7 @@ export function useRoutePlan({ stops, options, isLoaded }: RoutePlanInput): Rout
   });
 
   useEffect(() => {
-    if (error) crashReporter.recordError(error);
+    if (error && !(error instanceof UnreachableEndpointError)) crashReporter.recordError(error);
   }, [error, crashReporter]);
 
   return { plan: data, isPlanning: isFetching, hasFailed: error !== null };
