@@ -1,3 +1,4 @@
+import { QueryClientProvider } from '@tanstack/react-query';
 import { createPlaceTarget, createUpdateEvent, type TripEvent } from '@fantail/domain';
 import { renderHook, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
@@ -179,11 +180,14 @@ describe('feed', () => {
     }));
     const trip = await seedTrip(getEmulatorAdmin(projectId), user.uid, { events });
     const { services } = await createTestPhone({ user, projectId });
+    Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
     const feedback = { showToast: jest.fn(), requestConfirmation: jest.fn() };
     const { result } = renderHook(() => useTripFeed(trip), {
       wrapper: ({ children }) => (
         <ServicesContext value={services}>
-          <FeedbackContext value={feedback}>{children}</FeedbackContext>
+          <QueryClientProvider client={services.queryStore.queryClient}>
+            <FeedbackContext value={feedback}>{children}</FeedbackContext>
+          </QueryClientProvider>
         </ServicesContext>
       ),
     });

@@ -7,7 +7,7 @@ import type { Page } from '../../pages/sendPage';
 import { readSharedTrip } from '../readSharedTrip';
 import { renderTripPage } from './renderTripPage';
 
-const NOT_SHARED_MESSAGE = { ...NOT_SHARED_TEXT, statusCode: 404, illustrationId: 'lake-tekapo' };
+const NOT_SHARED_MESSAGE = { ...NOT_SHARED_TEXT, statusCode: 404, illustrationId: 'kaiteriteri' };
 
 async function getTripPage(context: FunctionContext, { params, query }: Request): Promise<Page> {
   const cursor = typeof query.before === 'string' ? query.before : null;

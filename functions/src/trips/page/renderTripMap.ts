@@ -73,5 +73,6 @@ export function renderTripMap(visitedPlaces: VisitedPlace[]): Html {
     <p class="legend">
       ${latestPlace ? html`Latest place <strong>${latestPlace.name}</strong>` : 'Places will appear here along the way'}
     </p>
+    <small>© OpenStreetMap contributors</small>
   </section>`;
 }

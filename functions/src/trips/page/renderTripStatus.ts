@@ -17,7 +17,7 @@ export function renderTripStatus(trip: SharedTrip, now: Date): Html {
         <time datetime="${trip.lastHeardAt}">${formatEventTime(trip.lastHeardAt, now)}</time>
       </p>
       <p>
-        New Zealand time
+        NZ time now
         <strong>${formatNewZealandTime(now)}</strong> ${formatWeekday(getNewZealandDate(now))}
       </p>
     </section>

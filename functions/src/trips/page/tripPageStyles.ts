@@ -37,7 +37,8 @@ main { align-items: start; }
 .latest-pin :first-child { stroke: none; opacity: 0.25; }
 .statistics { place-self: start; display: grid; gap: 12px; padding: 18px 20px; }
 .statistics strong { font-size: 1.5rem; line-height: 1.15; }
-.legend { place-self: end; max-width: 48%; margin: 14px; padding: 10px 14px; border-radius: 15px; background: var(--surface); color: var(--text-secondary); }
+.legend { place-self: end; max-width: 48%; margin: 0 14px 26px; padding: 10px 14px; border-radius: 15px; background: var(--surface); color: var(--text-secondary); }
+.map small { place-self: end; margin: 7px 18px; font-size: 0.625rem; }
 .legend strong { color: var(--primary-text); font-size: 0.9375rem; }
 
 .day h2 { display: flex; align-items: baseline; justify-content: space-between; gap: 12px; margin: 14px 4px 0; }
