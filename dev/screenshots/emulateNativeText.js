@@ -2,16 +2,13 @@
 
 // Runs in the page. React Native for Web ignores the system text size, `maxFontSizeMultiplier` and
 // `adjustsFontSizeToFit`, so this script applies them from each text element's React props.
-const MAX_ANCESTOR_DEPTH = 4;
+const TEXT_COMPONENT_NAMES = ['Text', 'TextInput'];
 const processedElements = new WeakSet();
 
 function findTextProps(element) {
   let fiber = element[Object.keys(element).find((key) => key.startsWith('__reactFiber$'))];
-  let props = {};
-  for (let depth = 0; fiber && depth < MAX_ANCESTOR_DEPTH; depth++, fiber = fiber.return) {
-    props = { ...fiber.memoizedProps, ...props };
-  }
-  return props;
+  while (fiber && !TEXT_COMPONENT_NAMES.includes(fiber.type?.displayName)) fiber = fiber.return;
+  return fiber?.memoizedProps ?? {};
 }
 
 function scaleText(element, scale) {
