@@ -4,7 +4,7 @@ import { StorageError } from '../../src/services/errors';
 import { REQUEST_TIMEOUT_MS } from '../../src/services/network/runWithTimeout';
 import type { LoopbackFetch } from './createLoopbackFetch';
 
-export interface InMemoryFileStore extends FileStore {
+interface InMemoryFileStore extends FileStore {
   bytesByPath: Map<string, Uint8Array<ArrayBuffer>>;
   /** A write fails when the files would exceed this size. */
   capacityBytes: number;

@@ -6,7 +6,7 @@ export interface StoredFile {
   byteCount: number;
 }
 
-export interface UploadTarget {
+interface UploadTarget {
   url: string;
   headers: Record<string, string>;
 }

@@ -2,7 +2,7 @@ import { mixed } from 'yup';
 import { getPhotoId, type PhotoSize } from './photoUrls';
 
 export const MAX_VIEWED_PHOTO_BYTES = 100_000_000;
-export const MAX_VIEWED_PHOTO_COUNT = 1000;
+const MAX_VIEWED_PHOTO_COUNT = 1000;
 export const PHOTO_CACHE_DIRECTORY = 'photoCache';
 
 export interface CachedPhoto {
