@@ -5,6 +5,9 @@ import type { MapBounds, MapPoint } from './projection';
 /** The area around an anchor that later labels keep clear, since a dot can be drawn there. */
 const ANCHOR_FRAME = { x: -3, y: -3, width: 6, height: 6 };
 
+/** A label further above or below its anchor would seem to name something else. */
+const MAX_VERTICAL_GAP = 20;
+
 export type LabelSide = 'right' | 'left' | 'bottom' | 'top';
 
 /** A label's size, the screen position that it names, and the distances from that position to try. */
@@ -20,12 +23,17 @@ export interface LabelLayout {
 }
 
 function listLayouts({ width, height, gaps }: LabelCandidate): LabelLayout[] {
-  return gaps.flatMap((gap): LabelLayout[] => [
+  const horizontalLayouts = gaps.flatMap((gap): LabelLayout[] => [
     { side: 'right', frame: { x: gap, y: -height / 2, width, height } },
     { side: 'left', frame: { x: -gap - width, y: -height / 2, width, height } },
-    { side: 'bottom', frame: { x: -width / 2, y: gap, width, height } },
-    { side: 'top', frame: { x: -width / 2, y: -gap - height, width, height } },
   ]);
+  const verticalLayouts = gaps
+    .filter((gap) => gap <= MAX_VERTICAL_GAP)
+    .flatMap((gap): LabelLayout[] => [
+      { side: 'bottom', frame: { x: -width / 2, y: gap, width, height } },
+      { side: 'top', frame: { x: -width / 2, y: -gap - height, width, height } },
+    ]);
+  return [...horizontalLayouts, ...verticalLayouts];
 }
 
 export function translateFrame(frame: MapBounds, anchor: MapPoint): MapBounds {
@@ -37,8 +45,8 @@ function isInsideViewport({ x, y, width, height }: MapBounds, viewport: MapSize)
 }
 
 /**
- * Positions `candidates` in order of priority, inside `viewport` where possible, and omits each one that would
- * overlap `obstacles` or an earlier label. All values are in screen points.
+ * Positions `candidates` in order of priority, in screen points. A label is omitted when it would overlap
+ * `obstacles` or an earlier label, or when its anchor is inside `viewport` and the label would not be.
  */
 export function layoutLabels<Candidate extends LabelCandidate>(
   candidates: readonly Candidate[],
@@ -54,8 +62,10 @@ export function layoutLabels<Candidate extends LabelCandidate>(
       const screenFrame = getScreenFrame(layout);
       return !occupiedFrames.some((frame) => hasIntersection(frame, screenFrame));
     });
-    const bestLayout =
-      freeLayouts.find((layout) => isInsideViewport(getScreenFrame(layout), viewport)) ?? freeLayouts[0];
+    const isAnchorVisible = containsPoint({ x: 0, y: 0, ...viewport }, candidate.anchor);
+    const bestLayout = freeLayouts.find(
+      (layout) => !isAnchorVisible || isInsideViewport(getScreenFrame(layout), viewport),
+    );
     if (!bestLayout) return [];
     labelFrames.push(getScreenFrame(bestLayout), translateFrame(ANCHOR_FRAME, candidate.anchor));
     return [{ ...candidate, ...bestLayout }];

@@ -6,17 +6,15 @@ import { ThemeContext } from '../../contexts/ThemeContext';
 import { NativeTileMap } from './NativeTileMap';
 
 // All of react-native-maps runs, down to its native module, its native views and their commands.
-const mockDispatchCommand = jest.fn();
 jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({}));
-// The library asks at import whether Google Maps is linked into the iOS build.
+// At import, the library checks that Google Maps is linked into the iOS build, and captures dispatchCommand.
 jest.mock('react-native-maps', () => {
   jest.requireActual('react-native').UIManager.hasViewManagerConfig.mockReturnValue(true);
+  jest
+    .spyOn(jest.requireMock('react-native/Libraries/ReactNative/RendererProxy'), 'dispatchCommand')
+    .mockImplementation();
   return jest.requireActual('react-native-maps');
 });
-jest.mock('react-native/Libraries/ReactNative/RendererProxy', () => ({
-  ...jest.requireActual('react-native/Libraries/ReactNative/RendererImplementation'),
-  dispatchCommand: (_view, name, parameters) => mockDispatchCommand(name, ...parameters),
-}));
 
 const PIHA = { id: 'piha', label: 'Piha', lat: -36.953, lng: 174.472, color: '#a86300', iconName: 'sunny' };
 const KAREKARE = { ...PIHA, id: 'karekare', label: 'Karekare', lat: -36.987 };
@@ -154,12 +152,13 @@ describe.each(PROVIDERS)('with the %s provider', (provider) => {
   });
 
   test('sends moveTo to the native view as a region', () => {
+    const { dispatchCommand } = jest.requireMock('react-native/Libraries/ReactNative/RendererProxy');
     const ref = createRef();
     renderMap({ ref });
 
     ref.current.moveTo({ lat: -43.95, lng: -176.56, zoom: 6 });
 
-    const [commandName, regionJson] = mockDispatchCommand.mock.lastCall;
+    const [, commandName, [regionJson]] = dispatchCommand.mock.lastCall;
     expect(commandName).toBe('animateToRegion');
     expect(JSON.parse(regionJson)).toMatchObject({ longitude: -176.56, longitudeDelta: 11.25 });
   });

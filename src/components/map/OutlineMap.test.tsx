@@ -41,6 +41,18 @@ describe('a static map', () => {
     expect(screen.getByText('1', HIDDEN)).toBeOnTheScreen();
   });
 
+  test('omits the number of a stop that would cover an earlier one', async () => {
+    await renderMap({
+      numberedMarkers: [QUEENSTOWN, QUEENSTOWN, AUCKLAND].map((stop, index) => ({
+        ...stop,
+        id: `${index}`,
+        number: index + 1,
+      })),
+    });
+
+    expect(screen.getAllByText(/^\d$/, HIDDEN).map((text) => text.props.children)).toEqual([1, 3]);
+  });
+
   test('follows fitCoordinates', async () => {
     await renderMap({ fitCoordinates: [QUEENSTOWN] });
 

@@ -128,7 +128,13 @@ export function PlaceMap({ size, initialPlace }: PlaceMapProps) {
 
 const styles = StyleSheet.create({
   top: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
-  pills: { flexDirection: 'row', gap: 8, paddingHorizontal: SPACING.gutter, pointerEvents: 'box-none' },
+  pills: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    paddingHorizontal: SPACING.gutter,
+    pointerEvents: 'box-none',
+  },
   bottom: {
     position: 'absolute',
     left: SPACING.gutter,

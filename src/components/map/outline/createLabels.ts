@@ -24,7 +24,7 @@ const CHARACTER_WIDTH = 6.2;
 const LABEL_PADDING = 10;
 
 /** The wider gaps clear a marker that covers the labelled position. */
-const GAPS_BY_KIND = { pin: [2, 17], town: [6, 18, 28], water: [0] };
+const GAPS_BY_KIND = { pin: [2, 17], town: [6, 18, 32], water: [0] };
 const ATTRIBUTION_FRAME = { x: -100, y: -20, width: 100, height: 20 };
 
 const WATER_BODIES = [
