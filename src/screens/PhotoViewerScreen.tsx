@@ -5,6 +5,8 @@ import { ThemeContext } from '../contexts/ThemeContext';
 import type { ScreenProps } from '../navigation/types';
 
 export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewer'>) {
+  const { photos, initialIndex } = route.params;
+
   // The gallery reports a released pull on every frame of its return animation.
   function closeViewer(): void {
     if (navigation.isFocused()) navigation.goBack();
@@ -13,7 +15,7 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
   return (
     <ThemeContext value={DARK_THEME}>
       <Screen hasLightStatusBar>
-        <PhotoGallery {...route.params} onDismiss={closeViewer} />
+        <PhotoGallery initialPhotos={photos} initialIndex={initialIndex} onDismiss={closeViewer} />
       </Screen>
     </ThemeContext>
   );

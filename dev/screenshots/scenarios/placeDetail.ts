@@ -1,32 +1,18 @@
-import path from 'node:path';
 import { getPlace } from '../../seed/getPlace';
 import { seedPost } from '../../seed/seedPost';
-import type { PreviewDriver } from '../createPreviewDriver';
+import { serveCatalogPhotos } from '../deviceActions';
 import type { ScenariosByName } from '../Scenario';
 
 const PLACE = getPlace('milford-sound');
 const EXTERNAL_URL_PATTERN = /^https:/;
-const PHOTO_PATHS = ['fiordland-national-park', 'lake-tekapo', 'cathedral-cove'].map((illustrationId) =>
-  path.resolve(`src/assets/illustrations/${illustrationId}.webp`),
-);
-
-/** Opens a place with every external request failing, or answered with an illustration when `hasPhotos` is set. */
-async function openPlace(driver: PreviewDriver, placeId: string, { hasPhotos = false } = {}): Promise<void> {
-  await driver.page.route(EXTERNAL_URL_PATTERN, (route) =>
-    hasPhotos
-      ? route.fulfill({ path: PHOTO_PATHS[route.request().url().length % PHOTO_PATHS.length] })
-      : route.abort(),
-  );
-  await driver.openApp(`/places/${placeId}`);
-}
 
 export const SCENARIOS: ScenariosByName = {
   async page(driver) {
-    await openPlace(driver, PLACE.id);
+    await driver.openApp(`/places/${PLACE.id}`);
     await driver.waitForText('Today');
     await driver.captureScreen('place');
     await driver.pressControl(/Read\smore$/);
-    await driver.scrollToText(/Show\sless/);
+    await driver.scrollToText(/Show\sless/, 440);
     await driver.captureScreen('place-description');
     await driver.scrollToText('Make the most of it');
     await driver.captureScreen('place-things-to-do');
@@ -51,7 +37,7 @@ export const SCENARIOS: ScenariosByName = {
       text: 'Take a torch into the bush behind the village after dark, then switch it off and wait for the glow-worms.',
     });
     await seedPost(driver.admin, author, { id: '00000000-0000-4000-8000-00000000f002', placeId });
-    await openPlace(driver, placeId);
+    await driver.openApp(`/places/${placeId}`);
     await driver.signIn();
     await driver.pressControl('Check Off');
     await driver.pressControl('Not now');
@@ -69,22 +55,25 @@ export const SCENARIOS: ScenariosByName = {
   },
 
   async photos(driver) {
-    await openPlace(driver, PLACE.id, { hasPhotos: true });
+    await driver.openApp(`/places/${PLACE.id}`);
+    const photoHost = await serveCatalogPhotos(driver);
     await driver.waitForText(/CC BY-SA/);
     await driver.captureScreen('place-photo');
     await driver.pressControl(/^View photo 1 of/);
     await driver.captureScreen('photo-viewer');
     await driver.page.mouse.dblclick(160, 300, { delay: 40 });
     await driver.captureScreen('photo-viewer-zoomed');
-    await driver.page.route(EXTERNAL_URL_PATTERN, (route) => route.abort());
+    photoHost.nextStatuses.push('stall');
     await driver.pressControl('Next photo');
-    await driver.waitForText(/^2 \//);
     await driver.pressControl('Next photo');
+    await driver.captureScreen('photo-viewer-loading');
+    await driver.setOffline(true);
     await driver.captureScreen('photo-viewer-failed');
   },
 
   async article(driver) {
-    await openPlace(driver, PLACE.id);
+    await driver.page.route(EXTERNAL_URL_PATTERN, (route) => route.abort());
+    await driver.openApp(`/places/${PLACE.id}`);
     await driver.page.getByText('Wikipedia').click();
     await driver.waitForText('Couldn’t load this page');
     await driver.captureScreen('article-failed');
@@ -101,7 +90,7 @@ export const SCENARIOS: ScenariosByName = {
   },
 
   async unavailable(driver) {
-    await openPlace(driver, 'unknown');
+    await driver.openApp('/places/unknown');
     await driver.captureScreen('place-unavailable');
   },
 };

@@ -20,7 +20,6 @@ function createExpiredResponse(): WeatherResponse {
 
 export const SCENARIOS: ScenariosByName = {
   async states(driver) {
-    await driver.page.route(/^https:/, (route) => route.abort());
     await driver.page.route(WEATHER_URL_PATTERN, () => undefined);
     await driver.openApp(`/places/${PLACE.id}`);
     await driver.captureScreen('weather-loading');

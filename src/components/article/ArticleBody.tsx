@@ -1,13 +1,19 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACING } from '../../constants/theme';
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useNativeViews } from '../../contexts/NativeViewsContext';
+import { createThemedStyles } from '../../contexts/ThemeContext';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { ScrollContent } from '../common/ScrollContent';
+import { Skeleton } from '../common/Skeleton';
 import { ArticleProgressBar } from './ArticleProgressBar';
+
+/** Beyond this progress a page usually has readable text, although its images are still loading. */
+const MAX_SKELETON_PROGRESS = 0.5;
 
 interface ArticleBodyProps {
   url: string;
@@ -16,6 +22,7 @@ interface ArticleBodyProps {
 }
 
 export function ArticleBody({ url, onPageLoad, onOpenInBrowser }: ArticleBodyProps) {
+  const styles = useStyles();
   const { ArticleView } = useNativeViews();
   const { showToast } = useFeedback();
   const insets = useSafeAreaInsets();
@@ -83,9 +90,17 @@ export function ArticleBody({ url, onPageLoad, onOpenInBrowser }: ArticleBodyPro
         onError={handleError}
         onBlockedNavigation={handleBlockedNavigation}
       />
+      {status === 'loading' && progress < MAX_SKELETON_PROGRESS && (
+        <View style={styles.skeleton}>
+          <Skeleton heights={[36, 190, 18, 18, 18, 18]} accessibilityLabel="Loading article" />
+        </View>
+      )}
       {progress < 1 && <ArticleProgressBar progress={progress} />}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ page: { flex: 1 } });
+const useStyles = createThemedStyles(({ colors }) => ({
+  page: { flex: 1 },
+  skeleton: { position: 'absolute', inset: 0, padding: SPACING.gutter, backgroundColor: colors.background },
+}));

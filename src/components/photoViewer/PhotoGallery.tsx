@@ -11,20 +11,29 @@ const MAX_ZOOM_SCALE = 4;
 const DISMISS_PULL_DISTANCE = 100;
 
 interface PhotoGalleryProps {
-  photos: ViewerPhoto[];
+  initialPhotos: ViewerPhoto[];
   initialIndex: number;
   onDismiss: () => void;
 }
 
-function renderSlide({ url }: ViewerPhoto) {
-  return <ViewerSlide url={url} />;
-}
-
 /** Pinch or double-tap zooms, a horizontal swipe pages, a vertical pull dismisses and a tap toggles the controls. */
-export function PhotoGallery({ photos, initialIndex, onDismiss }: PhotoGalleryProps) {
+export function PhotoGallery({ initialPhotos, initialIndex, onDismiss }: PhotoGalleryProps) {
   const galleryRef = useRef<GalleryRefType>(null);
+  const [photos, setPhotos] = useState(initialPhotos);
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
   const [areControlsVisible, setAreControlsVisible] = useState(true);
+
+  function selectIndex(index: number): void {
+    setCurrentIndex(index);
+    galleryRef.current?.setIndex(index);
+  }
+
+  /** The current photo stays, because its slide explains the failure. */
+  function omitFailedPhoto(photo: ViewerPhoto, index: number): void {
+    if (index === currentIndex) return;
+    setPhotos((previousPhotos) => previousPhotos.filter((candidate) => candidate !== photo));
+    if (index < currentIndex) selectIndex(currentIndex - 1);
+  }
 
   function handleVerticalPull({ released, translateY }: { released: boolean; translateY: number }): void {
     'worklet';
@@ -36,7 +45,10 @@ export function PhotoGallery({ photos, initialIndex, onDismiss }: PhotoGalleryPr
       <Gallery
         ref={galleryRef}
         data={photos}
-        renderItem={renderSlide}
+        keyExtractor={({ url }) => url}
+        renderItem={(photo, index) => (
+          <ViewerSlide url={photo.url} onError={() => omitFailedPhoto(photo, index)} />
+        )}
         initialIndex={initialIndex}
         windowSize={3}
         gap={SPACING.gutter}
@@ -47,11 +59,7 @@ export function PhotoGallery({ photos, initialIndex, onDismiss }: PhotoGalleryPr
         onVerticalPull={handleVerticalPull}
       />
       {areControlsVisible && (
-        <ViewerControls
-          photos={photos}
-          currentIndex={currentIndex}
-          onSelectIndex={(index) => galleryRef.current?.setIndex(index)}
-        />
+        <ViewerControls photos={photos} currentIndex={currentIndex} onSelectIndex={selectIndex} />
       )}
     </View>
   );

@@ -9,11 +9,16 @@ import { Icon } from '../common/Icon';
 import { RemotePhoto } from '../common/RemotePhoto';
 
 /** Takes the fitted size of its photo, from which the gallery derives its pan limits. */
-export function ViewerSlide({ url }: { url: string }) {
+export function ViewerSlide({ url, onError }: { url: string; onError: () => void }) {
   const { colors } = useTheme();
   const { width, height } = useWindowDimensions();
   const { failedUrls, markFailed } = useFailedPhotoUrls();
   const [aspectRatio, setAspectRatio] = useState<number | null>(null);
+
+  function handleError(): void {
+    markFailed(url);
+    onError();
+  }
 
   if (failedUrls.includes(url)) {
     return (
@@ -37,7 +42,7 @@ export function ViewerSlide({ url }: { url: string }) {
         size="full"
         contentFit="contain"
         onLoad={({ source }) => setAspectRatio(source.width / source.height)}
-        onError={() => markFailed(url)}
+        onError={handleError}
       />
     </View>
   );

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, type DerivedValue } from 'react-native-reanimated';
+import Animated, { type CSSTransitionProperties } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SPACING } from '../../constants/theme';
+import { DURATIONS_MS, SPACING } from '../../constants/theme';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import { AppText } from '../common/AppText';
 import { BackButton } from '../common/BackButton';
@@ -10,18 +10,22 @@ import { IconButton } from '../common/IconButton';
 /** The height of the header below the status bar. */
 export const COLLAPSED_HEADER_HEIGHT = 56;
 
+const OPACITY_TRANSITION: CSSTransitionProperties = {
+  transitionProperty: 'opacity',
+  transitionDuration: DURATIONS_MS.fast,
+};
+
 interface CollapsingHeaderProps {
   title: string;
-  /** 0 while the header is over the picture, and 1 once it is opaque. */
-  collapseProgress: DerivedValue<number>;
+  /** False while the header is transparent over the picture. */
   isCollapsed: boolean;
   onShare?: () => void;
 }
 
-export function CollapsingHeader({ title, collapseProgress, isCollapsed, onShare }: CollapsingHeaderProps) {
+export function CollapsingHeader({ title, isCollapsed, onShare }: CollapsingHeaderProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const fadeStyle = useAnimatedStyle(() => ({ opacity: collapseProgress.get() }));
+  const fadeStyle = { ...OPACITY_TRANSITION, opacity: isCollapsed ? 1 : 0 };
   const buttonVariant = isCollapsed ? 'filled' : 'overlay';
   return (
     <View

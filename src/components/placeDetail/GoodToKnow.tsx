@@ -41,7 +41,7 @@ export function GoodToKnow({ place }: { place: Place }) {
         {park && (
           <MenuRow
             title={park.name}
-            subtitle="The park it’s in"
+            subtitle="Explore the rest of the park"
             iconName="leaf"
             tone="success"
             onPress={() => openPlace(park.id)}

@@ -8,11 +8,9 @@ import {
 } from 'react';
 import { View } from 'react-native';
 import Animated, {
-  interpolate,
   useAnimatedReaction,
   useAnimatedScrollHandler,
   useAnimatedStyle,
-  useDerivedValue,
   useReducedMotion,
   useSharedValue,
 } from 'react-native-reanimated';
@@ -25,7 +23,8 @@ import { COLLAPSED_HEADER_HEIGHT, CollapsingHeader } from './CollapsingHeader';
 
 /** The height of the strip of the hero that the sheet covers. */
 export const SHEET_OVERLAP = RADII.photo;
-const HEADER_FADE_DISTANCE = 56;
+/** The header turns opaque when the sheet is this close to it. */
+const COLLAPSE_MARGIN = 8;
 const PARALLAX_FACTOR = 0.5;
 
 export interface HeroLayoutHandle {
@@ -57,13 +56,10 @@ export function HeroLayout({ ref, title, hero, heroHeight, footer, onShare, chil
 
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
-  const collapseProgress = useDerivedValue(() =>
-    interpolate(scrollOffset.get(), [collapseOffset - HEADER_FADE_DISTANCE, collapseOffset], [0, 1], 'clamp'),
-  );
   useAnimatedReaction(
-    () => collapseProgress.get() > 0.5,
-    (isPastMidpoint, wasPastMidpoint) => {
-      if (isPastMidpoint !== wasPastMidpoint) scheduleOnRN(setIsCollapsed, isPastMidpoint);
+    () => scrollOffset.get() > collapseOffset - COLLAPSE_MARGIN,
+    (isPastThreshold, wasPastThreshold) => {
+      if (isPastThreshold !== wasPastThreshold) scheduleOnRN(setIsCollapsed, isPastThreshold);
     },
   );
 
@@ -87,12 +83,7 @@ export function HeroLayout({ ref, title, hero, heroHeight, footer, onShare, chil
         <View style={styles.sheet}>{children}</View>
       </Animated.ScrollView>
       {footer}
-      <CollapsingHeader
-        title={title}
-        collapseProgress={collapseProgress}
-        isCollapsed={isCollapsed}
-        onShare={onShare}
-      />
+      <CollapsingHeader title={title} isCollapsed={isCollapsed} onShare={onShare} />
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme';
 import { AppText } from '../common/AppText';
 import { TextLink } from '../common/TextLink';
 
@@ -25,5 +26,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     columnGap: 4,
+    // Offsets the empty space inside the links' 44-point touch targets.
+    marginBottom: -SPACING.gap,
   },
 });

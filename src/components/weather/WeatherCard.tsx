@@ -1,7 +1,6 @@
 import { calculateSunTimes, getAccessPoint, getNewZealandDate, type Place } from '@fantail/domain';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../constants/theme';
 import { useWeather } from '../../hooks/weather/useWeather';
 import { AppText } from '../common/AppText';
 import { GradientCard } from '../common/GradientCard';
@@ -18,7 +17,7 @@ export function WeatherCard({ place }: { place: Place }) {
   const isNight = sunTimes !== null && (now < sunTimes.sunrise || now > sunTimes.sunset);
 
   return (
-    <View style={styles.section}>
+    <View>
       <GradientCard gradient="weather" style={styles.card}>
         <AppText role="heading" variant="label" color="onAccent">
           Weather at {snapshot?.locationName ?? location.name}
@@ -40,14 +39,12 @@ export function WeatherCard({ place }: { place: Place }) {
         )}
         {sunTimes && <SunTimesRow sunTimes={sunTimes} />}
       </GradientCard>
-      <WeatherAttribution />
+      {(snapshot !== null || isLoading) && <WeatherAttribution />}
     </View>
   );
 }
 
-// The negative margins offset the empty space inside 44-point touch targets.
 const styles = StyleSheet.create({
-  section: { marginBottom: -SPACING.gap },
   card: { gap: 6, paddingVertical: 14 },
   age: { alignSelf: 'flex-start', marginVertical: -6 },
 });

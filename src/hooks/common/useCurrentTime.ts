@@ -1,11 +1,10 @@
 import { useEffect, useState } from 'react';
-import { useServices } from '../../contexts/ServicesContext';
+import { useForegroundEffect } from '../location/useForegroundEffect';
 
 const TICK_INTERVAL_MS = 60_000;
 
 /** Returns the time, updated at each whole minute since `originTimeMs` and on return to the foreground. */
 export function useCurrentTime(originTimeMs = 0): Date {
-  const { device } = useServices();
   const [now, setNow] = useState(() => new Date());
 
   useEffect(() => {
@@ -16,7 +15,7 @@ export function useCurrentTime(originTimeMs = 0): Date {
     return () => clearTimeout(timer);
   }, [now, originTimeMs]);
 
-  useEffect(() => device.network.onForeground(() => setNow(new Date())), [device]);
+  useForegroundEffect(() => setNow(new Date()));
 
   return now;
 }

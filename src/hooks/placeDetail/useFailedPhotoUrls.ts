@@ -1,16 +1,18 @@
 import { useEffect, useState } from 'react';
 import { useServices } from '../../contexts/ServicesContext';
+import { useForegroundEffect } from '../location/useForegroundEffect';
 
 interface FailedPhotoUrls {
   failedUrls: string[];
   markFailed: (url: string) => void;
 }
 
-/** Tracks the photos that failed to load. A reconnect clears the list, so that they are requested again. */
+/** Tracks the photos that failed to load, until the next reconnect or return to the foreground. */
 export function useFailedPhotoUrls(): FailedPhotoUrls {
   const { connectivity } = useServices();
   const [failedUrls, setFailedUrls] = useState<string[]>([]);
 
+  useForegroundEffect(() => setFailedUrls([]));
   useEffect(
     () =>
       connectivity.store.subscribe(({ isOnline }) => {

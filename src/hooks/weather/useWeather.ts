@@ -26,10 +26,11 @@ export function useWeather(placeId: string): Weather {
     if (!isRefreshing) refreshValue();
   }
 
+  const currentMinute = now.getMinutes();
   const refreshExpiredWeather = useEffectEvent(refreshWeather);
   useEffect(() => {
     if (isExpired && isFocused) refreshExpiredWeather();
-  }, [isExpired, isFocused, now]);
+  }, [isExpired, isFocused, currentMinute]);
 
   return { snapshot, now, isExpired, isLoading: isPending || isRefreshing, refreshWeather };
 }
