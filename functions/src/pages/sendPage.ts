@@ -58,7 +58,7 @@ function renderLayout(config: ServerConfig, page: Page, styles: string): Html {
         <footer class="site-footer">
           <a href="${getPagePath(config, '/terms')}">Terms</a>
           <a href="${getPagePath(config, '/privacy')}">Privacy</a>
-          <a href="${getPagePath(config, '/delete-account')}">Delete an account</a>
+          <a href="${getPagePath(config, '/delete-account')}">Delete account</a>
           <a href="mailto:${config.contactEmail}">Contact</a>
         </footer>
         ${page.script && renderInlineCode('script', page.script)}

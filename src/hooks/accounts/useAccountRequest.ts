@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useServices } from '../../contexts/ServicesContext';
 import { getErrorMessage, isExpectedError, RejectionError } from '../../services/errors';
 
-export interface AccountRequest<Input> {
+interface AccountRequest<Input> {
   sendRequest: (input: Input, callbacks?: { onSuccess: () => void }) => void;
   clearError: () => void;
   isPending: boolean;

@@ -1,4 +1,4 @@
-import { DELETE_ACCOUNT, uidField, type AppleAuthorization } from '@fantail/domain';
+import { DELETE_ACCOUNT, type AppleAuthorization } from '@fantail/domain';
 import pLimit from 'p-limit';
 import { APPLE_PROVIDER_ID } from '../auth/IdentityProvider';
 import type { CoreServices } from '../createCoreServices';
