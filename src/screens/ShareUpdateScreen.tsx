@@ -24,7 +24,7 @@ export function ShareUpdateScreen({ navigation, route: { params } }: ScreenProps
       <ShareUpdateForm
         trip={trip}
         placeId={params?.placeId}
-        initialText={draftText ?? ''}
+        draftText={draftText ?? ''}
         onTextChange={saveDraftText}
         onRemovePlace={() => navigation.setParams({ placeId: undefined })}
       />

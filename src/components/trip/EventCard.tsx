@@ -41,7 +41,7 @@ export function EventCard({
       <View style={styles.summary}>
         <View style={styles.text}>
           <View style={styles.timeRow}>
-            <AppText variant="secondary" color="textSecondary">
+            <AppText variant="secondary" color="textSecondary" maxFontSizeMultiplier={1.4}>
               {formatEventTime(event.occurredAt, now)}
             </AppText>
             {hasOptions && <Icon name="ellipsis-horizontal" size={16} color="textSecondary" />}

@@ -23,7 +23,7 @@ const updateFormSchema = object({
 interface ShareUpdateFormProps {
   trip: Trip;
   placeId: string | undefined;
-  initialText: string;
+  draftText: string;
   onTextChange: (text: string) => void;
   onRemovePlace: () => void;
 }
@@ -31,7 +31,7 @@ interface ShareUpdateFormProps {
 export function ShareUpdateForm({
   trip,
   placeId,
-  initialText,
+  draftText,
   onTextChange,
   onRemovePlace,
 }: ShareUpdateFormProps) {
@@ -42,10 +42,10 @@ export function ShareUpdateForm({
   const isAddingPhoto = useIsAddingPhotos();
   const { control, handleSubmit, formState } = useForm({
     resolver: yupResolver(updateFormSchema),
-    defaultValues: { text: initialText, photoPaths: [] },
+    defaultValues: { text: draftText, photoPaths: [] },
   });
   const { value: paths, onChange: setPaths } = useController({ control, name: 'photoPaths' }).field;
-  const closeScreen = useUnsavedChangesGuard(formState.isDirty);
+  const closeScreen = useUnsavedChangesGuard(formState.isDirty || draftText !== '');
 
   async function shareUpdate({ text, photoPaths }: InferType<typeof updateFormSchema>): Promise<void> {
     await trips.events.shareUpdate({ tripId: trip.id, text, placeId, photoPath: photoPaths[0] });

@@ -22,10 +22,16 @@ export function TripHero({ title, subtitle, place, children }: TripHeroProps) {
       ) : (
         <Illustration illustrationId={DEFAULT_TRIP_ILLUSTRATION_ID} />
       )}
-      <Scrim height="80%" />
+      <Scrim height="100%" />
       <View style={styles.topRow}>{children}</View>
       <View style={styles.text}>
-        <AppText role="heading" variant="heading" color="onAccent" maxFontSizeMultiplier={1.3}>
+        <AppText
+          role="heading"
+          variant="heading"
+          color="onAccent"
+          maxFontSizeMultiplier={1.3}
+          style={styles.title}
+        >
           {title}
         </AppText>
         <AppText variant="secondary" color="onAccent" maxFontSizeMultiplier={1.4}>
@@ -50,6 +56,11 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     paddingHorizontal: 12,
     paddingTop: 4,
+  },
+  title: {
+    textShadowColor: 'rgba(0, 0, 0, 0.6)',
+    textShadowOffset: { width: 0, height: 1 },
+    textShadowRadius: 6,
   },
   text: { paddingHorizontal: 16, paddingBottom: 14 },
 });
