@@ -2,7 +2,7 @@ import { array, number, object, string, type InferType } from 'yup';
 import { dateTimeField, revisionField, uidField, uuidField } from '../common';
 import { mediaKeyField } from '../media';
 
-export const POST_KINDS = ['tip', 'thing_to_do', 'photo', 'recommendation'] as const;
+const POST_KINDS = ['tip', 'thing_to_do', 'photo', 'recommendation'] as const;
 export const REPORT_REASONS = ['spam', 'abusive', 'unsafe', 'privacy', 'other'] as const;
 export const MAX_POST_TEXT_LENGTH = 1000;
 export const MAX_POST_PHOTO_COUNT = 5;

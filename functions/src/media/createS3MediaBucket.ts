@@ -4,7 +4,7 @@ import { UPLOAD_HEADERS, UPLOAD_URL_TTL_SECONDS, type MediaBucket } from './Medi
 const REQUEST_TIMEOUT_MS = 30_000;
 const MAX_RETRY_COUNT = 2;
 
-export interface S3Settings {
+interface S3Settings {
   /** The S3 API address of the bucket, path-style or virtual-hosted, without a trailing slash. */
   bucketUrl: string;
   /** The address at which anyone can read an object by its key, without a trailing slash. */
