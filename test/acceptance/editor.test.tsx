@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { doc, getDocFromServer } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
+import { createLogin } from '../../dev/seed/createLogin';
 import { getPlace } from '../../dev/seed/getPlace';
 import { seedListItems } from '../../dev/seed/seedListItems';
 import { seedPost } from '../../dev/seed/seedPost';
@@ -16,7 +17,13 @@ import {
   renderEditorMode,
   seedPlace,
 } from '../support/editorActions';
-import { createActivityValues, updatePlace } from '../support/editorFixtures';
+import {
+  createActivityValues,
+  createCatalogProject,
+  createContent,
+  updatePlace,
+} from '../support/editorFixtures';
+import { layoutMaps } from '../support/mapActions';
 import { renderApp, renderPhone, restartApp } from '../support/renderApp';
 import { enterSearchQuery, fillField, openPlace, openTab, pressControl } from '../support/userActions';
 import { waitUntil } from '../support/waitUntil';
@@ -155,4 +162,37 @@ test('keeps a removed activity on a list, marked as no longer in the guide', asy
   await waitFor(() =>
     expect(screen.getByRole('link', { name: title })).toHaveTextContent(/No longer in the guide/),
   );
+});
+
+test('removes an unpublished park from both sides of the parks counter', async () => {
+  const parks = ['fiordland-national-park', 'tongariro-national-park', 'paparoa-national-park'].map(getPlace);
+  const { context, firestore, projectId } = await createCatalogProject(createContent(...parks));
+  const user = await createLogin({ auth: admin.auth, firestore });
+  await seedListItems(
+    context,
+    user.uid,
+    parks.slice(0, 2).map(({ slug }) => ({ slug, doneAt: '2027-01-04T00:00:00.000Z' })),
+  );
+  await renderApp({ user, projectId });
+  await openTab('My List');
+  await screen.findByLabelText('Parks Visited: 2 of 3');
+
+  await updatePlace(context, parks[0], {}, 'draft');
+
+  expect(await screen.findByLabelText('Parks Visited: 1 of 2')).toBeOnTheScreen();
+});
+
+test('removes an unpublished place from the map', async () => {
+  const places = ['piha', 'akaroa'].map(getPlace);
+  const { context, projectId } = await createCatalogProject(createContent(...places));
+  await renderApp({ projectId });
+  await openTab('Map');
+  await layoutMaps();
+  await screen.findByText('2 places');
+  await screen.findByRole('button', { name: 'Piha' });
+
+  await updatePlace(context, places[0], {}, 'draft');
+
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Piha' })).toBeNull());
+  expect(screen.getByRole('button', { name: 'Akaroa' })).toBeOnTheScreen();
 });

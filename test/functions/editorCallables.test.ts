@@ -10,6 +10,7 @@ const VALID_REQUESTS = {
   getLatestPlace: { placeId: randomUUID() },
   savePlace: createNewPlaceRequest('draft'),
   deleteDraftPlace: { placeId: randomUUID(), baseUpdatedAt: null },
+  listCategories: {},
   saveCategory: {
     editId: randomUUID(),
     revision: 0,

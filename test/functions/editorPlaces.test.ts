@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { convertPlaceToForm } from '@fantail/domain';
 import { getPlace } from '../../dev/seed/getPlace';
 import { deleteDraftPlace } from '../../functions/src/editor/deleteDraftPlace';
-import { getLatestPlace, listDraftPlaces } from '../../functions/src/editor/placeReads';
+import { getLatestPlace, listDraftPlaces } from '../../functions/src/editor/catalogReads';
 import { savePlace } from '../../functions/src/editor/savePlace';
 import {
   createCatalogProject,

@@ -167,7 +167,7 @@ describe('roles', () => {
 
     await setUserRole(createTestContext(), { email: user.email, role: 'editor' }, EDITOR_UID);
     await pressControl('Editor mode');
-    expect(await screen.findByLabelText(/^Drafts: \d/)).toBeOnTheScreen();
+    expect(await screen.findByLabelText(/^Draft places: \d/)).toBeOnTheScreen();
 
     await setUserRole(createTestContext(), { email: user.email, role: 'traveller' }, EDITOR_UID);
     expect(await screen.findByText('For editors only')).toBeOnTheScreen();

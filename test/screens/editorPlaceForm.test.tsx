@@ -39,7 +39,7 @@ async function addCreditedPhoto(author) {
 test('filters the places by status', async () => {
   const { name } = await seedPlace('draft');
   await renderEditorMode();
-  await pressControl(/^Drafts: [1-9]/);
+  await pressControl(/^Draft places: [1-9]/);
   await fillField('Search places', name.toUpperCase());
   await screen.findByText(name);
 

@@ -51,7 +51,7 @@ export async function openEditorMode() {
 export async function renderEditorMode() {
   const phone = await renderApp({ user: await createTestUser({ role: 'editor' }) });
   await openEditorMode();
-  await screen.findByLabelText(/^Drafts: \d/);
+  await screen.findByLabelText(/^Draft places: \d/);
   return phone;
 }
 

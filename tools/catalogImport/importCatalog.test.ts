@@ -3,7 +3,7 @@ import { BUNDLED_CONTENT } from '../../content';
 import { getPlace } from '../../dev/seed/getPlace';
 import { deleteCategory } from '../../functions/src/editor/categoryWrites';
 import { deleteDraftPlace } from '../../functions/src/editor/deleteDraftPlace';
-import { getLatestPlace } from '../../functions/src/editor/placeReads';
+import { getLatestPlace } from '../../functions/src/editor/catalogReads';
 import { savePlace } from '../../functions/src/editor/savePlace';
 import {
   createCatalogProject,

@@ -69,7 +69,7 @@ export const SCENARIOS: ScenariosByName = {
       error: { status: 'ABORTED', message: 'Another editor has changed this since you opened it.' },
     });
     await openEditorMode(driver);
-    await pressAndCapture(driver, 'Drafts: 0', 'no-drafts');
+    await pressAndCapture(driver, 'Draft places: 0', 'no-drafts');
     await driver.pressControl('All', 'tab');
     await driver.captureScreen('editor-places');
     await driver.fillField('Search places', 'Atlantis');
@@ -106,6 +106,8 @@ export const SCENARIOS: ScenariosByName = {
     await driver.fillField('Coordinates', '172.67, -40.5');
     await driver.captureScreen('editor-swapped-coordinates');
     await driver.pressControl('Use map for the place');
+    await driver.waitForText('Tasman Sea');
+    await driver.captureScreen('editor-no-location');
     await driver.findControl('Map of New Zealand', 'group').click();
     await driver.captureScreen('editor-pick-location');
     await driver.pressControl('Use this point');
@@ -151,7 +153,7 @@ export const SCENARIOS: ScenariosByName = {
       result: { reportedPosts, omittedCount: 0, suspendedUsers: [RANGER] },
     });
     await openEditorMode(driver);
-    await driver.findControl(/^Drafts: \d/).waitFor();
+    await driver.findControl(/^Draft places: \d/).waitFor();
     await driver.captureScreen('editor-overview');
     await pressAndCapture(driver, 'Reported posts', 'reports');
     await pressAndCapture(driver, 'Suspend Ben', 'suspend');

@@ -60,6 +60,12 @@ export const DELETE_DRAFT_PLACE = {
   responseSchema: emptySchema,
 };
 
+export const LIST_CATEGORIES = {
+  name: 'listCategories',
+  requestSchema: emptySchema,
+  responseSchema: categoryListSchema,
+};
+
 export const SAVE_CATEGORY = {
   name: 'saveCategory',
   requestSchema: editVersionSchema.shape({ categoryId: uuidField, values: categoryFormSchema }),

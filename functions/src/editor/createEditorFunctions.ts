@@ -3,6 +3,7 @@ import {
   DELETE_DRAFT_PLACE,
   GET_LATEST_PLACE,
   GET_MODERATION_QUEUE,
+  LIST_CATEGORIES,
   LIST_DRAFT_PLACES,
   LIST_EDITORS,
   MODERATE_POST,
@@ -16,11 +17,11 @@ import {
 import { requireEditor } from '../common/authorization';
 import { createCallable } from '../common/createCallable';
 import type { ContextGetter, FunctionContext } from '../common/FunctionContext';
+import { getLatestPlace, listCategories, listDraftPlaces } from './catalogReads';
 import { deleteCategory, reorderCategories, saveCategory } from './categoryWrites';
 import { deleteDraftPlace } from './deleteDraftPlace';
 import { getModerationQueue } from './getModerationQueue';
 import { moderatePost } from './moderatePost';
-import { getLatestPlace, listDraftPlaces } from './placeReads';
 import { savePlace } from './savePlace';
 import { setUserSuspension } from './setUserSuspension';
 import { listEditors, setUserRole } from './userRoles';
@@ -42,6 +43,7 @@ export function createEditorFunctions(getContext: ContextGetter): Record<string,
     createEntry(GET_LATEST_PLACE, getLatestPlace),
     createEntry(SAVE_PLACE, savePlace),
     createEntry(DELETE_DRAFT_PLACE, deleteDraftPlace),
+    createEntry(LIST_CATEGORIES, listCategories),
     createEntry(SAVE_CATEGORY, saveCategory),
     createEntry(DELETE_CATEGORY, deleteCategory),
     createEntry(REORDER_CATEGORIES, reorderCategories),

@@ -1,12 +1,11 @@
 import { countPostsAwaitingReview } from '@fantail/domain';
-import { ButtonRow } from '../../components/common/ButtonRow';
 import { MenuRow } from '../../components/common/MenuRow';
 import { RowGroup } from '../../components/common/RowGroup';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { ScrollContent } from '../../components/common/ScrollContent';
 import { SectionHeader } from '../../components/common/SectionHeader';
-import { CountCard } from '../../components/editor/overview/CountCard';
+import { OverviewCounts } from '../../components/editor/overview/OverviewCounts';
 import { UnsavedPlaces } from '../../components/editor/overview/UnsavedPlaces';
 import { NewPlaceButton } from '../../components/editor/places/NewPlaceButton';
 import { RefreshButton } from '../../components/editor/RefreshButton';
@@ -29,29 +28,11 @@ export function EditorOverviewScreen({ navigation }: ScreenProps<'EditorOverview
         trailing={<RefreshButton requests={[drafts, queue]} />}
       />
       <ScrollContent>
-        <ButtonRow>
-          <CountCard
-            label="Published"
-            count={places.length - draftCount}
-            iconName="earth"
-            gradient="parks"
-            onPress={() => navigation.navigate('EditorPlaces', { status: 'published' })}
-          />
-          <CountCard
-            label="Drafts"
-            count={drafts.value && draftCount}
-            iconName="create"
-            gradient="weather"
-            onPress={() => navigation.navigate('EditorPlaces', { status: 'draft' })}
-          />
-          <CountCard
-            label="Reports waiting"
-            count={queue.value && countPostsAwaitingReview(queue.value)}
-            iconName="flag"
-            gradient="list"
-            onPress={() => navigation.navigate('EditorReports')}
-          />
-        </ButtonRow>
+        <OverviewCounts
+          publishedCount={places.length - draftCount}
+          draftCount={drafts.value && draftCount}
+          reportedPostCount={queue.value && countPostsAwaitingReview(queue.value)}
+        />
         <RefreshNotice requests={[drafts, queue]} />
         <UnsavedPlaces places={places} />
         <SectionHeader iconName="book" title="The guide" />

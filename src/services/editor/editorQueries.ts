@@ -1,6 +1,7 @@
 import {
   categorySchema,
   GET_MODERATION_QUEUE,
+  LIST_CATEGORIES,
   LIST_DRAFT_PLACES,
   LIST_EDITORS,
   placeEditSchema,
@@ -13,7 +14,6 @@ import {
   type Validator,
 } from '@fantail/domain';
 import { array } from 'yup';
-import { fetchCategories } from '../catalog/fetchCatalogEntries';
 import type { CoreServices } from '../createCoreServices';
 import type { FetchedQuery, StoredQuery } from '../queries/StoredQuery';
 import { getCacheKey, getUserKey } from '../storage/storageKeys';
@@ -34,7 +34,7 @@ export interface EditorQueries {
   placeEdits: StoredQuery<PlaceEdit[]>;
 }
 
-export function getEditorQueries({ callFunction, firebase }: CoreServices, uid: string): EditorQueries {
+export function getEditorQueries({ callFunction }: CoreServices, uid: string): EditorQueries {
   function createQuery<Value>(
     name: string,
     schema: Validator<Value>,
@@ -49,7 +49,11 @@ export function getEditorQueries({ callFunction, firebase }: CoreServices, uid: 
   }
 
   return {
-    categories: createQuery('categories', categoriesSchema, () => fetchCategories(firebase.firestore)),
+    categories: createQuery(
+      'categories',
+      categoriesSchema,
+      async () => (await callFunction(LIST_CATEGORIES, {})).categories,
+    ),
     drafts: createQuery(
       'drafts',
       placesSchema,

@@ -24,7 +24,7 @@ export function CountCard({ label, count, iconName, gradient, onPress }: CountCa
             {count ?? '–'}
           </AppText>
           <AppText variant="secondary" color="onAccent" maxFontSizeMultiplier={1.2}>
-            {label}
+            {label.replace(' ', '\n')}
           </AppText>
         </View>
       </GradientCard>
@@ -33,6 +33,6 @@ export function CountCard({ label, count, iconName, gradient, onPress }: CountCa
 }
 
 const styles = StyleSheet.create({
-  target: { flexGrow: 1 },
+  target: { flex: 1 },
   card: { flexGrow: 1, gap: 8, paddingLeft: 14, paddingRight: 4 },
 });

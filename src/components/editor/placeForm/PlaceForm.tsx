@@ -84,8 +84,8 @@ export function PlaceForm({ initialEdit, sectionName, onSelectSection, onReplace
       <ScreenHeader
         title={baseStatus ? 'Edit place' : 'New place'}
         subtitle={joinDetails(
+          baseStatus && !hasChanges ? STATUS_LABELS[baseStatus] : 'Not saved',
           baseValues.name,
-          baseStatus && !hasChanges ? STATUS_LABELS[baseStatus] : 'Unsaved',
         )}
         backKind="close"
         trailing={headerButtons}

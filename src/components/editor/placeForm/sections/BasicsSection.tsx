@@ -34,6 +34,7 @@ export function BasicsSection() {
         hint="What it’s like, and why to go."
         characterLimit={MAX_PLACE_DESCRIPTION_LENGTH}
         multiline
+        style={styles.description}
       />
       <PlaceTextField
         name="alternateNames"
@@ -49,4 +50,4 @@ export function BasicsSection() {
   );
 }
 
-const styles = StyleSheet.create({ summary: { minHeight: 72 } });
+const styles = StyleSheet.create({ summary: { minHeight: 72 }, description: { minHeight: 200 } });

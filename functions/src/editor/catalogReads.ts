@@ -1,8 +1,8 @@
-import type { Place } from '@fantail/domain';
+import type { CategoryList, Place } from '@fantail/domain';
 import type { FunctionContext } from '../common/FunctionContext';
-import { readPlace } from './catalogDocuments';
+import { readCategories, readPlace } from './catalogDocuments';
 
-/** Reads a place and its articles from one snapshot of the database, without locks. */
+/** Reads from one snapshot of the database, without locks. */
 const READ_ONLY_OPTIONS = { readOnly: true } as const;
 
 export function getLatestPlace(
@@ -23,4 +23,11 @@ export function listDraftPlaces({ firestore }: FunctionContext): Promise<{ place
     const places = await Promise.all(docs.map(({ id }) => readPlace(firestore, transaction, id)));
     return { places: places.filter((place) => place !== null) };
   }, READ_ONLY_OPTIONS);
+}
+
+export function listCategories({ firestore }: FunctionContext): Promise<CategoryList> {
+  return firestore.runTransaction(
+    async (transaction) => ({ categories: await readCategories(firestore, transaction) }),
+    READ_ONLY_OPTIONS,
+  );
 }

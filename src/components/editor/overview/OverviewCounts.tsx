@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { CountCard } from './CountCard';
+
+interface OverviewCountsProps {
+  publishedCount: number;
+  draftCount: number | null;
+  reportedPostCount: number | null;
+}
+
+export function OverviewCounts({ publishedCount, draftCount, reportedPostCount }: OverviewCountsProps) {
+  const navigation = useNavigation();
+  return (
+    <View style={styles.row}>
+      <CountCard
+        label="Published places"
+        count={publishedCount}
+        iconName="earth"
+        gradient="parks"
+        onPress={() => navigation.navigate('EditorPlaces', { status: 'published' })}
+      />
+      <CountCard
+        label="Draft places"
+        count={draftCount}
+        iconName="create"
+        gradient="weather"
+        onPress={() => navigation.navigate('EditorPlaces', { status: 'draft' })}
+      />
+      <CountCard
+        label="Reports waiting"
+        count={reportedPostCount}
+        iconName="flag"
+        gradient="list"
+        onPress={() => navigation.navigate('EditorReports')}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: 8 } });
