@@ -13,15 +13,8 @@ import {
 } from '../support/emailLinks';
 import { stubResponse } from '../support/stubResponse';
 import { renderApp, restartApp } from '../support/renderApp';
+import { renderSignIn } from '../support/renderSignIn';
 import { fillField, openTab, pressControl } from '../support/userActions';
-
-/** Opens Sign in with a pending action, whose result is "0 of 13 done". */
-async function renderSignIn() {
-  const phone = await renderApp();
-  await openTab('My List');
-  await pressControl('Add all 13 national parks');
-  return phone;
-}
 
 async function renderInbox() {
   const phone = await renderSignIn();
@@ -47,53 +40,6 @@ function endCooldown(phone: TestPhone, email: string) {
     sentAt: '2020-01-01T00:00:00.000Z',
   });
 }
-
-describe('provider sign-in', () => {
-  test('shows progress on the pressed button', async () => {
-    const phone = await renderSignIn();
-    phone.selectLogin.mockReturnValue(new Promise(() => undefined));
-
-    await pressControl('Continue with Apple');
-
-    expect(await screen.findByRole('button', { name: 'Continue with Apple', busy: true })).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Continue with Google' })).toBeDisabled();
-  });
-
-  test('keeps the pending action while the server is unreachable', async () => {
-    const phone = await renderSignIn();
-    phone.selectLogin.mockResolvedValue(await createTestUser());
-    phone.setNetworkMode('unreachable');
-
-    await pressControl('Continue with Google');
-    await screen.findByText(/Can’t reach Fantail/);
-    phone.setNetworkMode('online');
-    await pressControl('Continue with Google');
-
-    expect(await screen.findByText('0 of 13 done')).toBeOnTheScreen();
-  });
-
-  test('keeps the pending action after a refusal', async () => {
-    const phone = await renderSignIn();
-    const disabledUser = await createTestUser();
-    await admin.auth.updateUser(disabledUser.uid, { disabled: true });
-    phone.selectLogin.mockResolvedValueOnce(disabledUser).mockResolvedValue(await createTestUser());
-
-    await pressControl('Continue with Google');
-    await screen.findByText(/This account has been disabled/);
-    await pressControl('Continue with Apple');
-
-    expect(await screen.findByText('0 of 13 done')).toBeOnTheScreen();
-  });
-
-  test('clears the pending action when Sign in is closed', async () => {
-    const { storage } = await renderSignIn();
-    await waitFor(() => expect(storage.values.has('device/pendingAction')).toBe(true));
-
-    await pressControl('Close');
-
-    await waitFor(() => expect(storage.values.has('device/pendingAction')).toBe(false));
-  });
-});
 
 describe('an e-mail link on the same phone', () => {
   test('signs in on a warm start and completes the pending action', async () => {
