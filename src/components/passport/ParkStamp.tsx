@@ -8,18 +8,18 @@ import { useIllustrationId } from '../../hooks/catalog/useIllustrationId';
 import { Illustration } from '../places/Illustration';
 
 const STAMP_COLORS = [
-  '#8a5a2b',
-  '#3b5fd9',
+  '#7a4fd0',
   '#c7441f',
   '#1d8549',
-  '#1279bd',
-  '#5b2a86',
-  '#b52d60',
-  '#7a4fd0',
   '#0b8384',
+  '#8a5a2b',
+  '#1279bd',
+  '#b52d60',
+  '#5b2a86',
   '#5c7a1a',
-  '#24477f',
+  '#3b5fd9',
   '#a86300',
+  '#24477f',
   '#a03a9c',
 ];
 const SCALLOP_COUNT = 36;
