@@ -49,7 +49,7 @@ export function getVisibleBounds(
   return { x: x - width / 2, y: y - height / 2, width, height };
 }
 
-export interface FitOptions {
+interface FitOptions {
   size: MapSize;
   insets: MapInsets;
   minZoom?: number;

@@ -14,7 +14,7 @@ export interface ClusteredPins {
   selectedPin: MapPin | undefined;
 }
 
-function createPinIndex(pins: readonly MapPin[]): PinIndex {
+export function createPinIndex(pins: readonly MapPin[]): PinIndex {
   const index: PinIndex = new Supercluster({ radius: CLUSTER_RADIUS, extent: MAP_TILE_SIZE });
   return index.load(
     pins.map((pin) => ({
@@ -25,7 +25,7 @@ function createPinIndex(pins: readonly MapPin[]): PinIndex {
   );
 }
 
-function groupPins(index: PinIndex, zoom: number, selectedPin: MapPin | undefined): ClusteredPins {
+export function groupPins(index: PinIndex, zoom: number, selectedPin: MapPin | undefined): ClusteredPins {
   const singlePins: MapPin[] = [];
   const clusters: PinCluster[] = [];
   for (const { properties, geometry } of index.getClusters(WORLD_BOUNDING_BOX, zoom)) {
