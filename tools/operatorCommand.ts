@@ -1,12 +1,6 @@
 import { existsSync } from 'node:fs';
 import { deleteApp, getApps, initializeApp, type App } from 'firebase-admin/app';
 
-export function requireVariable(name: string): string {
-  const value = process.env[name];
-  if (!value) throw new Error(`The environment variable ${name} is not set`);
-  return value;
-}
-
 /** Initializes the Admin SDK with Application Default Credentials. `projectOption` is the value of --project. */
 export function initializeProject(projectOption: string | undefined): App {
   const projectId = projectOption ?? process.env.FIREBASE_PROJECT_ID;

@@ -61,7 +61,7 @@ describe('reported posts', () => {
     await screen.findByText(`${author.displayName} is suspended`);
     expect((await readDocument(`users/${author.uid}`)).isSuspended).toBe(true);
 
-    await pressControl('Suspended', 'tab');
+    await pressControl('Authors', 'tab');
     await pressControl(`Reinstate ${author.displayName}`);
     await pressControl('Reinstate author');
     await screen.findByText(`${author.displayName} can post again`);

@@ -1,5 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { getPlace } from '../../dev/seed/getPlace';
+import { savePlace } from '../../functions/src/editor/savePlace';
+import { NetworkError } from '../../src/services/errors';
 import { readCollection } from '../support/admin';
 import { createTestContext } from '../support/createTestContext';
 import {
@@ -11,7 +13,7 @@ import {
   renderEditorMode,
   seedPlace,
 } from '../support/editorActions';
-import { updatePlace } from '../support/editorFixtures';
+import { EDITOR_UID, updatePlace } from '../support/editorFixtures';
 import { layoutMaps, tapOutlineMap } from '../support/mapActions';
 import { restartApp } from '../support/renderApp';
 
@@ -205,6 +207,21 @@ describe('unsaved changes', () => {
     phone.setNetworkMode('online');
 
     expect((await saveDraft(place)).summary).toBe('Written without signal');
+  });
+
+  test('saves a further change after a save whose response was lost', async () => {
+    const { phone, place } = await renderDraftForm();
+    jest.spyOn(phone.services.editor, 'savePlace').mockImplementationOnce(async (edit) => {
+      await savePlace(createTestContext(), edit, EDITOR_UID);
+      throw new NetworkError('The response was lost');
+    });
+    await fillField('Summary', 'First');
+    await pressControl('Save draft');
+    await screen.findByText(/^Not saved\. Can’t reach Fantail/);
+
+    await fillField('Summary', 'Second');
+
+    expect((await saveDraft(place)).summary).toBe('Second');
   });
 
   test('refuses to save over a newer version, and merges both changes on reload', async () => {

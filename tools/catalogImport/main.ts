@@ -1,10 +1,10 @@
 import { parseArgs } from 'node:util';
 import { categorySchema, placeSchema } from '@fantail/domain';
 import { getFirestore } from 'firebase-admin/firestore';
-import { array, object } from 'yup';
+import { array, object, string } from 'yup';
 import { BUNDLED_CONTENT } from '../../content';
 import { createS3MediaBucket } from '../../functions/src/media/createS3MediaBucket';
-import { initializeProject, requireVariable, runOperatorCommand } from '../operatorCommand';
+import { initializeProject, runOperatorCommand } from '../operatorCommand';
 import { createCommonsClient } from './commons/createCommonsClient';
 import { copyCommonsPhotos, listCommonsFileNames, type PhotoCopyAdapters } from './copyCommonsPhotos';
 import { importCatalog } from './importCatalog';
@@ -32,18 +32,28 @@ const OUTCOME_LABELS: Record<ImportOutcome, string> = {
 };
 
 const contentSchema = object({ categories: array(categorySchema), places: array(placeSchema) });
+const variableField = string().required('The environment variable ${path} is not set');
+const photoCopyVariablesSchema = object({
+  CONTACT_EMAIL: variableField,
+  MEDIA_BUCKET_URL: variableField,
+  MEDIA_BASE_URL: variableField,
+  MEDIA_REGION: variableField,
+  MEDIA_ACCESS_KEY_ID: variableField,
+  MEDIA_SECRET_ACCESS_KEY: variableField,
+});
 
 function createPhotoCopyAdapters(apiUrl: string | undefined): PhotoCopyAdapters {
   if (!apiUrl || !URL.canParse(apiUrl))
     throw new Error(`--copy-photos requires --commons-api-url URL\n\n${USAGE}`);
+  const variables = photoCopyVariablesSchema.validateSync({ ...process.env });
   return {
-    commonsClient: createCommonsClient({ apiUrl, contactEmail: requireVariable('CONTACT_EMAIL') }),
+    commonsClient: createCommonsClient({ apiUrl, contactEmail: variables.CONTACT_EMAIL }),
     mediaBucket: createS3MediaBucket({
-      bucketUrl: requireVariable('MEDIA_BUCKET_URL'),
-      publicBaseUrl: requireVariable('MEDIA_BASE_URL'),
-      region: requireVariable('MEDIA_REGION'),
-      accessKeyId: requireVariable('MEDIA_ACCESS_KEY_ID'),
-      secretAccessKey: requireVariable('MEDIA_SECRET_ACCESS_KEY'),
+      bucketUrl: variables.MEDIA_BUCKET_URL,
+      publicBaseUrl: variables.MEDIA_BASE_URL,
+      region: variables.MEDIA_REGION,
+      accessKeyId: variables.MEDIA_ACCESS_KEY_ID,
+      secretAccessKey: variables.MEDIA_SECRET_ACCESS_KEY,
     }),
     reportProgress: console.log,
   };

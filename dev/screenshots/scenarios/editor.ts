@@ -106,7 +106,6 @@ export const SCENARIOS: ScenariosByName = {
     await driver.fillField('Coordinates', '172.67, -40.5');
     await driver.captureScreen('editor-swapped-coordinates');
     await driver.pressControl('Use map for the place');
-    await driver.waitForText('Tasman Sea');
     await driver.captureScreen('editor-no-location');
     await driver.findControl('Map of New Zealand', 'group').click();
     await driver.captureScreen('editor-pick-location');
@@ -158,7 +157,7 @@ export const SCENARIOS: ScenariosByName = {
     await pressAndCapture(driver, 'Reported posts', 'reports');
     await pressAndCapture(driver, 'Suspend Ben', 'suspend');
     await driver.pressControl('Cancel');
-    for (const tabName of ['Hidden', 'Suspended']) {
+    for (const tabName of ['Hidden', 'Authors']) {
       await driver.pressControl(tabName, 'tab');
       await driver.captureScreen(`editor-reports-${tabName.toLowerCase()}`);
     }

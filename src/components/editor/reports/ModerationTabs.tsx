@@ -14,7 +14,7 @@ import { SuspendedUserList } from './SuspendedUserList';
 const TAB_OPTIONS = [
   { value: 'waiting', label: 'Waiting' },
   { value: 'hidden', label: 'Hidden' },
-  { value: 'suspended', label: 'Suspended' },
+  { value: 'suspended', label: 'Authors' },
 ] as const;
 
 export function ModerationTabs({

@@ -20,7 +20,7 @@ export function SuspendedUserList({ users }: { users: UserSummary[] }) {
       renderItem={({ item }) => (
         <UserRow
           user={item}
-          subtitle="Can’t post or report"
+          subtitle="Suspended"
           trailing={<SuspensionButton key={item.id} user={item} isSuspended />}
         />
       )}
