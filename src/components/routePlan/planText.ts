@@ -13,7 +13,7 @@ const ROUNDING_MS = ROUNDING_MINUTES * 60_000;
 const MAX_DETAILED_MINUTES = 10 * 60;
 
 /** Rounds to 5 minutes, or to whole hours above 10 hours, because the figures are estimates. */
-export function formatRoundedDuration(minutes: number): string {
+function formatRoundedDuration(minutes: number): string {
   if (minutes > MAX_DETAILED_MINUTES) return `${Math.round(minutes / 60)} hr`;
   return formatDuration(Math.max(1, Math.round(minutes / ROUNDING_MINUTES)) * ROUNDING_MINUTES);
 }
