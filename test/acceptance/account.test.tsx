@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { readEmailLinks, readLatestEmailLink } from '../../dev/seed/readEmailLinks';
 import { seedListItems } from '../../dev/seed/seedListItems';

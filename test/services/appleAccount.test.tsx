@@ -35,7 +35,11 @@ test('keeps the name that Apple provides once, across a failed attempt and a res
   await phone.restartServices();
   await phone.services.accounts.signInWithProvider({ requestIdentity });
 
-  await waitUntil(async () => expect(await loadProfile(phone)).toMatchObject({ displayName: 'Hemi Walker' }));
+  await waitUntil(async () =>
+    expect(await readDocument(`users/${phone.services.session.requireUid()}`)).toMatchObject({
+      displayName: 'Hemi Walker',
+    }),
+  );
 });
 
 describe('deletion of an Apple account', () => {

@@ -38,12 +38,15 @@ function syncUserProfile(core: CoreServices, uid: string, finishDeletion: () => 
   let isActive = true;
 
   async function storeProfile(): Promise<void> {
-    const createdProfile = serverProfile === null ? await createProfile(core) : null;
-    const profile = userSchema.validateSync(serverProfile ?? createdProfile, { stripUnknown: true });
-    if (!isActive) return;
+    const snapshotData = serverProfile;
+    const profile = userSchema.validateSync(snapshotData ?? (await createProfile(core)), {
+      stripUnknown: true,
+    });
+    // The claim comes first, so that editor mode is not offered before the ID token allows it.
+    await refreshRoleClaim(core, profile);
+    if (!isActive || snapshotData !== serverProfile) return;
     await queryStore.updateValue(getProfileQuery(uid), () => profile);
     await queryStore.saveValue(PROVIDER_NAME_QUERY, null);
-    await refreshRoleClaim(core, profile);
   }
 
   function handleRefusal(error: unknown): Promise<void> {
