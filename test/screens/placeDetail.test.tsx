@@ -1,9 +1,16 @@
 import { createCatalog } from '@fantail/domain';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
+import { getEmulatorAdmin } from '../../dev/seed/emulatorAdmin';
 import { getPlace } from '../../dev/seed/getPlace';
 import { seedPost } from '../../dev/seed/seedPost';
-import { admin, createTestUser, readCollection, readDocument } from '../support/admin';
+import {
+  admin,
+  createIsolatedProjectId,
+  createTestUser,
+  readCollection,
+  readDocument,
+} from '../support/admin';
 import type { TestPhoneOptions } from '../support/createTestPhone';
 import { renderApp } from '../support/renderApp';
 import { enterSearchQuery, openPlace, pressControl } from '../support/userActions';
@@ -26,6 +33,24 @@ describe('content', () => {
     expect(screen.getByLabelText('Best time to go: October to April')).toBeOnTheScreen();
     expect(screen.getByText(/^Fill up in Te Anau/)).toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: 'Nearby' })).toBeOnTheScreen();
+  });
+
+  test('shows the average rating', async () => {
+    const projectId = createIsolatedProjectId();
+    const { firestore } = getEmulatorAdmin(projectId);
+    await firestore.doc(`placeRatings/${PLACE.id}`).set({ ratingSum: 14, ratingCount: 3 });
+
+    await renderPlace({ projectId });
+
+    expect(await screen.findByLabelText('Rated 4.7 out of 5 in 3 recommendations')).toBeOnTheScreen();
+  });
+
+  test('asks a signed-out traveller to sign in before sharing an update', async () => {
+    await renderPlace();
+
+    await pressControl('Share update');
+
+    expect(await screen.findByText('Sign in to share an update')).toBeOnTheScreen();
   });
 
   test('expands the description', async () => {

@@ -28,8 +28,8 @@ const COLLAPSE_MARGIN = 8;
 const PARALLAX_FACTOR = 0.5;
 
 export interface HeroLayoutHandle {
-  /** Scrolls until the point `offset` below the top of the sheet is directly under the header. */
-  scrollToSheetOffset(offset: number): void;
+  /** Scrolls until `section`, a descendant of the sheet, is directly under the header. */
+  scrollToSection(section: View | null): void;
 }
 
 interface HeroLayoutProps extends PropsWithChildren {
@@ -49,9 +49,14 @@ export function HeroLayout({ ref, title, hero, heroHeight, footer, onShare, chil
   const collapseOffset = heroHeight - SHEET_OVERLAP - COLLAPSED_HEADER_HEIGHT - useSafeAreaInsets().top;
 
   const scrollViewRef = useRef<Animated.ScrollView>(null);
+  const sheetRef = useRef<View>(null);
   useImperativeHandle(ref, () => ({
-    scrollToSheetOffset: (offset) =>
-      scrollViewRef.current?.scrollTo({ y: collapseOffset + offset, animated: false }),
+    scrollToSection(section) {
+      if (!sheetRef.current) return;
+      section?.measureLayout(sheetRef.current, (_left, top) =>
+        scrollViewRef.current?.scrollTo({ y: collapseOffset + top, animated: false }),
+      );
+    },
   }));
 
   const scrollOffset = useSharedValue(0);
@@ -80,7 +85,9 @@ export function HeroLayout({ ref, title, hero, heroHeight, footer, onShare, chil
         showsVerticalScrollIndicator={false}
       >
         <Animated.View style={[{ height: heroHeight }, heroStyle]}>{hero}</Animated.View>
-        <View style={styles.sheet}>{children}</View>
+        <View ref={sheetRef} style={styles.sheet}>
+          {children}
+        </View>
       </Animated.ScrollView>
       {footer}
       <CollapsingHeader title={title} isCollapsed={isCollapsed} onShare={onShare} />

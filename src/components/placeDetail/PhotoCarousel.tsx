@@ -1,7 +1,8 @@
 import type { Place } from '@fantail/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useState } from 'react';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Carousel, type CarouselPanGesture } from 'react-native-reanimated-carousel';
 import { useIllustrationId } from '../../hooks/catalog/useIllustrationId';
 import { useFailedPhotoUrls } from '../../hooks/placeDetail/useFailedPhotoUrls';
@@ -45,9 +46,15 @@ export function PhotoCarousel({ place, communityPhotos, height }: PhotoCarouselP
     navigation.navigate('PhotoViewer', { photos, initialIndex: currentIndex });
   }
 
+  const tapGesture = Gesture.Tap()
+    .enabled(loadedUrls.size > 0)
+    .maxDistance(PAN_ACTIVATION_DISTANCE)
+    .runOnJS(true)
+    .onStart(() => openViewer());
+
   function renderSlide({ item: url }: { item: string }) {
     return (
-      <Pressable accessible={false} disabled={!loadedUrls.has(url)} onPress={openViewer} style={styles.fill}>
+      <View style={styles.slide}>
         <Illustration illustrationId={illustrationId} />
         <RemotePhoto
           url={url}
@@ -55,7 +62,7 @@ export function PhotoCarousel({ place, communityPhotos, height }: PhotoCarouselP
           onLoad={() => setLoadedUrls((urls) => new Set(urls).add(url))}
           onError={() => markFailed(url)}
         />
-      </Pressable>
+      </View>
     );
   }
 
@@ -63,17 +70,21 @@ export function PhotoCarousel({ place, communityPhotos, height }: PhotoCarouselP
     <View style={styles.fill}>
       <Illustration illustrationId={illustrationId} />
       {shouldRenderSlides && photos.length > 0 && (
-        <Carousel
-          data={photos.map(({ url }) => url)}
-          keyExtractor={(url) => url}
-          renderItem={renderSlide}
-          loop={false}
-          overscrollEnabled={false}
-          renderWindowSize={2}
-          onConfigurePanGesture={configurePanGesture}
-          onProgressChange={(progress) => setScrollIndex(Math.round(progress))}
-          style={{ width, height }}
-        />
+        <GestureDetector gesture={tapGesture}>
+          <View collapsable={false}>
+            <Carousel
+              data={photos.map(({ url }) => url)}
+              keyExtractor={(url) => url}
+              renderItem={renderSlide}
+              loop={false}
+              overscrollEnabled={false}
+              renderWindowSize={2}
+              onConfigurePanGesture={configurePanGesture}
+              onProgressChange={(progress) => setScrollIndex(Math.round(progress))}
+              style={{ width, height }}
+            />
+          </View>
+        </GestureDetector>
       )}
       <Scrim edge="top" height="42%" />
       <CarouselLabels
@@ -86,4 +97,4 @@ export function PhotoCarousel({ place, communityPhotos, height }: PhotoCarouselP
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({ fill: { flex: 1 }, slide: { flex: 1, pointerEvents: 'box-only' } });

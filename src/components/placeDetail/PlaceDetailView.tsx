@@ -39,12 +39,12 @@ export function PlaceDetailView({
   const communityItems = useCommunityItems(place.id);
   const sharePlace = useSharePlace();
   const layoutRef = useRef<HeroLayoutHandle>(null);
-  const postsOffsetRef = useRef(0);
+  const postsSectionRef = useRef<View>(null);
   const [selectedActivityId, setSelectedActivityId] = useState<string>();
   // The first render has only the first screenful. React renders the remaining sections after it is displayed.
   const shouldRenderAllSections = useDeferredValue(true, false);
 
-  usePostEnqueuedListener(place.id, () => layoutRef.current?.scrollToSheetOffset(postsOffsetRef.current));
+  usePostEnqueuedListener(place.id, () => layoutRef.current?.scrollToSection(postsSectionRef.current));
 
   function closeActivity(): void {
     setSelectedActivityId(undefined);
@@ -78,12 +78,7 @@ export function PlaceDetailView({
               <MiniMap place={place} isPreview={isPreview} />
             </View>
           </View>
-          <View
-            onLayout={({ nativeEvent }) => {
-              postsOffsetRef.current = nativeEvent.layout.y;
-            }}
-            style={styles.sections}
-          >
+          <View ref={postsSectionRef} style={styles.sections}>
             {!isPreview && <CommunityPosts place={place} />}
             <ArticleList articles={place.articles} />
           </View>
