@@ -8,9 +8,9 @@ import {
   createEntryName,
   fillNewDraft,
   openEditorMode,
-  openPlaceForm,
-  readEntry,
+  renderDraftForm,
   renderEditorMode,
+  saveDraft,
   seedPlace,
 } from '../support/editorActions';
 import { EDITOR_UID, updatePlace } from '../support/editorFixtures';
@@ -18,19 +18,6 @@ import { layoutMaps, tapOutlineMap } from '../support/mapActions';
 import { restartApp } from '../support/renderApp';
 
 import { fillField, pressControl } from '../support/userActions';
-
-async function renderDraftForm() {
-  const place = await seedPlace('draft');
-  const phone = await renderEditorMode();
-  await openPlaceForm(place);
-  return { phone, place };
-}
-
-async function saveDraft({ name }) {
-  await pressControl('Save draft');
-  await screen.findByText('Draft saved');
-  return readEntry('places', name);
-}
 
 async function addCreditedPhoto(author) {
   await pressControl('Gallery');

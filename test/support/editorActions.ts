@@ -71,3 +71,16 @@ export async function fillNewDraft(name: string) {
   await pressControl('Location');
   await fillField('Coordinates', '44.67° S, 167.92° E');
 }
+
+export async function renderDraftForm() {
+  const place = await seedPlace('draft');
+  const phone = await renderEditorMode();
+  await openPlaceForm(place);
+  return { phone, place };
+}
+
+export async function saveDraft({ name }: Pick<Place, 'name'>) {
+  await pressControl('Save draft');
+  await screen.findByText('Draft saved');
+  return readEntry('places', name);
+}

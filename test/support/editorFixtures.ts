@@ -18,7 +18,7 @@ import { createTestContext } from './createTestContext';
 export const EDITOR_UID = 'test-editor';
 
 /** Returns values that pass the rules for publishing. */
-export function createPlaceValues(fields: Partial<PlaceFormValues> = {}): PlaceFormValues {
+function createPlaceValues(fields: Partial<PlaceFormValues> = {}): PlaceFormValues {
   return {
     ...EMPTY_PLACE_FORM,
     name: `Test Cove ${randomUUID().slice(0, 8)}`,

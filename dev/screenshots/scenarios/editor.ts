@@ -107,7 +107,8 @@ export const SCENARIOS: ScenariosByName = {
     await driver.captureScreen('editor-swapped-coordinates');
     await driver.pressControl('Use map for the place');
     await driver.captureScreen('editor-no-location');
-    await driver.findControl('Map of New Zealand', 'group').click();
+    await driver.findControl('Map of New Zealand', 'group').click({ position: { x: 150, y: 400 } });
+    await driver.waitForText(/^-4\d\.\d{5}, /);
     await driver.captureScreen('editor-pick-location');
     await driver.pressControl('Use this point');
     await driver.pressControl('Photos');
