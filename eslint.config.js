@@ -71,7 +71,7 @@ module.exports = defineConfig([
       ...typescriptEslint.configs.strict.at(-1).rules,
       '@typescript-eslint/no-empty-object-type': ['error', { allowInterfaces: 'with-single-extends' }],
       '@typescript-eslint/no-namespace': ['error', { allowDeclarations: true }],
-      '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(png|webp)$'] }],
+      '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.(png|ttf|webp)$'] }],
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
     },
   },

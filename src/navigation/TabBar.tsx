@@ -1,9 +1,9 @@
-import Feather from '@expo/vector-icons/Feather';
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
 import { AppText } from '../components/common/AppText';
 import { Touchable } from '../components/common/Touchable';
 import { SyncIndicator } from '../components/sync/SyncIndicator';
+import { Feather } from '../constants/iconSets';
 import { FONT_FAMILIES, RADII } from '../constants/theme';
 import { createThemedStyles, useTheme } from '../contexts/ThemeContext';
 

@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { readFileSync, statSync } from 'node:fs';
+import { devNull } from 'node:os';
 import path from 'node:path';
 import { parseEnv } from 'node:util';
 
@@ -45,6 +46,9 @@ export function exportApp(platforms: Platform[]): ExportedApp[] {
         ...process.env,
         ...parseEnv(readFileSync('.env.example', 'utf8')),
         APP_VARIANT: 'production',
+        // Only a native build reads the service files.
+        GOOGLE_SERVICES_JSON: devNull,
+        GOOGLE_SERVICES_PLIST: devNull,
         EXPO_NO_TELEMETRY: '1',
         EXPO_OFFLINE: '1',
       },

@@ -1,4 +1,4 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
+import { Ionicons } from '../../constants/iconSets';
 import type { ColorName } from '../../constants/theme';
 import { useTheme } from '../../contexts/ThemeContext';
 

@@ -1,6 +1,6 @@
 import { formatNewZealandTime, type SunTimes } from '@fantail/domain';
-import Feather from '@expo/vector-icons/Feather';
 import { View } from 'react-native';
+import { Feather } from '../../constants/iconSets';
 import { createThemedStyles, useTheme } from '../../contexts/ThemeContext';
 import { AppText } from '../common/AppText';
 

@@ -1,15 +1,11 @@
-import { PlusJakartaSans_500Medium } from '@expo-google-fonts/plus-jakarta-sans/500Medium';
-import { PlusJakartaSans_700Bold } from '@expo-google-fonts/plus-jakarta-sans/700Bold';
-import { PlusJakartaSans_800ExtraBold } from '@expo-google-fonts/plus-jakarta-sans/800ExtraBold';
-import Feather from '@expo/vector-icons/Feather';
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
+import { Feather, Ionicons } from '../../constants/iconSets';
 import { FONT_FAMILIES } from '../../constants/theme';
 
 const FONT_SOURCES = {
-  [FONT_FAMILIES.medium]: PlusJakartaSans_500Medium,
-  [FONT_FAMILIES.bold]: PlusJakartaSans_700Bold,
-  [FONT_FAMILIES.extraBold]: PlusJakartaSans_800ExtraBold,
+  [FONT_FAMILIES.medium]: require('../../assets/fonts/PlusJakartaSans_500Medium.ttf'),
+  [FONT_FAMILIES.bold]: require('../../assets/fonts/PlusJakartaSans_700Bold.ttf'),
+  [FONT_FAMILIES.extraBold]: require('../../assets/fonts/PlusJakartaSans_800ExtraBold.ttf'),
   ...Feather.font,
   ...Ionicons.font,
 };
