@@ -33,3 +33,8 @@ export function createCommunityActivityTarget(post: {
     title: createTitle(post.text),
   };
 }
+
+/** Returns the title for use inside a sentence. A community title is itself a sentence, so it is quoted. */
+export function formatTargetTitle({ title, isCommunityActivity }: ListTarget): string {
+  return isCommunityActivity ? `“${title}”` : title;
+}

@@ -4,11 +4,12 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useRef, type PropsWithChildren } from 'react';
-import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { useEffect, useRef, type PropsWithChildren } from 'react';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DURATIONS_MS, RADII, SPACING } from '../../constants/theme';
 import { createThemedStyles } from '../../contexts/ThemeContext';
+import { useAndroidBack } from '../../hooks/common/useAndroidBack';
 import { AppText } from './AppText';
 
 const ANIMATION_CONFIG = { duration: DURATIONS_MS.normal };
@@ -42,10 +43,7 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps) {
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresented = useRef(false);
 
-  const handleBackPress = useEffectEvent(() => {
-    onClose();
-    return true;
-  });
+  useAndroidBack(isOpen, onClose);
 
   useEffect(() => {
     if (isOpen === isPresented.current) return;
@@ -53,12 +51,6 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps) {
     if (!isOpen) return modalRef.current?.dismiss();
     Keyboard.dismiss();
     modalRef.current?.present();
-  }, [isOpen]);
-
-  useEffect(() => {
-    if (!isOpen || Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', handleBackPress);
-    return () => subscription.remove();
   }, [isOpen]);
 
   function handleDismiss(): void {

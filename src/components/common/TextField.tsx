@@ -4,11 +4,13 @@ import { FONT_FAMILIES, RADII, SIZES, SPACING } from '../../constants/theme';
 import { createThemedStyles, useTheme } from '../../contexts/ThemeContext';
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
+import { Icon, type IconName } from './Icon';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
   ref?: Ref<TextInput>;
   label: string;
   isLabelHidden?: boolean;
+  iconName?: IconName;
   hint?: string;
   errorMessage?: string;
   /** Shows a character count. Longer text is kept, so that validation can name the limit. */
@@ -18,6 +20,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
 export function TextField({
   label,
   isLabelHidden,
+  iconName,
   hint,
   errorMessage,
   characterLimit,
@@ -35,29 +38,37 @@ export function TextField({
   return (
     <View style={styles.field}>
       {!isLabelHidden && <AppText variant="label">{label}</AppText>}
-      <TextInput
-        aria-label={label}
-        keyboardAppearance={isDark ? 'dark' : 'light'}
-        maxFontSizeMultiplier={2}
-        placeholderTextColor={colors.textSecondary}
-        cursorColor={colors.primary}
-        onFocus={(event) => {
-          setIsFocused(true);
-          onFocus?.(event);
-        }}
-        onBlur={(event) => {
-          setIsFocused(false);
-          onBlur?.(event);
-        }}
-        style={[
-          styles.input,
-          inputProps.multiline && styles.multilineInput,
-          isFocused && styles.focusedInput,
-          errorMessage !== undefined && styles.invalidInput,
-          style,
-        ]}
-        {...inputProps}
-      />
+      <View style={styles.inputFrame}>
+        <TextInput
+          aria-label={label}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          maxFontSizeMultiplier={2}
+          placeholderTextColor={colors.textSecondary}
+          cursorColor={colors.primary}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          style={[
+            styles.input,
+            iconName && styles.inputWithIcon,
+            inputProps.multiline && styles.multilineInput,
+            isFocused && styles.focusedInput,
+            errorMessage !== undefined && styles.invalidInput,
+            style,
+          ]}
+          {...inputProps}
+        />
+        {iconName && (
+          <View style={styles.icon}>
+            <Icon name={iconName} color="textSecondary" />
+          </View>
+        )}
+      </View>
       {hasFooter && (
         <View style={styles.footer}>
           <View style={styles.message}>
@@ -94,6 +105,9 @@ const useStyles = createThemedStyles(({ colors }) => ({
     fontFamily: FONT_FAMILIES.medium,
     fontSize: 15,
   },
+  inputFrame: { justifyContent: 'center' },
+  inputWithIcon: { paddingLeft: 44 },
+  icon: { position: 'absolute', left: 14, pointerEvents: 'none' },
   multilineInput: { minHeight: 132, maxHeight: 240, paddingTop: SPACING.gap, textAlignVertical: 'top' },
   focusedInput: { borderColor: colors.primary, backgroundColor: colors.surface },
   invalidInput: { borderColor: colors.error, backgroundColor: colors.surface },

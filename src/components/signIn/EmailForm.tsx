@@ -37,6 +37,7 @@ export function EmailForm({ initialEmail, submitLabel, isLoading, isDisabled, on
         name="email"
         label="Email address"
         isLabelHidden
+        iconName="mail-outline"
         placeholder="Email address"
         inputMode="email"
         autoComplete="email"

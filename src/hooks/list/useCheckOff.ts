@@ -1,6 +1,7 @@
 import {
   createPlaceTarget,
   findContainingPark,
+  formatTargetTitle,
   getListItemId,
   type ListTarget,
   type Place,
@@ -35,8 +36,8 @@ export function useCheckOff(): (target: ListTarget) => void {
 
     playHaptic('success');
     const message = trip
-      ? `Checked off ${target.title} and shared on ${trip.title}`
-      : `Checked off ${target.title}`;
+      ? `Checked off ${formatTargetTitle(target)} and shared on ${trip.title}`
+      : `Checked off ${formatTargetTitle(target)}`;
     const park = findUnvisitedPark(target);
     if (park) {
       const shouldCheckOffPark = await requestConfirmation({
@@ -58,7 +59,7 @@ export function useCheckOff(): (target: ListTarget) => void {
     openSignIn(
       {
         title: 'Sign in to check this off',
-        message: `We’ll check off ${target.title} right after.`,
+        message: `We’ll check off ${formatTargetTitle(target)} right after.`,
         placeId: target.placeId,
       },
       { type: 'checkOff', targets: [target] },

@@ -1,4 +1,4 @@
-import type { ListItem, ListTarget } from '@fantail/domain';
+import { formatTargetTitle, type ListItem, type ListTarget } from '@fantail/domain';
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useSignInPrompt } from '../auth/useSignInPrompt';
@@ -29,7 +29,7 @@ export function useListActions(): ListActions {
   return {
     addToList(targets) {
       const onlyTarget = targets.length === 1 ? targets[0] : undefined;
-      const subject = onlyTarget?.title ?? `${targets.length} places`;
+      const subject = onlyTarget ? formatTargetTitle(onlyTarget) : `${targets.length} places`;
       if (session.store.getState().uid === null) {
         const message = `We’ll add ${subject} to your list right after.`;
         const title =
@@ -40,13 +40,15 @@ export function useListActions(): ListActions {
       list.addItems(targets).then(() => showToast({ message: `Added ${subject} to your list` }), showError);
     },
     removeFromList(item) {
-      list.removeItem(item.id).then(() => showUndoToast(`Removed ${item.title}`, item), showError);
+      list
+        .removeItem(item.id)
+        .then(() => showUndoToast(`Removed ${formatTargetTitle(item)}`, item), showError);
     },
     uncheckItem(item) {
       playHaptic('selection');
       list
         .uncheckItem(item.id)
-        .then(() => showUndoToast(`Moved ${item.title} back to To Do`, item), showError);
+        .then(() => showUndoToast(`Moved ${formatTargetTitle(item)} back to To Do`, item), showError);
     },
   };
 }
