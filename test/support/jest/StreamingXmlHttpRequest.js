@@ -1,4 +1,5 @@
 const { request } = require('node:http');
+const { checkRequestIndexes } = require('../indexes/indexCheck');
 
 const READY_STATES = { unsent: 0, opened: 1, headersReceived: 2, loading: 3, done: 4 };
 
@@ -34,6 +35,7 @@ module.exports = class StreamingXmlHttpRequest {
   }
 
   send(body) {
+    if (body) checkRequestIndexes(body);
     // Without an agent there is no keep-alive, so no request reuses a socket that the TCP proxy has destroyed.
     this.#request = request(this.#url, { ...this.#requestOptions, agent: false }, (response) =>
       this.#readResponse(response),
