@@ -1,3 +1,4 @@
+import type { Route } from 'playwright-core';
 import { getPlace } from '../../seed/getPlace';
 import { seedPost } from '../../seed/seedPost';
 import { serveCatalogPhotos } from '../deviceActions';
@@ -56,18 +57,20 @@ export const SCENARIOS: ScenariosByName = {
 
   async photos(driver) {
     await driver.openApp(`/places/${PLACE.id}`);
-    const photoHost = await serveCatalogPhotos(driver);
+    await serveCatalogPhotos(driver);
     await driver.waitForText(/CC BY-SA/);
     await driver.captureScreen('place-photo');
     await driver.pressControl(/^View photo 1 of/);
     await driver.captureScreen('photo-viewer');
     await driver.page.mouse.dblclick(160, 300, { delay: 40 });
     await driver.captureScreen('photo-viewer-zoomed');
-    photoHost.nextStatuses.push('stall');
+    const stalledRoutes: Route[] = [];
+    await driver.page.route(/\/catalog-photo\?/, (route) => stalledRoutes.push(route));
     await driver.pressControl('Next photo');
     await driver.pressControl('Next photo');
     await driver.captureScreen('photo-viewer-loading');
-    await driver.setOffline(true);
+    await Promise.all(stalledRoutes.map((route) => route.fulfill({ status: 404 })));
+    await driver.waitForText('Couldn’t load this photo');
     await driver.captureScreen('photo-viewer-failed');
   },
 

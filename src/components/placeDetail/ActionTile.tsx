@@ -23,7 +23,14 @@ export function ActionTile({ label, iconName, tone, isDisabled, ...touchableProp
       {...touchableProps}
     >
       <IconTile iconName={iconName} tone={tone} size={SIZES.button} />
-      <AppText variant="pill" isCentered maxFontSizeMultiplier={1.15}>
+      <AppText
+        variant="pill"
+        isCentered
+        maxFontSizeMultiplier={1.15}
+        numberOfLines={label.split(' ').length}
+        adjustsFontSizeToFit
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>
@@ -32,5 +39,7 @@ export function ActionTile({ label, iconName, tone, isDisabled, ...touchableProp
 
 const styles = StyleSheet.create({
   tile: { flex: 1, alignItems: 'center', gap: 6 },
+  // At large text sizes this wraps a two-word label before it touches its neighbour.
+  label: { maxWidth: 86 },
   disabled: { opacity: 0.5 },
 });

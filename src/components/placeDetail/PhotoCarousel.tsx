@@ -34,7 +34,7 @@ export function PhotoCarousel({ place, communityPhotos, height }: PhotoCarouselP
   const { width } = useWindowDimensions();
   const illustrationId = useIllustrationId(place);
   const { failedUrls, markFailed } = useFailedPhotoUrls();
-  const [loadedUrls, setLoadedUrls] = useState<ReadonlySet<string>>(new Set());
+  const [loadedUrls, setLoadedUrls] = useState<ReadonlySet<string>>(() => new Set());
   const [scrollIndex, setScrollIndex] = useState(0);
   const shouldRenderSlides = useDeferredValue(true, false);
 
