@@ -118,7 +118,9 @@ export const SCENARIOS: ScenariosByName = {
     await driver.fillField('Photographer', 'Mere');
     await driver.fillField('Licence', 'Used with permission');
     await driver.captureScreen('editor-photo-credit');
-    await pressAndCapture(driver, 'Preview', 'preview');
+    await driver.pressControl('Preview');
+    await driver.waitForText(/Mere.*Used with permission/);
+    await driver.captureScreen('editor-preview');
     await driver.pressControl('Back');
     await driver.setOffline(true);
     await pressAndCapture(driver, 'Save draft', 'save-failed');
