@@ -145,7 +145,7 @@ test('opens the map app with the stops of a day', async () => {
   await pressControl('Directions for day 1');
 
   expect(phone.device.system.openUrl).toHaveBeenCalledWith(
-    expect.stringMatching(/destination=-36\.852,174\.762.*waypoints?=-36\.986,174\.48$/),
+    expect.stringMatching(/destination=-36\.852,174\.762.*waypoints?=-36\.98632,174\.47954$/),
   );
 });
 
