@@ -6,7 +6,7 @@ import { FakeCameraViewfinder } from './views/FakeCameraViewfinder';
 import { FakeDatePicker } from './views/FakeDatePicker';
 import { FakeTileMap } from './views/FakeTileMap';
 
-export const FAKE_VIEWS = {
+const FAKE_VIEWS = {
   ArticleView: FakeArticleView,
   CameraViewfinder: FakeCameraViewfinder,
   DatePicker: FakeDatePicker,

@@ -26,7 +26,7 @@ export const categorySchema = object({
   updatedAt: dateTimeField,
 });
 
-export const activitySchema = object({
+const activitySchema = object({
   id: uuidField,
   title: string().required(),
   description: string().defined(),
@@ -38,7 +38,7 @@ export const activitySchema = object({
   url: httpsUrlField.nullable(),
 });
 
-export const articleSchema = object({
+const articleSchema = object({
   id: uuidField,
   placeId: uuidField,
   title: string().required(),
@@ -52,7 +52,7 @@ export const articleDocumentSchema = articleSchema.shape({
   status: string().required().oneOf(PLACE_STATUSES),
 });
 
-export const photoCreditSchema = object({
+const photoCreditSchema = object({
   author: string().required(),
   licenseName: string().required(),
   licenseUrl: httpsUrlField.nullable(),

@@ -2,7 +2,7 @@ import type { NamedCoordinates } from '../catalog';
 import type { Coordinates } from '../common';
 
 /** `boundary` is a coarse polygon that also encloses the island's inshore water. */
-export interface Island {
+interface Island {
   name: string;
   boundary: Coordinates[];
 }

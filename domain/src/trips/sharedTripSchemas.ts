@@ -3,7 +3,7 @@ import { coordinatesSchema, dateField, dateTimeField, uuidField } from '../commo
 import { tripEventSchema } from './tripSchemas';
 
 /** A published place as followers see it. The coordinates are the guide's, never the traveller's. */
-export const sharedPlaceSchema = coordinatesSchema.shape({
+const sharedPlaceSchema = coordinatesSchema.shape({
   id: uuidField,
   name: string().required(),
   region: string().defined(),

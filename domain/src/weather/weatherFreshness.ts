@@ -1,7 +1,7 @@
 import { getNewZealandDate } from '../common';
 import type { ForecastDay, WeatherSnapshot } from './weatherSchemas';
 
-export const WEATHER_CACHE_TTL_MS = 30 * 60_000;
+const WEATHER_CACHE_TTL_MS = 30 * 60_000;
 
 /**
  * Returns true while the snapshot counts as current. It also expires at New Zealand midnight, when its first

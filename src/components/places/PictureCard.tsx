@@ -9,7 +9,7 @@ import { Touchable } from '../common/Touchable';
 import { BookmarkButton } from './BookmarkButton';
 import { PlacePicture } from './PlacePicture';
 
-export const PICTURE_CARD_HEIGHT = 204;
+const PICTURE_CARD_HEIGHT = 204;
 
 interface PictureCardProps {
   place: Place;

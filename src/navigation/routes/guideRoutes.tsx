@@ -12,7 +12,7 @@ export interface ViewerPhoto {
   caption?: string;
 }
 
-export interface SearchParams {
+interface SearchParams {
   categoryId?: string;
   region?: string;
   /** Opens the Things to do segment. */

@@ -11,7 +11,7 @@ import { getDeviceKey } from '../storage/storageKeys';
 const SESSION_KEY = getDeviceKey('session');
 const storedSessionSchema = object({ uid: uidField.nullable(), isSignOutPending: boolean().required() });
 
-export interface SessionState {
+interface SessionState {
   /** False until the stored uid has been read. */
   isLoaded: boolean;
   /** The user whose data the app shows and queues writes for. Known without a network request. */
