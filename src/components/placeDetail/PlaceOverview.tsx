@@ -1,7 +1,7 @@
 import type { Place } from '@fantail/domain';
+import { ExpandableText } from '../common/ExpandableText';
 import { Notice } from '../common/Notice';
 import { WeatherCard } from '../weather/WeatherCard';
-import { ExpandableText } from './ExpandableText';
 import { PlaceActions } from './PlaceActions';
 import { PlaceHeading } from './PlaceHeading';
 

@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
+import { ExpandableText } from '../common/ExpandableText';
 import { IconTile } from '../common/IconTile';
 import { PostByline } from '../posts/PostByline';
 import { PostMenuButton } from '../posts/PostMenuButton';
-import { ExpandableText } from './ExpandableText';
 import { MixedRowGroup } from './MixedRowGroup';
 
 const MAX_COLLAPSED_TIP_LENGTH = 160;

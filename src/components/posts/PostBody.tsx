@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { ExpandableText } from '../placeDetail/ExpandableText';
+import { ExpandableText } from '../common/ExpandableText';
 import { PostHeader, type PostHeaderProps } from './PostHeader';
 import { PostPhotoGrid } from './PostPhotoGrid';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { AppText } from '../common/AppText';
-import { Touchable } from '../common/Touchable';
-import { createExcerpt } from './createExcerpt';
+import { createExcerpt } from '../placeDetail/createExcerpt';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
 
 interface ExpandableTextProps {
   text: string;
