@@ -1,7 +1,7 @@
 import type { PostKind } from '@fantail/domain';
 import { StyleSheet, View } from 'react-native';
 import type { IconName } from '../common/Icon';
-import { RadioCard } from './RadioCard';
+import { RadioCard } from '../common/RadioCard';
 
 const KIND_OPTIONS: { kind: PostKind; label: string; iconName: IconName }[] = [
   { kind: 'tip', label: 'Tip', iconName: 'bulb' },

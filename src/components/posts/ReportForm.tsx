@@ -14,7 +14,7 @@ import { Card } from '../common/Card';
 import { FieldError } from '../common/FieldError';
 import { FormContent } from '../common/FormContent';
 import type { IconName } from '../common/Icon';
-import { RadioCard } from '../contribute/RadioCard';
+import { RadioCard } from '../common/RadioCard';
 import { REPORT_REASON_LABELS } from './postAppearance';
 import { PostHeader } from './PostHeader';
 

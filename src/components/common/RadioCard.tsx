@@ -1,9 +1,9 @@
 import type { StyleProp, ViewStyle } from 'react-native';
 import { RADII } from '../../constants/theme';
 import { createThemedStyles } from '../../contexts/ThemeContext';
-import { AppText } from '../common/AppText';
-import { Icon, type IconName } from '../common/Icon';
-import { Touchable } from '../common/Touchable';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
 
 interface RadioCardProps {
   label: string;
