@@ -1,3 +1,4 @@
+import { AppIcon } from '../components/common/AppIcon';
 import { AppText } from '../components/common/AppText';
 import { Notice } from '../components/common/Notice';
 import { RowGroup } from '../components/common/RowGroup';
@@ -9,7 +10,6 @@ import { AboutMenu } from '../components/profile/AboutMenu';
 import { BannerCard } from '../components/profile/BannerCard';
 import { CreditRow } from '../components/profile/CreditRow';
 import { CREDITS } from '../components/profile/credits';
-import { AppIcon } from '../components/signIn/AppIcon';
 import { useServices } from '../contexts/ServicesContext';
 
 export function AboutScreen() {

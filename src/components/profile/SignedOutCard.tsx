@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useSignInPrompt } from '../../hooks/auth/useSignInPrompt';
+import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
-import { AppIcon } from '../signIn/AppIcon';
 import { BannerCard } from './BannerCard';
 
 export function SignedOutCard() {

@@ -4,12 +4,12 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII, SIZES, SPACING } from '../../constants/theme';
 import { createThemedStyles } from '../../contexts/ThemeContext';
+import { APP_ICON_SIZE, AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
 import { BackButton } from '../common/BackButton';
 import { Screen } from '../common/Screen';
 import { Scrim } from '../common/Scrim';
 import { Illustration } from '../places/Illustration';
-import { APP_ICON_SIZE, AppIcon } from './AppIcon';
 
 const MIN_PICTURE_HEIGHT = 124;
 const TOP_BAR_HEIGHT = SIZES.touchTarget + 8;

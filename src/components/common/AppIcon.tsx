@@ -1,7 +1,7 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { GRADIENTS, RADII } from '../../constants/theme';
-import { BrandMark } from '../common/BrandMark';
+import { BrandMark } from './BrandMark';
 
 export const APP_ICON_SIZE = 72;
 
