@@ -1,7 +1,7 @@
 import { Screen } from '../components/common/Screen';
 import { ScreenHeader } from '../components/common/ScreenHeader';
 import { BlockedUserList } from '../components/posts/BlockedUserList';
-import { SignInRequired } from '../components/posts/SignInRequired';
+import { SignInRequired } from '../components/signIn/SignInRequired';
 import { useUid } from '../hooks/common/useSession';
 
 export function BlockedUsersScreen() {

@@ -4,7 +4,7 @@ import { Screen } from '../components/common/Screen';
 import { ScreenHeader } from '../components/common/ScreenHeader';
 import { IllustrationStack } from '../components/places/IllustrationStack';
 import { PostList } from '../components/posts/PostList';
-import { SignInRequired } from '../components/posts/SignInRequired';
+import { SignInRequired } from '../components/signIn/SignInRequired';
 import { useUid } from '../hooks/common/useSession';
 import type { ScreenProps } from '../navigation/types';
 
