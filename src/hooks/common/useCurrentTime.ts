@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { useForegroundEffect } from '../location/useForegroundEffect';
+import { useForegroundEffect } from './useForegroundEffect';
 
 const TICK_INTERVAL_MS = 60_000;
 

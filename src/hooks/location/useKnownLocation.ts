@@ -2,7 +2,7 @@ import type { Coordinates } from '@fantail/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useServices } from '../../contexts/ServicesContext';
 import { acquirePosition } from '../../services/device/acquirePosition';
-import { useForegroundEffect } from './useForegroundEffect';
+import { useForegroundEffect } from '../common/useForegroundEffect';
 import { useLocationAccess } from './useLocationAccess';
 
 const MAX_POSITION_AGE_MS = 5 * 60_000;

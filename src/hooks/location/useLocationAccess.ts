@@ -2,7 +2,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useServices } from '../../contexts/ServicesContext';
 import { isLocationGranted, type LocationAccess } from '../../services/device/LocationProvider';
 import { useErrorToast } from '../common/useErrorToast';
-import { useForegroundEffect } from './useForegroundEffect';
+import { useForegroundEffect } from '../common/useForegroundEffect';
 
 const ACCESS_QUERY_KEY = ['locationAccess'];
 

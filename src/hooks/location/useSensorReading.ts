@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useServices } from '../../contexts/ServicesContext';
 import type { Heading, LocationProvider, Position } from '../../services/device/LocationProvider';
-import { useForegroundEffect } from './useForegroundEffect';
+import { useForegroundEffect } from '../common/useForegroundEffect';
 import { useLocationAccess } from './useLocationAccess';
 
 type WatchStarter<Reading> = (

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useServices } from '../../contexts/ServicesContext';
 import { useErrorToast } from '../common/useErrorToast';
-import { useForegroundEffect } from '../location/useForegroundEffect';
+import { useForegroundEffect } from '../common/useForegroundEffect';
 
 /** Asks for permission on mount, and reads it again on return from Settings. Undefined until the user answers. */
 export function useCameraPermission(): boolean | undefined {

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useServices } from '../../contexts/ServicesContext';
-import { useForegroundEffect } from '../location/useForegroundEffect';
+import { useForegroundEffect } from '../common/useForegroundEffect';
 
 interface FailedPhotoUrls {
   failedUrls: string[];
