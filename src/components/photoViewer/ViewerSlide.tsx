@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-
 import { fitContainer } from 'react-native-zoom-toolkit';
 import { SPACING } from '../../constants/theme';
 import { useTheme } from '../../contexts/ThemeContext';
-import { useFailedPhotoUrls } from '../../hooks/placeDetail/useFailedPhotoUrls';
+import { useFailedPhotoUrls } from '../../hooks/photos/useFailedPhotoUrls';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { RemotePhoto } from '../common/RemotePhoto';

@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Carousel, type CarouselPanGesture } from 'react-native-reanimated-carousel';
 import { useIllustrationId } from '../../hooks/catalog/useIllustrationId';
-import { useFailedPhotoUrls } from '../../hooks/placeDetail/useFailedPhotoUrls';
+import { useFailedPhotoUrls } from '../../hooks/photos/useFailedPhotoUrls';
 import type { ViewerPhoto } from '../../navigation/routes/guideRoutes';
 import { RemotePhoto } from '../common/RemotePhoto';
 import { Scrim } from '../common/Scrim';
