@@ -6,7 +6,7 @@ import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Touchable } from './Touchable';
 
-interface MenuRowProps {
+export interface MenuRowProps {
   title: string;
   subtitle?: string;
   iconName: IconName;

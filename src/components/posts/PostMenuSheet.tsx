@@ -1,14 +1,12 @@
 import { isPostEditable, type DisplayedPost } from '@fantail/domain';
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 import { useSignInPrompt } from '../../hooks/auth/useSignInPrompt';
 import { useCurrentTime } from '../../hooks/common/useCurrentTime';
 import { useUid } from '../../hooks/common/useSession';
 import { useSetUserBlocked } from '../../hooks/posts/useBlockedUsers';
 import { useDeletePost } from '../../hooks/posts/useDeletePost';
+import { ActionSheet } from '../common/ActionSheet';
 import { AppText } from '../common/AppText';
-import { MenuRow } from '../common/MenuRow';
-import { Sheet } from '../common/Sheet';
 
 interface PostMenuSheetProps {
   post: DisplayedPost;
@@ -21,26 +19,30 @@ function OwnPostSheet({ post, ...sheetProps }: PostMenuSheetProps) {
   const deletePost = useDeletePost();
   const isEditable = isPostEditable(post, useCurrentTime());
 
-  function openEditForm(): void {
-    sheetProps.onClose();
-    navigation.navigate('EditPost', { post });
-  }
-
-  function requestDeletion(): void {
-    sheetProps.onClose();
-    deletePost(post);
-  }
-
   return (
-    <Sheet title="Your post" {...sheetProps}>
+    <ActionSheet
+      title="Your post"
+      {...sheetProps}
+      actions={[
+        isEditable && {
+          title: 'Edit',
+          iconName: 'create',
+          tone: 'info',
+          onPress: () => navigation.navigate('EditPost', { post }),
+        },
+        {
+          title: 'Delete',
+          iconName: 'trash',
+          tone: 'error',
+          trailing: null,
+          onPress: () => deletePost(post),
+        },
+      ]}
+    >
       <AppText variant="secondary" color="textSecondary">
         You can edit a post for 24 hours, and delete it at any time.
       </AppText>
-      <View>
-        {isEditable && <MenuRow title="Edit" iconName="create" tone="info" onPress={openEditForm} />}
-        <MenuRow title="Delete" iconName="trash" tone="error" trailing={null} onPress={requestDeletion} />
-      </View>
-    </Sheet>
+    </ActionSheet>
   );
 }
 
@@ -50,7 +52,6 @@ function OtherPostSheet({ post, ...sheetProps }: PostMenuSheetProps) {
   const setUserBlocked = useSetUserBlocked();
 
   function openReportForm(): void {
-    sheetProps.onClose();
     navigateSignedIn(
       'ReportPost',
       { post },
@@ -63,30 +64,31 @@ function OtherPostSheet({ post, ...sheetProps }: PostMenuSheetProps) {
   }
 
   function blockAuthor(): void {
-    sheetProps.onClose();
     setUserBlocked({ id: post.userId, displayName: post.authorName }, true);
   }
 
   return (
-    <Sheet title={`Post by ${post.authorName}`} {...sheetProps}>
-      <View>
-        <MenuRow
-          title="Report"
-          subtitle="Tell our editors what’s wrong"
-          iconName="flag"
-          tone="warning"
-          onPress={openReportForm}
-        />
-        <MenuRow
-          title={`Block ${post.authorName}`}
-          subtitle="Hide their posts. They won’t be told."
-          iconName="ban"
-          tone="error"
-          trailing={null}
-          onPress={uid === null ? openReportForm : blockAuthor}
-        />
-      </View>
-    </Sheet>
+    <ActionSheet
+      title={`Post by ${post.authorName}`}
+      {...sheetProps}
+      actions={[
+        {
+          title: 'Report',
+          subtitle: 'Tell our editors what’s wrong',
+          iconName: 'flag',
+          tone: 'warning',
+          onPress: openReportForm,
+        },
+        {
+          title: `Block ${post.authorName}`,
+          subtitle: 'Hide their posts. They won’t be told.',
+          iconName: 'ban',
+          tone: 'error',
+          trailing: null,
+          onPress: uid === null ? openReportForm : blockAuthor,
+        },
+      ]}
+    />
   );
 }
 

@@ -1,11 +1,9 @@
 import { getDrivingDestinations, type NamedCoordinates, type PlanDay } from '@fantail/domain';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { useDirections } from '../../hooks/map/useDirections';
 import { MAX_DIRECTIONS_WAYPOINTS } from '../../services/directions/createDirectionsUrls';
-import { MenuRow } from '../common/MenuRow';
+import { ActionSheet } from '../common/ActionSheet';
 import { PillButton } from '../common/PillButton';
-import { Sheet } from '../common/Sheet';
 
 interface DirectionsPart {
   waypoints: NamedCoordinates[];
@@ -29,37 +27,26 @@ export function DayDirectionsButton({ day, dayNumber }: { day: PlanDay; dayNumbe
   const [firstPart] = parts;
   if (!firstPart) return null;
 
-  function openPart(part: DirectionsPart): void {
-    setIsSheetOpen(false);
-    openDirections(part);
-  }
-
   return (
     <>
       <PillButton
         label="Directions"
         accessibilityLabel={`Directions for day ${dayNumber}`}
         iconName="navigate"
-        onPress={() => (parts.length === 1 ? openPart(firstPart) : setIsSheetOpen(true))}
+        onPress={() => (parts.length === 1 ? openDirections(firstPart) : setIsSheetOpen(true))}
       />
       {parts.length > 1 && (
-        <Sheet
+        <ActionSheet
           isOpen={isSheetOpen}
           title={`Day ${dayNumber} directions`}
           onClose={() => setIsSheetOpen(false)}
-        >
-          <View>
-            {parts.map((part, index) => (
-              <MenuRow
-                key={index}
-                title={`Part ${index + 1}: to ${part.destination.name}`}
-                subtitle={part.waypoints.map(({ name }) => name).join(', ')}
-                iconName="navigate"
-                onPress={() => openPart(part)}
-              />
-            ))}
-          </View>
-        </Sheet>
+          actions={parts.map((part, index) => ({
+            title: `Part ${index + 1}: to ${part.destination.name}`,
+            subtitle: part.waypoints.map(({ name }) => name).join(', '),
+            iconName: 'navigate',
+            onPress: () => openDirections(part),
+          }))}
+        />
       )}
     </>
   );

@@ -1,10 +1,8 @@
 import { MAX_DRIVING_HOURS_PER_DAY, MIN_DRIVING_HOURS_PER_DAY } from '@fantail/domain';
-import { View } from 'react-native';
 import { useNativeViews } from '../../contexts/NativeViewsContext';
 import type { RoutePlanInput } from '../../hooks/routePlan/useRoutePlanOptions';
-import { MenuRow } from '../common/MenuRow';
+import { ActionSheet } from '../common/ActionSheet';
 import { OptionSheet } from '../common/OptionSheet';
-import { Sheet } from '../common/Sheet';
 import { describePlanOptions, VEHICLE_OPTIONS, type PlanOptionName } from './describePlanOptions';
 
 const DRIVING_HOUR_OPTIONS = Array.from({ length: MAX_DRIVING_HOURS_PER_DAY + 1 }, (_, hours) => ({
@@ -34,28 +32,26 @@ export function PlanOptionSheets({
   const { options, today, updateSettings } = input;
   return (
     <>
-      <Sheet isOpen={openSheetName === 'menu'} title="Plan options" onClose={onClose}>
-        <View>
-          {describePlanOptions(options).map(({ name, title, value, iconName }) => (
-            <MenuRow
-              key={name}
-              title={title}
-              subtitle={value}
-              iconName={iconName}
-              onPress={() => onEditOption(name)}
-            />
-          ))}
-          {onShareGpx && (
-            <MenuRow
-              title="Share as GPX"
-              subtitle="For offline navigation apps"
-              iconName="share-outline"
-              tone="success"
-              onPress={onShareGpx}
-            />
-          )}
-        </View>
-      </Sheet>
+      <ActionSheet
+        isOpen={openSheetName === 'menu'}
+        title="Plan options"
+        onClose={onClose}
+        actions={[
+          ...describePlanOptions(options).map(({ name, title, value, iconName }) => ({
+            title,
+            subtitle: value,
+            iconName,
+            onPress: () => onEditOption(name),
+          })),
+          onShareGpx && {
+            title: 'Share as GPX',
+            subtitle: 'For offline navigation apps',
+            iconName: 'share-outline',
+            tone: 'success',
+            onPress: onShareGpx,
+          },
+        ]}
+      />
       <OptionSheet
         isOpen={openSheetName === 'drivingHours'}
         title="Driving each day"

@@ -1,12 +1,10 @@
 import { getParkingPoint, type PlanStop } from '@fantail/domain';
-import { View } from 'react-native';
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useOpenPlace } from '../../hooks/catalog/useOpenPlace';
 import { useDirections } from '../../hooks/map/useDirections';
 import { getRoadGraph } from '../../services/routePlan/getRoadGraph';
+import { ActionSheet } from '../common/ActionSheet';
 import { AppText } from '../common/AppText';
-import { MenuRow } from '../common/MenuRow';
-import { Sheet } from '../common/Sheet';
 
 interface StopSheetProps {
   stop: PlanStop;
@@ -28,39 +26,32 @@ export function StopSheet({ stop, isOpen, onClose, onExcludedChange }: StopSheet
     });
   }
 
-  function closeAndRun(action: () => void): void {
-    onClose();
-    action();
-  }
-
   return (
-    <Sheet isOpen={isOpen} title={stop.name} onClose={onClose}>
+    <ActionSheet
+      isOpen={isOpen}
+      title={stop.name}
+      onClose={onClose}
+      actions={[
+        { title: 'View place', iconName: 'book', onPress: () => openPlace(stop.placeId) },
+        {
+          title: 'Directions',
+          iconName: 'navigate',
+          tone: 'info',
+          onPress: () => openDirections({ destination: getParkingPoint(getRoadGraph(), stop) }),
+        },
+        {
+          title: 'Leave out of this plan',
+          subtitle: 'It stays on your list',
+          iconName: 'remove-circle',
+          tone: 'warning',
+          trailing: null,
+          onPress: excludeStop,
+        },
+      ]}
+    >
       {stop.accessName !== stop.name && (
         <AppText color="textSecondary">{`The route takes you to ${stop.accessName}.`}</AppText>
       )}
-      <View>
-        <MenuRow
-          title="View place"
-          iconName="book"
-          onPress={() => closeAndRun(() => openPlace(stop.placeId))}
-        />
-        <MenuRow
-          title="Directions"
-          iconName="navigate"
-          tone="info"
-          onPress={() =>
-            closeAndRun(() => openDirections({ destination: getParkingPoint(getRoadGraph(), stop) }))
-          }
-        />
-        <MenuRow
-          title="Leave out of this plan"
-          subtitle="It stays on your list"
-          iconName="remove-circle"
-          tone="warning"
-          trailing={null}
-          onPress={() => closeAndRun(excludeStop)}
-        />
-      </View>
-    </Sheet>
+    </ActionSheet>
   );
 }

@@ -1,13 +1,11 @@
 import type { TripEvent } from '@fantail/domain';
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { usePlace } from '../../hooks/catalog/useCatalog';
 import { useOpenPlace } from '../../hooks/catalog/useOpenPlace';
 import { useErrorToast } from '../../hooks/common/useErrorToast';
-import { MenuRow } from '../common/MenuRow';
-import { Sheet } from '../common/Sheet';
+import { ActionSheet } from '../common/ActionSheet';
 
 const DELETION_TEXTS = {
   check_off: { title: 'Delete this check-off from the trip?', message: 'It stays checked off in My List.' },
@@ -30,47 +28,40 @@ export function EventSheet({ event, isOpen, onClose }: EventSheetProps) {
   const { photoKey } = event;
 
   function viewPhoto(key: string): void {
-    onClose();
     navigation.navigate('PhotoViewer', { photos: [{ url: mediaStore.urlFor(key) }], initialIndex: 0 });
   }
 
-  function viewPlace(placeId: string): void {
-    onClose();
-    openPlace(placeId);
-  }
-
   async function deleteEvent(): Promise<void> {
-    onClose();
     const confirmation = { ...DELETION_TEXTS[event.kind], confirmLabel: 'Delete', isDestructive: true };
     if (await requestConfirmation(confirmation)) await trips.events.deleteEvent(event);
   }
 
   return (
-    <Sheet
+    <ActionSheet
       isOpen={isOpen}
       title={event.kind === 'update' ? 'Your update' : 'Your check-off'}
       onClose={onClose}
-    >
-      <View>
-        {photoKey !== null && (
-          <MenuRow title="View photo" iconName="image" tone="info" onPress={() => viewPhoto(photoKey)} />
-        )}
-        {place && (
-          <MenuRow
-            title="View place"
-            subtitle={place.name}
-            iconName="location"
-            onPress={() => viewPlace(place.id)}
-          />
-        )}
-        <MenuRow
-          title="Delete from trip"
-          iconName="trash"
-          tone="error"
-          trailing={null}
-          onPress={() => void deleteEvent().catch(showError)}
-        />
-      </View>
-    </Sheet>
+      actions={[
+        photoKey !== null && {
+          title: 'View photo',
+          iconName: 'image',
+          tone: 'info',
+          onPress: () => viewPhoto(photoKey),
+        },
+        place && {
+          title: 'View place',
+          subtitle: place.name,
+          iconName: 'location',
+          onPress: () => openPlace(place.id),
+        },
+        {
+          title: 'Delete from trip',
+          iconName: 'trash',
+          tone: 'error',
+          trailing: null,
+          onPress: () => void deleteEvent().catch(showError),
+        },
+      ]}
+    />
   );
 }

@@ -1,14 +1,12 @@
 import type { Trip } from '@fantail/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useErrorToast } from '../../hooks/common/useErrorToast';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
-import { MenuRow } from '../common/MenuRow';
+import { ActionSheet } from '../common/ActionSheet';
 import { PillButton } from '../common/PillButton';
-import { Sheet } from '../common/Sheet';
 
 interface TripMenuProps {
   trip: Trip;
@@ -22,11 +20,6 @@ export function TripMenu({ trip, onReplaceLink }: TripMenuProps) {
   const showError = useErrorToast();
   const isOnline = useIsOnline();
   const [isOpen, setIsOpen] = useState(false);
-
-  function runMenuAction(action: () => void): void {
-    setIsOpen(false);
-    action();
-  }
 
   async function stopTrip(): Promise<void> {
     const linkMessage = isOnline
@@ -50,38 +43,39 @@ export function TripMenu({ trip, onReplaceLink }: TripMenuProps) {
         iconName="settings-sharp"
         onPress={() => setIsOpen(true)}
       />
-      <Sheet isOpen={isOpen} title="Manage your trip" onClose={() => setIsOpen(false)}>
-        <View>
-          <MenuRow
-            title="See what followers see"
-            iconName="eye"
-            tone="success"
-            onPress={() => runMenuAction(() => navigation.navigate('FollowTrip', { token: trip.shareToken }))}
-          />
-          <MenuRow
-            title="Rename trip"
-            iconName="pencil"
-            tone="violet"
-            onPress={() =>
-              runMenuAction(() => navigation.navigate('RenameTrip', { tripId: trip.id, title: trip.title }))
-            }
-          />
-          <MenuRow
-            title="Replace link"
-            subtitle={isOnline ? 'If it has reached the wrong people' : 'Needs a connection'}
-            iconName="link"
-            tone="info"
-            onPress={() => runMenuAction(onReplaceLink)}
-          />
-          <MenuRow
-            title="Stop trip"
-            subtitle="Turns off the link and keeps your feed"
-            iconName="stop-circle"
-            tone="error"
-            onPress={() => runMenuAction(() => void stopTrip().catch(showError))}
-          />
-        </View>
-      </Sheet>
+      <ActionSheet
+        isOpen={isOpen}
+        title="Manage your trip"
+        onClose={() => setIsOpen(false)}
+        actions={[
+          {
+            title: 'See what followers see',
+            iconName: 'eye',
+            tone: 'success',
+            onPress: () => navigation.navigate('FollowTrip', { token: trip.shareToken }),
+          },
+          {
+            title: 'Rename trip',
+            iconName: 'pencil',
+            tone: 'violet',
+            onPress: () => navigation.navigate('RenameTrip', { tripId: trip.id, title: trip.title }),
+          },
+          {
+            title: 'Replace link',
+            subtitle: isOnline ? 'If it has reached the wrong people' : 'Needs a connection',
+            iconName: 'link',
+            tone: 'info',
+            onPress: onReplaceLink,
+          },
+          {
+            title: 'Stop trip',
+            subtitle: 'Turns off the link and keeps your feed',
+            iconName: 'stop-circle',
+            tone: 'error',
+            onPress: () => void stopTrip().catch(showError),
+          },
+        ]}
+      />
     </>
   );
 }
