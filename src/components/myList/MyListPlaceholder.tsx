@@ -1,19 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useIsOnline } from '../../hooks/common/useIsOnline';
-import { useIsOverdue } from '../../hooks/common/useIsOverdue';
+import { useIsAwaitingServer } from '../../hooks/common/useIsAwaitingServer';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { ScrollContent } from '../common/ScrollContent';
 import { Skeleton } from '../common/Skeleton';
 
-const LOAD_TIMEOUT_MS = 10_000;
-
 /** Shown until this device has a copy of the signed-in user's list. */
 export function MyListPlaceholder({ isStorageLoaded }: { isStorageLoaded: boolean }) {
   const navigation = useNavigation();
-  const isOnline = useIsOnline();
-  const isOverdue = useIsOverdue(isOnline, LOAD_TIMEOUT_MS);
-  const isLoading = !isStorageLoaded || (isOnline && !isOverdue);
+  const isLoading = useIsAwaitingServer() || !isStorageLoaded;
   return (
     <ScrollContent>
       {isLoading ? (

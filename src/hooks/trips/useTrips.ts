@@ -2,13 +2,10 @@ import { applyTripWrites, type Trip } from '@fantail/domain';
 import { useMemo } from 'react';
 import { useServices } from '../../contexts/ServicesContext';
 import { getTripsQuery } from '../../services/trips/tripsQuery';
-import { useIsOnline } from '../common/useIsOnline';
-import { useIsOverdue } from '../common/useIsOverdue';
+import { useIsAwaitingServer } from '../common/useIsAwaitingServer';
 import { useQueueEntries } from '../common/useQueueEntries';
 import { useUid } from '../common/useSession';
 import { useStoredValue } from '../common/useStoredValue';
-
-const LOAD_TIMEOUT_MS = 10_000;
 
 interface Trips {
   /** Most recently started first, with queued edits and stops applied. */
@@ -27,8 +24,7 @@ export function useTrips(): Trips {
   const editEntries = useQueueEntries(editQueue);
   const stopEntries = useQueueEntries(stopQueue);
   const isMissing = uid !== null && !storedTrips;
-  const isAwaitingServer = useIsOnline() && isMissing;
-  const isOverdue = useIsOverdue(isAwaitingServer, LOAD_TIMEOUT_MS);
+  const isAwaitingServer = useIsAwaitingServer(isMissing);
 
   const trips = useMemo(() => {
     const edits = editEntries.map((entry) => entry.write);
@@ -39,7 +35,7 @@ export function useTrips(): Trips {
   return {
     trips,
     activeTrip: trips.find((trip) => trip.active),
-    isPending: storedTrips === undefined || (isAwaitingServer && !isOverdue),
+    isPending: storedTrips === undefined || isAwaitingServer,
     isMissing,
   };
 }
