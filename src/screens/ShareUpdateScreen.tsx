@@ -1,10 +1,9 @@
-import type { Trip } from '@fantail/domain';
-import { useState } from 'react';
 import { Screen } from '../components/common/Screen';
 import { ScreenHeader } from '../components/common/ScreenHeader';
 import { ShareUpdateForm } from '../components/trip/ShareUpdateForm';
 import { StartTripForm } from '../components/trip/StartTripForm';
 import { TripSkeleton } from '../components/trip/TripSkeleton';
+import { useLastDefinedValue } from '../hooks/common/useLastDefinedValue';
 import { useTrips } from '../hooks/trips/useTrips';
 import { useUpdateDraft } from '../hooks/trips/useUpdateDraft';
 import type { ScreenProps } from '../navigation/types';
@@ -13,8 +12,7 @@ export function ShareUpdateScreen({ navigation, route: { params } }: ScreenProps
   const { activeTrip, isPending } = useTrips();
   const { draftText, saveDraftText } = useUpdateDraft();
   // The form keeps its text when another device stops the trip.
-  const [lastActiveTrip, setLastActiveTrip] = useState<Trip | undefined>(activeTrip);
-  if (activeTrip && activeTrip !== lastActiveTrip) setLastActiveTrip(activeTrip);
+  const lastActiveTrip = useLastDefinedValue(activeTrip);
   const trip = activeTrip ?? (lastActiveTrip && { ...lastActiveTrip, active: false });
 
   function renderContent() {

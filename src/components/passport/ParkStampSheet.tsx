@@ -1,9 +1,9 @@
-import type { ListItem } from '@fantail/domain';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useListStore } from '../../contexts/ListContext';
 import { usePlace } from '../../hooks/catalog/useCatalog';
+import { useLastDefinedValue } from '../../hooks/common/useLastDefinedValue';
 import { useListItem } from '../../hooks/list/useListItems';
 import { IconButton } from '../common/IconButton';
 import { Sheet } from '../common/Sheet';
@@ -17,8 +17,7 @@ export function ParkStampSheet() {
   const isOpen = stampedItem?.state === 'done';
   const [isDatePickerOpen, setIsDatePickerOpen] = useState(false);
   // The last stamped item is kept, so that the sheet still has its content while it closes.
-  const [item, setItem] = useState<ListItem | null>(null);
-  if (isOpen && stampedItem !== item) setItem(stampedItem);
+  const item = useLastDefinedValue(isOpen ? stampedItem : undefined);
   const park = usePlace(item?.placeId);
   if (!item || !park) return null;
 

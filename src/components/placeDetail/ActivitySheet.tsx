@@ -5,7 +5,7 @@ import {
   type Place,
 } from '@fantail/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useLastDefinedValue } from '../../hooks/common/useLastDefinedValue';
 import { AppText } from '../common/AppText';
 import { Sheet } from '../common/Sheet';
 import { ListButtons } from '../myList/ListButtons';
@@ -24,8 +24,7 @@ interface ActivitySheetProps {
 export function ActivitySheet({ place, posts, activityId, isPreview, onClose }: ActivitySheetProps) {
   const navigation = useNavigation();
   // The last id is retained, so that the sheet keeps its content while it closes.
-  const [displayedId, setDisplayedId] = useState(activityId);
-  if (activityId !== undefined && activityId !== displayedId) setDisplayedId(activityId);
+  const displayedId = useLastDefinedValue(activityId);
 
   const activity = place.activities.find(({ id }) => id === displayedId);
   const post = posts.find(({ id }) => id === displayedId);

@@ -1,0 +1,8 @@
+import { useState } from 'react';
+
+/** Returns `value`, or its last defined value while it is undefined. `value` must keep its identity between renders. */
+export function useLastDefinedValue<Value>(value: Value | undefined): Value | undefined {
+  const [lastValue, setLastValue] = useState(value);
+  if (value !== undefined && value !== lastValue) setLastValue(value);
+  return value ?? lastValue;
+}
