@@ -1,6 +1,6 @@
-import { View } from 'react-native';
-import { RADII, SPACING } from '../../constants/theme';
-import { createThemedStyles } from '../../contexts/ThemeContext';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme';
+import { useTheme } from '../../contexts/ThemeContext';
 import { usePackDownload } from '../../hooks/downloads/usePackDownload';
 import {
   describeDownloadFailure,
@@ -12,11 +12,12 @@ import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 import { Notice } from '../common/Notice';
+import { ProgressBar } from '../common/ProgressBar';
 import { PlaceThumbnail } from '../places/PlaceThumbnail';
 import { PackActions } from './PackActions';
 
 export function PackCard({ pack }: { pack: DownloadPack }) {
-  const styles = useStyles();
+  const { colors } = useTheme();
   const download = usePackDownload(pack);
   const { progress, run } = download;
   const { storedCount, totalCount } = progress;
@@ -47,18 +48,17 @@ export function PackCard({ pack }: { pack: DownloadPack }) {
         <PackActions pack={pack} download={download} />
       </View>
       {(isRunning || (storedCount > 0 && !isComplete)) && (
-        <View
+        <ProgressBar
           accessible
           role="progressbar"
           aria-label={`${pack.title} photos`}
           aria-valuemin={0}
           aria-valuemax={totalCount}
           aria-valuenow={storedCount}
-          style={styles.track}
-        >
-          <View style={[isRunning ? styles.activeFill : styles.pausedFill, { flex: storedCount }]} />
-          <View style={{ flex: totalCount - storedCount }} />
-        </View>
+          doneCount={storedCount}
+          totalCount={totalCount}
+          fillColor={isRunning ? colors.primary : colors.textSecondary}
+        />
       )}
       {failureMessage ? <Notice message={failureMessage} /> : null}
       {typeof run?.forecastCount === 'number' && (
@@ -72,18 +72,9 @@ export function PackCard({ pack }: { pack: DownloadPack }) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   card: { gap: 10, padding: 10 },
   row: { flexDirection: 'row', alignItems: 'center' },
   text: { flex: 1, marginLeft: SPACING.gap },
   status: { flexDirection: 'row', alignItems: 'center', gap: 4, marginTop: 2 },
-  track: {
-    height: 6,
-    flexDirection: 'row',
-    borderRadius: RADII.pill,
-    backgroundColor: colors.inputBackground,
-    overflow: 'hidden',
-  },
-  activeFill: { backgroundColor: colors.primary },
-  pausedFill: { backgroundColor: colors.textSecondary },
-}));
+});

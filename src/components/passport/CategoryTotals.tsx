@@ -1,14 +1,14 @@
 import type { CategoryTotal } from '@fantail/domain';
-import { View } from 'react-native';
-import { RADII, SPACING } from '../../constants/theme';
-import { createThemedStyles, useTheme } from '../../contexts/ThemeContext';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../constants/theme';
+import { useTheme } from '../../contexts/ThemeContext';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
+import { ProgressBar } from '../common/ProgressBar';
 import { getCategoryIconColor, getCategoryIconName } from '../places/categoryAppearance';
 
 export function CategoryTotals({ totals }: { totals: CategoryTotal[] }) {
-  const styles = useStyles();
   const theme = useTheme();
   return (
     <Card style={styles.card}>
@@ -32,14 +32,7 @@ export function CategoryTotals({ totals }: { totals: CategoryTotal[] }) {
                   {countLabel}
                 </AppText>
               </View>
-              <View style={styles.track}>
-                <View
-                  style={[
-                    styles.bar,
-                    { width: `${(doneCount / totalCount) * 100}%`, backgroundColor: color },
-                  ]}
-                />
-              </View>
+              <ProgressBar doneCount={doneCount} totalCount={totalCount} fillColor={color} />
             </View>
           </View>
         );
@@ -48,11 +41,9 @@ export function CategoryTotals({ totals }: { totals: CategoryTotal[] }) {
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
+const styles = StyleSheet.create({
   card: { gap: 16, paddingBottom: 18 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
   details: { flex: 1, gap: 6 },
   name: { flex: 1 },
-  track: { borderRadius: RADII.pill, backgroundColor: colors.inputBackground },
-  bar: { height: 6, borderRadius: RADII.pill },
-}));
+});
