@@ -19,6 +19,15 @@ export function formatDistance(distanceKm: number): string {
   return distanceKm < 9.95 ? `${distanceKm.toFixed(1)} km` : `${Math.round(distanceKm)} km`;
 }
 
+export function formatStraightLineDistance(distanceKm: number): string {
+  return `${formatDistance(distanceKm)} straight line`;
+}
+
+/** Formats "Abel Tasman National Park" as "Abel Tasman". */
+export function formatShortParkName(parkName: string): string {
+  return parkName.replace(/ National Park$/, '');
+}
+
 /** Joins the non-empty parts as "Bay · Southland". */
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');

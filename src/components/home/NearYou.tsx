@@ -2,7 +2,7 @@ import { sortPlacesByDistance } from '@fantail/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { useKnownLocation } from '../../hooks/location/useKnownLocation';
-import { formatDistance } from '../../utils/formatters';
+import { formatStraightLineDistance } from '../../utils/formatters';
 import { CardCarousel } from '../places/CardCarousel';
 import { PlaceCard } from '../places/PlaceCard';
 
@@ -29,7 +29,7 @@ export function NearYou() {
         .slice(0, MAX_CARD_COUNT)}
       getKey={({ place }) => place.id}
       renderCard={({ place, distanceKm }) => (
-        <PlaceCard place={place} subtitle={`${formatDistance(distanceKm)} straight line`} />
+        <PlaceCard place={place} subtitle={formatStraightLineDistance(distanceKm)} />
       )}
     />
   );

@@ -4,6 +4,7 @@ import { RADII, SPACING } from '../../constants/theme';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { useListItems, useParkProgress } from '../../hooks/list/useListItems';
+import { formatShortParkName } from '../../utils/formatters';
 import { AppText } from '../common/AppText';
 import { GradientCard } from '../common/GradientCard';
 import { Icon } from '../common/Icon';
@@ -18,7 +19,7 @@ export function ParksProgressRow() {
 
   const title = `${doneCount} of ${totalCount} national parks`;
   const prompt = doneCount === totalCount ? 'Ka rawe! You’ve seen them all' : 'Collect a stamp at every one';
-  const subtitle = nextPark ? `Next on your list: ${nextPark.title.replace(/ National Park$/, '')}` : prompt;
+  const subtitle = nextPark ? `Next on your list: ${formatShortParkName(nextPark.title)}` : prompt;
 
   return (
     <Touchable

@@ -8,7 +8,7 @@ import { useOpenPlace } from '../../hooks/catalog/useOpenPlace';
 import { useAndroidBack } from '../../hooks/common/useAndroidBack';
 import { useListItem } from '../../hooks/list/useListItems';
 import { useDirections } from '../../hooks/map/useDirections';
-import { formatDistance, joinDetails } from '../../utils/formatters';
+import { formatStraightLineDistance, joinDetails } from '../../utils/formatters';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
@@ -31,8 +31,7 @@ export function PlacePreviewCard({ place, userLocation, onClose }: PlacePreviewC
   const openPlace = useOpenPlace();
   const { openPlaceDirections } = useDirections();
   const detailLines = [joinDetails(category?.singularName, place.region)];
-  if (userLocation)
-    detailLines.push(`${formatDistance(calculateDistanceKm(userLocation, place))} straight line`);
+  if (userLocation) detailLines.push(formatStraightLineDistance(calculateDistanceKm(userLocation, place)));
 
   useAndroidBack(useIsFocused(), onClose);
   useEffect(() => {

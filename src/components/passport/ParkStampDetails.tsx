@@ -6,6 +6,7 @@ import { useErrorToast } from '../../hooks/common/useErrorToast';
 import { useParkProgress } from '../../hooks/list/useListItems';
 import { useOpenContribute } from '../../hooks/posts/useOpenContribute';
 import { useTrips } from '../../hooks/trips/useTrips';
+import { formatShortParkName } from '../../utils/formatters';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
@@ -44,7 +45,7 @@ export function ParkStampDetails({ park, item, onChangeDate, onClose }: ParkStam
           {`Park ${doneCount} of ${totalCount}`}
         </AppText>
         <AppText role="heading" variant="heading" color="primary" isCentered>
-          {park.name.replace(/ National Park$/, '')}
+          {formatShortParkName(park.name)}
         </AppText>
         <AppText isCentered style={styles.message}>
           Stamped in your passport

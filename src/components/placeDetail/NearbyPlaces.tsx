@@ -1,6 +1,6 @@
 import { sortPlacesByDistance, type Place } from '@fantail/domain';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
-import { formatDistance } from '../../utils/formatters';
+import { formatStraightLineDistance } from '../../utils/formatters';
 import { CardCarousel } from '../places/CardCarousel';
 import { PlaceCard } from '../places/PlaceCard';
 
@@ -21,9 +21,7 @@ export function NearbyPlaces({ origin }: { origin: Place }) {
         <PlaceCard
           place={place}
           subtitle={
-            place.parentParkId === origin.id
-              ? 'Inside the park'
-              : `${formatDistance(distanceKm)} straight line`
+            place.parentParkId === origin.id ? 'Inside the park' : formatStraightLineDistance(distanceKm)
           }
         />
       )}

@@ -6,7 +6,7 @@ import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { useKnownLocation } from '../../hooks/location/useKnownLocation';
 import { useScrollReset } from '../../hooks/search/useScrollReset';
 import { usePlaceSearch } from '../../hooks/search/useSearch';
-import { formatCount, formatDistance, joinDetails } from '../../utils/formatters';
+import { formatCount, formatStraightLineDistance, joinDetails } from '../../utils/formatters';
 import { CardList } from '../common/CardList';
 import { Chip } from '../common/Chip';
 import { getCategoryIconColor, getCategoryIconName } from '../places/categoryAppearance';
@@ -38,7 +38,7 @@ export function PlaceResults({ onShowActivities, ...filterProps }: PlaceResultsP
     const alternateName = findMatchedAlternateName(place, filters.query);
     return joinDetails(
       alternateName && `Also ${alternateName}`,
-      origin && `${formatDistance(calculateDistanceKm(origin, place))} straight line`,
+      origin && formatStraightLineDistance(calculateDistanceKm(origin, place)),
     );
   }
 
