@@ -1,8 +1,8 @@
-import { createSearchIndex, searchPlaces, type Place } from '@fantail/domain';
-import { useMemo, useState, type ReactElement } from 'react';
+import type { Place } from '@fantail/domain';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
-import { useCatalog } from '../../hooks/catalog/useCatalog';
+import { usePlaceSearch } from '../../hooks/search/useSearch';
 import { Button } from '../common/Button';
 import { CardList } from '../common/CardList';
 import { EmptyState } from '../common/EmptyState';
@@ -17,10 +17,8 @@ interface PlacePickerProps {
 
 /** The body of a screen on which the user searches for one published place. */
 export function PlacePicker({ onSelect, header }: PlacePickerProps) {
-  const { places } = useCatalog();
   const [query, setQuery] = useState('');
-  const searchIndex = useMemo(() => createSearchIndex(places), [places]);
-  const matchingPlaces = useMemo(() => searchPlaces(searchIndex, { query }), [searchIndex, query]);
+  const matchingPlaces = usePlaceSearch({ query });
 
   return (
     <>
