@@ -6,6 +6,7 @@ import {
   SET_AVATAR,
 } from '@fantail/domain';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
+import { getAccountTombstoneReference } from '../common/accountTombstone';
 import { requireUser } from '../common/authorization';
 import { createCallable } from '../common/createCallable';
 import type { ContextGetter } from '../common/FunctionContext';
@@ -28,7 +29,7 @@ export function createAccountFunctions(getContext: ContextGetter): Record<string
       getContext,
       GET_ACCOUNT_STATUS,
       async ({ firestore }, { data }) => ({
-        isDeleted: (await firestore.doc(`deletedAccounts/${data.uid}`).get()).exists,
+        isDeleted: (await getAccountTombstoneReference(firestore, data.uid).get()).exists,
       }),
     ),
     sweepDeletedAccounts: onSchedule({ schedule: 'every 60 minutes', ...DELETION_OPTIONS }, () =>

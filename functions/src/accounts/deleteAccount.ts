@@ -2,6 +2,7 @@ import type { DeleteAccountRequest } from '@fantail/domain';
 import { FirebaseAuthError } from 'firebase-admin/auth';
 import { error as logError } from 'firebase-functions/logger';
 import { HttpsError } from 'firebase-functions/v2/https';
+import { getAccountTombstoneReference } from '../common/accountTombstone';
 import { requireAuthentication } from '../common/authorization';
 import type { CallRequest } from '../common/createCallable';
 import type { FunctionContext } from '../common/FunctionContext';
@@ -15,7 +16,7 @@ import { deleteSignInCodes } from './signInCodes';
 const SWEEP_DELAY_MS = 10 * 60_000;
 
 function writeTombstone({ firestore, getNow }: FunctionContext, uid: string): Promise<void> {
-  const reference = firestore.doc(`deletedAccounts/${uid}`);
+  const reference = getAccountTombstoneReference(firestore, uid);
   return firestore.runTransaction(async (transaction) => {
     const tombstone = await transaction.get(reference);
     if (!tombstone.exists)

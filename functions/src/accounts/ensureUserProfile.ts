@@ -1,5 +1,5 @@
 import { getInitialDisplayName, userSchema, type User } from '@fantail/domain';
-import { HttpsError } from 'firebase-functions/v2/https';
+import { createDeletedAccountError, getAccountTombstoneReference } from '../common/accountTombstone';
 import type { FunctionContext } from '../common/FunctionContext';
 
 /** Returns `users/{uid}`, and creates it first when it is missing. `providerName` overrides the Auth user's name. */
@@ -16,9 +16,9 @@ export async function ensureUserProfile(
   return firestore.runTransaction(async (transaction) => {
     const [profile, tombstone] = await transaction.getAll(
       profileReference,
-      firestore.doc(`deletedAccounts/${uid}`),
+      getAccountTombstoneReference(firestore, uid),
     );
-    if (tombstone?.exists) throw new HttpsError('permission-denied', 'This account has been deleted');
+    if (tombstone?.exists) throw createDeletedAccountError();
     if (profile?.exists) return userSchema.validateSync(profile.data());
 
     const authUser = await auth.getUser(uid);

@@ -1,6 +1,7 @@
 import { userSchema, type User } from '@fantail/domain';
 import type { Transaction } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/v2/https';
+import { createDeletedAccountError, getAccountTombstoneReference } from '../common/accountTombstone';
 import type { FunctionContext } from '../common/FunctionContext';
 
 /** Refuses a suspended or deleted user. The reads are transactional, so a concurrent account deletion is seen. */
@@ -11,10 +12,9 @@ export async function readActiveUser(
 ): Promise<User> {
   const [profile, tombstone] = await transaction.getAll(
     firestore.doc(`users/${uid}`),
-    firestore.doc(`deletedAccounts/${uid}`),
+    getAccountTombstoneReference(firestore, uid),
   );
-  if (!profile?.exists || tombstone?.exists)
-    throw new HttpsError('permission-denied', 'This account has been deleted');
+  if (!profile?.exists || tombstone?.exists) throw createDeletedAccountError();
   const user = userSchema.validateSync(profile.data());
   if (user.isSuspended)
     throw new HttpsError('permission-denied', 'Your account is suspended from the community');
