@@ -1,13 +1,13 @@
 /** Collects the cleanup functions of the subscriptions and timers that services start. */
 export interface Lifecycle {
-  onDispose(cleanUp: () => void): void;
+  onDispose(runCleanup: () => void): void;
   dispose(): void;
 }
 
 export function createLifecycle(): Lifecycle {
   const cleanupFunctions: (() => void)[] = [];
   return {
-    onDispose: (cleanUp) => void cleanupFunctions.push(cleanUp),
-    dispose: () => cleanupFunctions.splice(0).forEach((cleanUp) => cleanUp()),
+    onDispose: (runCleanup) => void cleanupFunctions.push(runCleanup),
+    dispose: () => cleanupFunctions.splice(0).forEach((runCleanup) => runCleanup()),
   };
 }

@@ -9,7 +9,7 @@ import {
   type WeatherSnapshot,
 } from '@fantail/domain';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
-import { warn } from 'firebase-functions/logger';
+import { warn as logWarning } from 'firebase-functions/logger';
 import { HttpsError } from 'firebase-functions/v2/https';
 import type { CallRequest } from '../common/createCallable';
 import type { FunctionContext } from '../common/FunctionContext';
@@ -55,7 +55,7 @@ export async function getWeather(
     await cacheDocument.ref.set({ lat, lng, snapshot });
     return createResponse(snapshot, getNow());
   } catch (error) {
-    warn(`Weather refresh failed for placeId ${placeId}`, error);
+    logWarning(`Weather refresh failed for placeId ${placeId}`, error);
     if (!cachedSnapshot) throw new HttpsError('unavailable', 'Weather unavailable');
     return createResponse(cachedSnapshot, getNow());
   }

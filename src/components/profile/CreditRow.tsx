@@ -8,7 +8,7 @@ import type { Credit } from './credits';
 /** With less width than this, the licence moves below the text. */
 const MIN_TEXT_WIDTH = 150;
 
-export function CreditRow({ credit: { source, usage, licence } }: { credit: Credit }) {
+export function CreditRow({ credit: { source, usage, license } }: { credit: Credit }) {
   const navigation = useNavigation();
   const { fontScale } = useWindowDimensions();
   return (
@@ -19,11 +19,11 @@ export function CreditRow({ credit: { source, usage, licence } }: { credit: Cred
           {usage}
         </AppText>
       </View>
-      {licence && (
+      {license && (
         <PillButton
-          label={licence.title}
-          accessibilityLabel={`${licence.title}, ${source}`}
-          onPress={() => navigation.navigate('Article', licence)}
+          label={license.title}
+          accessibilityLabel={`${license.title}, ${source}`}
+          onPress={() => navigation.navigate('Article', license)}
         />
       )}
     </View>

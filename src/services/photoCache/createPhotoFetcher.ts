@@ -86,7 +86,10 @@ export function createPhotoFetcher({ config, connectivity, device }: FetcherServ
     return queue;
   }
 
-  async function sendRequest(url: string, signal: AbortSignal) {
+  async function sendRequest(
+    url: string,
+    signal: AbortSignal,
+  ): Promise<{ response: HttpResponse; bytes: Uint8Array }> {
     const response = await device.fetchUrl(url, { headers: getPhotoRequestHeaders(config), signal });
     const buffer = isPhotoResponse(response) ? await response.arrayBuffer() : new ArrayBuffer(0);
     return { response, bytes: new Uint8Array(buffer) };
