@@ -1,19 +1,14 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getPlace } from '../../dev/seed/getPlace';
-import { seedListItems, type SeedItem } from '../../dev/seed/seedListItems';
 import { admin, createTestUser, readCollection } from '../support/admin';
 import { renderApp, restartApp } from '../support/renderApp';
+import { renderSeededList } from '../support/renderSeededList';
 import { closePlace, fillField, openPlace, openTab, pressControl } from '../support/userActions';
 
 const VISIT_TIME = '2027-01-04T00:00:00.000Z';
 
-async function renderList(seedItems: SeedItem[]) {
-  const user = await createTestUser();
-  await seedListItems(admin, user.uid, seedItems);
-  const phone = await renderApp({ user });
-  await openTab('My List');
-  await screen.findByText(/Parks Visited|Your list is empty/);
-  return { phone, user, readServerItems: () => readCollection(`users/${user.uid}/listItems`) };
+function readServerItems(uid: string) {
+  return readCollection(`users/${uid}/listItems`);
 }
 
 function getRowTitles() {
@@ -34,7 +29,7 @@ describe('adding', () => {
   });
 
   test('adds every national park from the empty state', async () => {
-    await renderList([]);
+    await renderSeededList([]);
 
     await pressControl('Add all 13 national parks');
 
@@ -55,7 +50,7 @@ describe('adding', () => {
 
 describe('checking off', () => {
   test('moves a park to Done and increases Parks Visited', async () => {
-    await renderList(['fiordland-national-park']);
+    await renderSeededList(['fiordland-national-park']);
 
     await pressControl('Fiordland National Park', 'checkbox');
 
@@ -66,7 +61,7 @@ describe('checking off', () => {
   });
 
   test('plays a haptic', async () => {
-    const { phone } = await renderList(['piha']);
+    const { phone } = await renderSeededList(['piha']);
 
     await pressControl('Piha', 'checkbox');
 
@@ -74,7 +69,7 @@ describe('checking off', () => {
   });
 
   test('offers to check off the park that contains the place', async () => {
-    await renderList(['milford-sound']);
+    await renderSeededList(['milford-sound']);
 
     await pressControl(/^Milford Sound/, 'checkbox');
     await pressControl('Check off the park');
@@ -83,7 +78,7 @@ describe('checking off', () => {
   });
 
   test('moves an un-checked item back to To Do', async () => {
-    await renderList([{ slug: 'piha', doneAt: VISIT_TIME }]);
+    await renderSeededList([{ slug: 'piha', doneAt: VISIT_TIME }]);
 
     await pressControl('Piha', 'checkbox');
 
@@ -93,19 +88,19 @@ describe('checking off', () => {
 
 describe('editing', () => {
   test('saves a note', async () => {
-    const { readServerItems } = await renderList(['piha']);
+    const { user } = await renderSeededList(['piha']);
     await pressControl('Piha', 'link');
 
     await fillField('Your note', '  Swim between the flags ');
     await pressControl('Save');
 
     await waitFor(async () =>
-      expect(await readServerItems()).toMatchObject([{ note: 'Swim between the flags' }]),
+      expect(await readServerItems(user.uid)).toMatchObject([{ note: 'Swim between the flags' }]),
     );
   });
 
   test('keeps an oversized note and names the limit', async () => {
-    await renderList(['piha']);
+    await renderSeededList(['piha']);
     await pressControl('Piha', 'link');
 
     await fillField('Your note', 'a'.repeat(501));
@@ -116,7 +111,7 @@ describe('editing', () => {
   });
 
   test('asks before closing with an unsaved note', async () => {
-    await renderList(['piha']);
+    await renderSeededList(['piha']);
     await pressControl('Piha', 'link');
 
     await fillField('Your note', 'Unsaved');
@@ -126,7 +121,7 @@ describe('editing', () => {
   });
 
   test('changes the visit date', async () => {
-    await renderList([{ slug: 'piha', doneAt: VISIT_TIME }]);
+    await renderSeededList([{ slug: 'piha', doneAt: VISIT_TIME }]);
     await pressControl('Piha', 'link');
 
     await pressControl('Change visit date');
@@ -136,7 +131,7 @@ describe('editing', () => {
   });
 
   test('restores a removed item with its visit date on Undo', async () => {
-    await renderList([{ slug: 'piha', doneAt: VISIT_TIME }]);
+    await renderSeededList([{ slug: 'piha', doneAt: VISIT_TIME }]);
     await pressControl('Piha', 'link');
     await pressControl('Remove from My List');
     await screen.findByText('Your list is empty — add places from any entry');
@@ -147,7 +142,7 @@ describe('editing', () => {
   });
 
   test('keeps a dragged order after a restart', async () => {
-    const { phone } = await renderList(['piha', 'raglan', 'napier']);
+    const { phone } = await renderSeededList(['piha', 'raglan', 'napier']);
     const draggedIds = ['napier', 'piha', 'raglan'].map((slug) => getPlace(slug).id);
     phone.setNetworkMode('offline');
 
@@ -160,7 +155,7 @@ describe('editing', () => {
   });
 
   test('moves an item with the screen reader action', async () => {
-    await renderList(['piha', 'raglan']);
+    await renderSeededList(['piha', 'raglan']);
 
     fireEvent(screen.getByRole('link', { name: 'Piha' }), 'accessibilityAction', {
       nativeEvent: { actionName: 'moveDown' },
@@ -172,20 +167,20 @@ describe('editing', () => {
 
 describe('without a connection', () => {
   test('sends a check-off on reconnect and creates no duplicate', async () => {
-    const { phone, readServerItems } = await renderList(['piha']);
+    const { phone, user } = await renderSeededList(['piha']);
     phone.setNetworkMode('offline');
     await pressControl('Piha', 'checkbox');
     await screen.findByText('Offline · 1 change waiting');
-    expect(await readServerItems()).toMatchObject([{ state: 'todo' }]);
+    expect(await readServerItems(user.uid)).toMatchObject([{ state: 'todo' }]);
 
     phone.setNetworkMode('online');
     await phone.waitUntilSynced();
 
-    expect(await readServerItems()).toMatchObject([{ title: 'Piha', state: 'done' }]);
+    expect(await readServerItems(user.uid)).toMatchObject([{ title: 'Piha', state: 'done' }]);
   });
 
   test('keeps the session, the list and an unsent change after a restart', async () => {
-    const { phone } = await renderList(['piha', 'raglan']);
+    const { phone } = await renderSeededList(['piha', 'raglan']);
     phone.setNetworkMode('offline');
     await pressControl('Piha', 'checkbox');
     await screen.findByText('Offline · 1 change waiting');
@@ -197,7 +192,7 @@ describe('without a connection', () => {
   });
 
   test('shows the list at launch while a stalled network blocks the auth restore', async () => {
-    const { phone } = await renderList(['piha']);
+    const { phone } = await renderSeededList(['piha']);
     phone.setNetworkMode('stalled');
 
     await restartApp(phone);
@@ -210,7 +205,7 @@ describe('without a connection', () => {
 
 describe('failures', () => {
   test('shows a storage failure and leaves the item unchanged', async () => {
-    const { phone } = await renderList(['piha']);
+    const { phone } = await renderSeededList(['piha']);
     phone.storage.capacity = 0;
 
     await pressControl('Piha', 'checkbox');
@@ -220,7 +215,7 @@ describe('failures', () => {
   });
 
   test('keeps a rejected change until a retry succeeds', async () => {
-    const { phone, user, readServerItems } = await renderList(['piha']);
+    const { phone, user } = await renderSeededList(['piha']);
     const tombstone = admin.firestore.doc(`deletedAccounts/${user.uid}`);
     await tombstone.set({});
     await pressControl('Piha', 'checkbox');
@@ -230,6 +225,6 @@ describe('failures', () => {
     await pressControl('Retry');
     await phone.waitUntilSynced();
 
-    expect(await readServerItems()).toMatchObject([{ state: 'done' }]);
+    expect(await readServerItems(user.uid)).toMatchObject([{ state: 'done' }]);
   });
 });
