@@ -1,4 +1,5 @@
 import { NOT_SHARED_TEXT } from '@fantail/domain';
+import type { ReactElement } from 'react';
 import { Button } from '../components/common/Button';
 import { EmptyState } from '../components/common/EmptyState';
 import { Screen } from '../components/common/Screen';
@@ -13,7 +14,7 @@ export function FollowTripScreen({ navigation, route }: ScreenProps<'FollowTrip'
   const state = useSharedTrip(route.params.token);
   const { trip } = state;
 
-  function renderContent() {
+  function renderContent(): ReactElement {
     if (trip) return <SharedTripFeed trip={trip} state={state} />;
     if (trip === undefined && state.isFetching) return <TripSkeleton />;
     return (

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { Screen } from '../components/common/Screen';
 import { ScreenHeader } from '../components/common/ScreenHeader';
 import { BucketList } from '../components/myList/BucketList';
@@ -11,7 +12,7 @@ export function MyListScreen() {
   const { items, todoItems, doneItems, hasServerCopy, isLoaded } = useListItems();
   const isSignedIn = useUid() !== null;
 
-  function renderContent() {
+  function renderContent(): ReactElement {
     if (isLoaded && items.length > 0) return <BucketList todoItems={todoItems} doneItems={doneItems} />;
     if (isSignedIn && !hasServerCopy) return <MyListPlaceholder isStorageLoaded={isLoaded} />;
     return <MyListEmptyState />;

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { Screen } from '../components/common/Screen';
 import { ScreenHeader } from '../components/common/ScreenHeader';
 import { ShareUpdateForm } from '../components/trip/ShareUpdateForm';
@@ -15,7 +16,7 @@ export function ShareUpdateScreen({ navigation, route: { params } }: ScreenProps
   const lastActiveTrip = useLastDefinedValue(activeTrip);
   const trip = activeTrip ?? (lastActiveTrip && { ...lastActiveTrip, active: false });
 
-  function renderContent() {
+  function renderContent(): ReactElement {
     if (isPending || draftText === undefined) return <TripSkeleton />;
     if (!trip) return <StartTripForm isFollowedByUpdate />;
     return (

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import { IconButton } from '../components/common/IconButton';
 import { Screen } from '../components/common/Screen';
 import { ScreenHeader } from '../components/common/ScreenHeader';
@@ -11,7 +12,7 @@ export function TripScreen() {
   const navigation = useNavigation();
   const { trips, activeTrip, isPending } = useTrips();
 
-  function renderContent() {
+  function renderContent(): ReactElement {
     if (activeTrip) return <ActiveTrip key={activeTrip.id} trip={activeTrip} />;
     return isPending ? <TripSkeleton /> : <NoActiveTrip />;
   }

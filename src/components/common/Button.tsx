@@ -15,7 +15,7 @@ const LABEL_COLORS = {
   plain: 'primaryText',
 } satisfies Record<string, ColorName>;
 
-interface ButtonProps {
+export interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: keyof typeof LABEL_COLORS;

@@ -1,6 +1,6 @@
 import type { Place } from '@fantail/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useDeferredValue, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Carousel, type CarouselPanGesture } from 'react-native-reanimated-carousel';
@@ -52,7 +52,7 @@ export function PhotoCarousel({ place, communityPhotos, height }: PhotoCarouselP
     .runOnJS(true)
     .onStart(() => openViewer());
 
-  function renderSlide({ item: url }: { item: string }) {
+  function renderSlide({ item: url }: { item: string }): ReactElement {
     return (
       <View style={styles.slide}>
         <Illustration illustrationId={illustrationId} />

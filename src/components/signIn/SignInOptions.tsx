@@ -5,7 +5,7 @@ import { useStoredValue } from '../../hooks/common/useStoredValue';
 import { EMAIL_LINK_REQUEST_QUERY } from '../../services/accounts/emailLinkRequest';
 import type { IdentityProvider } from '../../services/auth/IdentityProvider';
 import { AppText } from '../common/AppText';
-import { Button } from '../common/Button';
+import { Button, type ButtonProps } from '../common/Button';
 import { Notice } from '../common/Notice';
 import { EmailForm } from './EmailForm';
 
@@ -17,7 +17,9 @@ export function SignInOptions({ illustrationId }: { illustrationId?: string }) {
   const providerRequest = useAccountRequest(accounts.signInWithProvider);
   const emailRequest = useAccountRequest(accounts.sendEmailLink);
 
-  function getProviderButtonProps(provider: IdentityProvider) {
+  function getProviderButtonProps(
+    provider: IdentityProvider,
+  ): Pick<ButtonProps, 'isLoading' | 'isDisabled' | 'onPress'> {
     const isLoading = providerRequest.isPending && providerRequest.input === provider;
     return {
       isLoading,

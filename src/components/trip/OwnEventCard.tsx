@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import { useServices } from '../../contexts/ServicesContext';
 import { usePlace } from '../../hooks/catalog/useCatalog';
 import type { FeedItem } from '../../hooks/trips/useTripFeed';
@@ -15,7 +16,7 @@ export function OwnEventCard({ item: { event, unsentEvent }, onPress }: OwnEvent
   const { mediaStore } = useServices();
   const place = usePlace(event.placeId);
 
-  function renderPhoto() {
+  function renderPhoto(): ReactElement | null {
     if (unsentEvent?.photoPath) return <LocalPhoto path={unsentEvent.photoPath} />;
     return event.photoKey === null ? null : (
       <RemotePhoto url={mediaStore.urlFor(event.photoKey)} size="card" />
