@@ -1,5 +1,4 @@
 import type { Response } from 'express';
-import { createHash } from 'node:crypto';
 import type { ServerConfig } from '../common/FunctionContext';
 import { getBaseStyles } from './getBaseStyles';
 import { getPagePath } from './getPagePath';
@@ -14,8 +13,6 @@ export interface Page {
   head?: Html;
   /** Constant CSS. It is not escaped. The content security policy refuses `style` attributes. */
   styles?: string;
-  /** Constant JavaScript. It is not escaped. */
-  script?: string;
   /** The origins other than the page's own from which images may load. */
   imageOrigins?: string[];
 }
@@ -24,11 +21,10 @@ function getHashSource(inlineCode: string): string {
   return `'sha256-${createHash('sha256').update(inlineCode).digest('base64')}'`;
 }
 
-function getContentSecurityPolicy({ script, imageOrigins = [] }: Page, styles: string): string {
+function getContentSecurityPolicy({ imageOrigins = [] }: Page, styles: string): string {
   return [
     "default-src 'none'",
     `style-src ${getHashSource(styles)}`,
-    ...(script ? [`script-src ${getHashSource(script)}`] : []),
     ["img-src 'self'", ...imageOrigins].join(' '),
     "font-src 'self'",
     "form-action 'self'",
@@ -37,8 +33,8 @@ function getContentSecurityPolicy({ script, imageOrigins = [] }: Page, styles: s
   ].join('; ');
 }
 
-function renderInlineCode(tagName: 'style' | 'script', inlineCode: string): Html {
-  return { markup: `<${tagName}>${inlineCode}</${tagName}>` };
+function renderStyles(styles: string): Html {
+  return { markup: `<style>${styles}</style>` };
 }
 
 function renderLayout(config: ServerConfig, page: Page, styles: string): Html {
@@ -50,7 +46,7 @@ function renderLayout(config: ServerConfig, page: Page, styles: string): Html {
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>${page.title} · Fantail</title>
         <link rel="icon" href="${iconPath}" />
-        ${page.head} ${renderInlineCode('style', styles)}
+        ${page.head} ${renderStyles(styles)}
       </head>
       <body>
         <header class="site-header"><img src="${iconPath}" alt="" width="36" height="36" />Fantail</header>
@@ -61,7 +57,6 @@ function renderLayout(config: ServerConfig, page: Page, styles: string): Html {
           <a href="${getPagePath(config, '/delete-account')}">Delete account</a>
           <a href="mailto:${config.contactEmail}">Contact</a>
         </footer>
-        ${page.script && renderInlineCode('script', page.script)}
       </body>
     </html>`;
 }
