@@ -48,13 +48,23 @@ describe('reading', () => {
     expect(new Set(feed?.posts.map(({ id }) => id)).size).toBe(25);
   });
 
-  test('refreshes the loaded pages, and only the first page after a restart', async () => {
+  async function loadTwoPages() {
     const phone = await createTestPhone({ projectId: await seedIsolatedPosts(Array(25).fill({})) });
     const refreshFeed = () =>
       phone.services.queryStore.refreshValue(getPostFeedQuery(phone.services, PLACE_FILTER));
     await refreshFeed();
     await fetchOlderPosts(phone.services, PLACE_FILTER);
+    return { phone, refreshFeed };
+  }
+
+  test('refreshes the loaded pages', async () => {
+    const { refreshFeed } = await loadTwoPages();
+
     expect((await refreshFeed()).posts).toHaveLength(20);
+  });
+
+  test('refreshes only the first page after a restart', async () => {
+    const { phone, refreshFeed } = await loadTwoPages();
 
     await phone.restartServices();
 
@@ -117,10 +127,15 @@ describe('own posts', () => {
     expect(await readDocument(`posts/${post.id}`)).toMatchObject({ text: 'Visit the Stone Store' });
   });
 
-  test('can be deleted but not edited after 24 hours', async () => {
-    const { phone, post } = await openOwnPostMenu({ createdAt: '2026-01-01T00:00:00.000Z' });
+  test('cannot be edited after 24 hours', async () => {
+    await openOwnPostMenu({ createdAt: '2026-01-01T00:00:00.000Z' });
     await screen.findByRole('button', { name: 'Delete' });
+
     expect(screen.queryByRole('button', { name: 'Edit' })).not.toBeOnTheScreen();
+  });
+
+  test('can be deleted after 24 hours', async () => {
+    const { phone, post } = await openOwnPostMenu({ createdAt: '2026-01-01T00:00:00.000Z' });
 
     await pressControl('Delete');
     await pressControl('Delete post');
