@@ -1,4 +1,5 @@
 import type { Response } from 'express';
+import { createHash } from 'node:crypto';
 import type { ServerConfig } from '../common/FunctionContext';
 import { getBaseStyles } from './getBaseStyles';
 import { getPagePath } from './getPagePath';
