@@ -1,5 +1,5 @@
 import { array, object, type InferType } from 'yup';
-import { uuidField } from '../common';
+import { createShallowSchema, uuidField } from '../common';
 import type { CatalogContent } from './catalog';
 import {
   categorySchema,
@@ -11,7 +11,7 @@ import {
 
 /** The difference between the server's catalog and the one bundled with the app. */
 export const catalogOverlaySchema = object({
-  changedPlaces: array(placeSchema).required(),
+  changedPlaces: array(createShallowSchema(placeSchema)).required(),
   removedPlaceIds: array(uuidField).required(),
   categories: array(categorySchema).required(),
 });

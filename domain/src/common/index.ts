@@ -1,4 +1,5 @@
 export * from './callableContract';
+export * from './createShallowSchema';
 export * from './distance';
 export * from './fields';
 export * from './newZealandTime';

@@ -1,7 +1,9 @@
-import { visitedPlaceSchema, type TripEvent, type VisitedPlace } from '@fantail/domain';
+import { createShallowSchema, visitedPlaceSchema, type TripEvent, type VisitedPlace } from '@fantail/domain';
 import type { Firestore } from 'firebase-admin/firestore';
 import { readVisitedPlace } from './readVisitedPlace';
 import { getSummaryReference } from './tripReferences';
+
+const summaryPlaceSchema = createShallowSchema(visitedPlaceSchema);
 
 /** Returns the trip's published places in the order of their first visit, including every place of `events`. */
 export async function readPublishedPlaces(
@@ -15,7 +17,7 @@ export async function readPublishedPlaces(
   );
   const publishedIds = new Set(Object.keys(manifest?.get('places') ?? {}));
   const summaryPlaces = Object.values(summary?.get('visitedPlaces') ?? {}).map((place) =>
-    visitedPlaceSchema.validateSync(place),
+    summaryPlaceSchema.validateSync(place),
   );
 
   // The trigger that maintains the summary runs some seconds after an event is written.

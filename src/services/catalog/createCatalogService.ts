@@ -18,7 +18,7 @@ import { isNetworkError } from '../errors';
 import { fetchCategories, fetchPublishedPlaces, MAX_PLACE_BATCH_SIZE } from './fetchCatalogEntries';
 import { parseRecordValue, serializeRecord } from '../storage/storedRecord';
 
-const OVERLAY_FILE_PATH = 'catalog/overlay.json';
+export const OVERLAY_FILE_PATH = 'catalog/overlay.json';
 const SYNC_RETRY_DELAY_MS = 30_000;
 
 interface CatalogState {
@@ -50,10 +50,27 @@ export function createCatalogService(
     store.setState({ catalog: createCatalog(applyCatalogOverlay(catalog, overlay)) });
   }
 
-  async function saveChanges(changes: Partial<CatalogOverlay>): Promise<void> {
-    publishChanges(changes);
+  function saveOverlay(): Promise<void> {
     const overlay = createCatalogOverlay(bundledContent, store.getState().catalog);
-    await device.fileStore.writeText(OVERLAY_FILE_PATH, serializeRecord(overlay));
+    return device.fileStore.writeText(OVERLAY_FILE_PATH, serializeRecord(overlay));
+  }
+
+  function saveChanges(changes: Partial<CatalogOverlay>): Promise<void> {
+    publishChanges(changes);
+    return saveOverlay();
+  }
+
+  /** Publishes each batch on arrival. The overlay is one file, so it is written once, also after a failure. */
+  async function downloadPlaces(placeIds: string[]): Promise<void> {
+    const initialCatalog = store.getState().catalog;
+    try {
+      for (let startIndex = 0; startIndex < placeIds.length; startIndex += MAX_PLACE_BATCH_SIZE) {
+        const batchIds = placeIds.slice(startIndex, startIndex + MAX_PLACE_BATCH_SIZE);
+        publishChanges({ changedPlaces: await fetchPublishedPlaces(firestore, batchIds) });
+      }
+    } finally {
+      if (store.getState().catalog !== initialCatalog) await saveOverlay();
+    }
   }
 
   async function restoreOverlay(): Promise<void> {
@@ -69,10 +86,7 @@ export function createCatalogService(
     );
     if (removedPlaceIds.length > 0) await saveChanges({ removedPlaceIds });
     if (hasOutdatedCategories) await saveChanges({ categories: await fetchCategories(firestore) });
-    for (let startIndex = 0; startIndex < outdatedPlaceIds.length; startIndex += MAX_PLACE_BATCH_SIZE) {
-      const placeIds = outdatedPlaceIds.slice(startIndex, startIndex + MAX_PLACE_BATCH_SIZE);
-      await saveChanges({ changedPlaces: await fetchPublishedPlaces(firestore, placeIds) });
-    }
+    await downloadPlaces(outdatedPlaceIds);
   }
 
   async function synchronizeCatalog(): Promise<void> {

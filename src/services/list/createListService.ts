@@ -9,6 +9,7 @@ import {
   createRemoveWrite,
   createRestoreWrite,
   createUncheckWrite,
+  createShallowSchema,
   createVisitDateWrite,
   getAppendPosition,
   getListItemId,
@@ -64,7 +65,8 @@ export function createListService(core: CoreServices, trips: ListTripDependencie
   session.runWhileAuthenticated((uid) =>
     mirrorCollection(core, {
       source: collection(firebase.firestore, 'users', uid, 'listItems'),
-      itemSchema: listItemSchema.strict(),
+      // The security rules validate each field of these documents.
+      itemSchema: createShallowSchema(listItemSchema),
       destination: getListQuery(uid),
     }),
   );
