@@ -6,6 +6,8 @@ interface ActivityEntry {
   result: PlaceActivity;
   /** The title, the place's names and the description, in rank order. */
   texts: string[];
+  /** The joined `texts`, with which one scan rejects most entries. */
+  fullText: string;
 }
 
 export interface ActivityIndex {
@@ -21,17 +23,17 @@ export interface ActivityFilters {
 export function createActivityIndex(places: Place[]): ActivityIndex {
   const entries = places.flatMap((place) => {
     const placeNames = [place.name, ...place.alternateNames].map(createIndexedText).join('\n');
-    return place.activities.map((activity) => ({
-      result: { place, activity },
-      texts: [createIndexedText(activity.title), placeNames, createIndexedText(activity.description)],
-    }));
+    return place.activities.map((activity) => {
+      const texts = [createIndexedText(activity.title), placeNames, createIndexedText(activity.description)];
+      return { result: { place, activity }, texts, fullText: texts.join('\n') };
+    });
   });
   return { entries };
 }
 
 function getMatchRank(entry: ActivityEntry, queryVariants: string[]): number | null {
-  const textIndex = entry.texts.findIndex((text) => containsQuery(text, queryVariants));
-  return textIndex === -1 ? null : textIndex;
+  if (!containsQuery(entry.fullText, queryVariants)) return null;
+  return entry.texts.findIndex((text) => containsQuery(text, queryVariants));
 }
 
 export function searchActivities(

@@ -1,13 +1,18 @@
 export const MIN_QUERY_LENGTH = 2;
 export const MAX_QUERY_LENGTH = 100;
 
+function normalizeSymbols(text: string): string {
+  return text.replace(/[\u0300-\u036f]|['’‘ʻʼ`´]/g, '').replace(/[^\p{L}\p{N}]+/gu, ' ');
+}
+
 /** Lowercases `text`, removes diacritics and apostrophes, and replaces other punctuation with single spaces. */
 export function normalizeSearchText(text: string): string {
+  // Unicode property classes are slow, so only the characters outside plain ASCII words are tested against them.
   return text
     .normalize('NFD')
     .toLowerCase()
-    .replace(/[\u0300-\u036f]|['’‘ʻʼ`´]/g, '')
-    .replace(/[^\p{L}\p{N}]+/gu, ' ')
+    .replace(/[^a-z0-9 ]+/g, normalizeSymbols)
+    .replace(/ {2,}/g, ' ')
     .trim();
 }
 
