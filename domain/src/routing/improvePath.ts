@@ -1,3 +1,5 @@
+import type { Computation } from './Computation';
+
 const MAX_MOVED_STOP_COUNT = 3;
 const DIRECTIONS = [1, -1];
 /** A smaller gain can be a floating-point error, which would make the search cycle. */
@@ -83,10 +85,11 @@ function applyFirstImprovement(path: number[], stop: number, space: SearchSpace)
 }
 
 /** Improves `path` in place, outward from `initialStops`, until no move gains. Its two ends stay fixed. */
-export function improvePath(path: number[], initialStops: number[], space: SearchSpace): void {
+export function* improvePath(path: number[], initialStops: number[], space: SearchSpace): Computation<void> {
   const pendingStops = new Set(initialStops);
   for (const stop of pendingStops) {
     pendingStops.delete(stop);
     applyFirstImprovement(path, stop, space).forEach((changedStop) => pendingStops.add(changedStop));
+    yield;
   }
 }

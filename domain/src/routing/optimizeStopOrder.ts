@@ -3,6 +3,8 @@ import { improvePath, type SearchSpace } from './improvePath';
 
 const NEIGHBOUR_COUNT = 12;
 const PERTURBATIONS_PER_STOP = 10;
+/** Each perturbation takes time in proportion to the stop count, so their number is limited. */
+const MAX_PERTURBATION_COUNT = 2000;
 const RANDOM_MULTIPLIER = 48_271;
 const RANDOM_MODULUS = 2 ** 31 - 1;
 
@@ -35,27 +37,34 @@ function readCost(costMatrix: CostMatrix, rowIndex: number, columnIndex: number)
   throw new RangeError(`costMatrix[${rowIndex}][${columnIndex}] must be a finite number, received ${cost}`);
 }
 
+function findNeighbours(stop: number, stopCosts: number[]): number[] {
+  // A typed array sorts without a comparator function, which is much faster than sorting every stop with one.
+  const maxCost = new Float64Array(stopCosts).sort()[NEIGHBOUR_COUNT] ?? Infinity;
+  const getCost = (otherStop: number): number => stopCosts[otherStop] ?? Infinity;
+  return [...stopCosts.keys()]
+    .filter((otherStop) => otherStop !== stop && getCost(otherStop) <= maxCost)
+    .sort((first, second) => getCost(first) - getCost(second) || first - second)
+    .slice(0, NEIGHBOUR_COUNT);
+}
+
 /** Stop `n` of the search space is row `matrixIndexes[n]`. Its costs are the sums of both directions. */
 function* createSearchSpace(costMatrix: CostMatrix, matrixIndexes: number[]): Computation<SearchSpace> {
   const costs: number[][] = [];
   const getCost = (origin: number, destination: number): number => costs[origin]?.[destination] ?? Infinity;
   const neighbours: number[][] = [];
   for (const [stop, rowIndex] of matrixIndexes.entries()) {
-    costs.push(
-      matrixIndexes.map(
-        (index) => readCost(costMatrix, rowIndex, index) + readCost(costMatrix, index, rowIndex),
-      ),
+    const stopCosts = matrixIndexes.map(
+      (index) => readCost(costMatrix, rowIndex, index) + readCost(costMatrix, index, rowIndex),
     );
-    const otherStops = [...matrixIndexes.keys()].toSpliced(stop, 1);
-    otherStops.sort((first, second) => getCost(stop, first) - getCost(stop, second) || first - second);
-    neighbours.push(otherStops.slice(0, NEIGHBOUR_COUNT));
+    costs.push(stopCosts);
+    neighbours.push(findNeighbours(stop, stopCosts));
     yield;
   }
   return { getCost, neighbours };
 }
 
 /** Builds a path from stop 0 to `lastStop` by inserting each stop where it adds the least cost. */
-function createInsertionPath(lastStop: number, { getCost }: SearchSpace): number[] {
+function* createInsertionPath(lastStop: number, { getCost }: SearchSpace): Computation<number[]> {
   const path = [0, lastStop];
   for (let stop = 1; stop < lastStop; stop++) {
     const addedCosts = path.slice(1).map((next, index) => {
@@ -63,6 +72,7 @@ function createInsertionPath(lastStop: number, { getCost }: SearchSpace): number
       return getCost(previous, stop) + getCost(stop, next) - getCost(previous, next);
     });
     path.splice(addedCosts.indexOf(Math.min(...addedCosts)) + 1, 0, stop);
+    yield;
   }
   return path;
 }
@@ -97,14 +107,15 @@ export function* searchStopOrder(costMatrix: CostMatrix, ends: PathEnds): Comput
 
   const space = yield* createSearchSpace(costMatrix, matrixIndexes);
   const getRandomIndex = createRandomIndexGenerator();
-  let bestPath = createInsertionPath(matrixIndexes.length - 1, space);
-  improvePath(bestPath, bestPath, space);
+  let bestPath = yield* createInsertionPath(matrixIndexes.length - 1, space);
+  yield* improvePath(bestPath, bestPath, space);
   let bestCost = calculateCost(bestPath);
 
-  for (let iteration = 0; iteration < PERTURBATIONS_PER_STOP * matrixIndexes.length; iteration++) {
+  const perturbationCount = Math.min(PERTURBATIONS_PER_STOP * matrixIndexes.length, MAX_PERTURBATION_COUNT);
+  for (let iteration = 0; iteration < perturbationCount; iteration++) {
     yield;
     const { perturbedPath, changedStops } = perturbPath(bestPath, getRandomIndex);
-    improvePath(perturbedPath, changedStops, space);
+    runToCompletion(improvePath(perturbedPath, changedStops, space));
     const cost = calculateCost(perturbedPath);
     if (cost > bestCost) continue;
     bestPath = perturbedPath;
