@@ -1,3 +1,4 @@
+import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import type { FunctionContext } from '../common/FunctionContext';
 import { processQueryPages } from '../common/processQueryPages';
 import { deleteOwnPost } from './deletePost';
@@ -6,8 +7,12 @@ import { deleteOwnPost } from './deletePost';
 export async function deleteUserPosts(context: FunctionContext, uid: string): Promise<void> {
   const { firestore } = context;
   await processQueryPages(firestore.collection('posts').where('userId', '==', uid), async (posts) => {
+    const isRecommendation = (post: QueryDocumentSnapshot) => post.get('kind') === 'recommendation';
+    await Promise.all(
+      posts.filter((post) => !isRecommendation(post)).map(({ id }) => deleteOwnPost(context, id, uid)),
+    );
     // Recommendations of one place read each other, so concurrent transactions would contend.
-    for (const { id } of posts) await deleteOwnPost(context, id, uid);
+    for (const { id } of posts.filter(isRecommendation)) await deleteOwnPost(context, id, uid);
   });
   await processQueryPages(firestore.collectionGroup('reports').where('reporterId', '==', uid), (reports) =>
     Promise.all(reports.map(({ ref }) => ref.delete())),
