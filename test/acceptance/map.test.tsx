@@ -43,8 +43,9 @@ async function renderListMap(seedItems) {
   await screen.findByTestId('outline-map');
 }
 
-async function selectPlace(name: string) {
-  await pressControl(/^\d+ places$/);
+async function selectPark(name: string) {
+  await pressControl('National Parks');
+  await pressControl('13 places');
   await pressControl(name, 'radio');
 }
 
@@ -272,7 +273,7 @@ describe('Place Detail', () => {
 
   test('directions name the access point and open the map app there', async () => {
     const { openUrl } = (await renderMap()).device.system;
-    await selectPlace('Mount Aspiring National Park');
+    await selectPark('Mount Aspiring National Park');
     await pressControl('Directions to Mount Aspiring National Park');
     await screen.findByText('Directions to Makarora');
 

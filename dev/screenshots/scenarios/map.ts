@@ -6,6 +6,10 @@ const VISIT_TIME = '2027-01-04T00:00:00.000Z';
 
 async function selectPlace(driver: PreviewDriver, name: string | RegExp): Promise<void> {
   await driver.pressControl(/^\d+ places$/);
+  while ((await driver.findControl(name, 'radio').count()) === 0) {
+    await driver.page.getByTestId('pinList').evaluate((list) => (list.scrollTop += list.clientHeight));
+    await driver.page.waitForTimeout(200);
+  }
   await driver.pressControl(name, 'radio');
 }
 

@@ -1,9 +1,7 @@
-import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../constants/theme';
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { View } from 'react-native';
+import type { IconName } from './Icon';
+import { OptionRow } from './OptionRow';
 import { Sheet, type SheetProps } from './Sheet';
-import { Touchable } from './Touchable';
 
 export interface Option<Value> {
   value: Value;
@@ -33,35 +31,17 @@ export function OptionSheet<Value>({
   return (
     <Sheet {...sheetProps}>
       <View role="radiogroup">
-        {options.map(({ value, label, iconName, iconColor }) => {
-          const isSelected = value === selectedValue;
-          return (
-            <Touchable
-              key={label}
-              role="radio"
-              aria-label={label}
-              aria-checked={isSelected}
-              onPress={() => selectValue(value)}
-              style={styles.option}
-            >
-              {iconName && <Icon name={iconName} customColor={iconColor} />}
-              <AppText
-                variant={isSelected ? 'item' : 'body'}
-                color={isSelected ? 'primaryText' : 'text'}
-                style={styles.label}
-              >
-                {label}
-              </AppText>
-              {isSelected && <Icon name="checkmark-circle" size={22} />}
-            </Touchable>
-          );
-        })}
+        {options.map(({ value, label, iconName, iconColor }) => (
+          <OptionRow
+            key={label}
+            label={label}
+            iconName={iconName}
+            iconColor={iconColor}
+            isSelected={value === selectedValue}
+            onPress={() => selectValue(value)}
+          />
+        ))}
       </View>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  option: { minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
-  label: { flex: 1 },
-});

@@ -1,36 +1,12 @@
-import {
-  BottomSheetBackdrop,
-  BottomSheetModal,
-  BottomSheetScrollView,
-  type BottomSheetBackdropProps,
-} from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type PropsWithChildren } from 'react';
-import { Keyboard, View } from 'react-native';
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { DURATIONS_MS, RADII, SPACING } from '../../constants/theme';
-import { createThemedStyles } from '../../contexts/ThemeContext';
-import { useAndroidBack } from '../../hooks/common/useAndroidBack';
+import { SPACING } from '../../constants/theme';
 import { AppText } from './AppText';
+import { SheetModal, type SheetModalProps } from './SheetModal';
 
-const ANIMATION_CONFIG = { duration: DURATIONS_MS.normal };
-
-export interface SheetProps extends PropsWithChildren {
-  isOpen: boolean;
-  /** Called when the user dismisses the sheet by a drag, a tap outside or Android Back. */
-  onClose: () => void;
+export interface SheetProps extends SheetModalProps {
   title?: string;
-}
-
-function SheetBackdrop(props: BottomSheetBackdropProps) {
-  return (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      accessibilityLabel="Dismiss"
-      accessibilityHint=""
-    />
-  );
 }
 
 /**
@@ -38,40 +14,9 @@ function SheetBackdrop(props: BottomSheetBackdropProps) {
  * app's contexts but not the screen's. Text input belongs on a screen, where `FormContent` handles the keyboard.
  */
 export function Sheet({ isOpen, onClose, title, children }: SheetProps) {
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const modalRef = useRef<BottomSheetModal>(null);
-  const isPresented = useRef(false);
-
-  useAndroidBack(isOpen, onClose);
-
-  useEffect(() => {
-    if (isOpen === isPresented.current) return;
-    isPresented.current = isOpen;
-    if (!isOpen) return modalRef.current?.dismiss();
-    Keyboard.dismiss();
-    modalRef.current?.present();
-  }, [isOpen]);
-
-  function handleDismiss(): void {
-    if (!isPresented.current) return;
-    isPresented.current = false;
-    onClose();
-  }
-
   return (
-    <BottomSheetModal
-      ref={modalRef}
-      // The default makes the whole sheet one accessibility element, which hides its controls from VoiceOver.
-      accessible={false}
-      animationConfigs={ANIMATION_CONFIG}
-      backdropComponent={SheetBackdrop}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
-      onDismiss={handleDismiss}
-      stackBehavior="push"
-      topInset={insets.top + SPACING.section}
-    >
+    <SheetModal isOpen={isOpen} onClose={onClose}>
       <BottomSheetScrollView>
         <View
           aria-modal
@@ -86,12 +31,10 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps) {
           {children}
         </View>
       </BottomSheetScrollView>
-    </BottomSheetModal>
+    </SheetModal>
   );
 }
 
-const useStyles = createThemedStyles(({ colors }) => ({
-  background: { borderRadius: RADII.photo, backgroundColor: colors.surface },
-  handle: { width: 40, backgroundColor: colors.textSecondary, opacity: 0.4 },
+const styles = StyleSheet.create({
   content: { gap: SPACING.gap, paddingHorizontal: SPACING.section, paddingTop: 4 },
-}));
+});

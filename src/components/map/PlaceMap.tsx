@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../constants/theme';
 import { useCarSpot } from '../../hooks/carSpot/useCarSpot';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
-import { useListItems } from '../../hooks/list/useListItems';
+import { useDoneItemIds } from '../../hooks/list/useListItems';
 import { useFilteredPlaces } from '../../hooks/map/useFilteredPlaces';
 import { useMapCamera } from '../../hooks/map/useMapCamera';
 import { useMapLocation } from '../../hooks/map/useMapLocation';
@@ -29,13 +29,14 @@ const ATTRIBUTION_HEIGHT = 30;
 
 function usePlacePins(places: Place[]): MapPin[] {
   const { categoriesById } = useCatalog();
-  const { doneItems } = useListItems();
-  return useMemo(() => {
-    const doneItemIds = new Set(doneItems.map((item) => item.id));
-    return places.map((place) =>
-      createPlacePin(place, categoriesById.get(place.categoryId), doneItemIds.has(place.id)),
-    );
-  }, [places, categoriesById, doneItems]);
+  const doneItemIds = useDoneItemIds();
+  return useMemo(
+    () =>
+      places.map((place) =>
+        createPlacePin(place, categoriesById.get(place.categoryId), doneItemIds.has(place.id)),
+      ),
+    [places, categoriesById, doneItemIds],
+  );
 }
 
 interface PlaceMapProps {

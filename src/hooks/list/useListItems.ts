@@ -30,6 +30,22 @@ export function useListItem(itemId: string): ListItem | undefined {
   );
 }
 
+/** The set keeps its identity until its members change. */
+export function useDoneItemIds(): Set<string> {
+  return useStore(
+    useListStore(),
+    useShallow(({ items }) => new Set(items.filter((item) => item.state === 'done').map((item) => item.id))),
+  );
+}
+
+/** The set keeps its identity until its members change. */
+export function useListedPlaceIds(): Set<string> {
+  return useStore(
+    useListStore(),
+    useShallow(({ items }) => new Set(items.map((item) => item.placeId))),
+  );
+}
+
 export function useParkProgress(): Progress {
   const { nationalParks } = useCatalog();
   return useStore(

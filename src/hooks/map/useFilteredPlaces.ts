@@ -1,8 +1,8 @@
-import type { ListItem, Place } from '@fantail/domain';
+import type { Place } from '@fantail/domain';
 import { useMemo, useState } from 'react';
 import type { MapFilter } from '../../components/map/MapFilterBar';
 import { useCatalog } from '../catalog/useCatalog';
-import { useListItems } from '../list/useListItems';
+import { useListedPlaceIds } from '../list/useListItems';
 
 interface FilteredPlaces {
   filter: MapFilter;
@@ -11,23 +11,22 @@ interface FilteredPlaces {
   applyFilter: (filter: MapFilter) => Place[];
 }
 
-function filterPlaces(places: Place[], listItems: ListItem[], filter: MapFilter): Place[] {
+function filterPlaces(places: Place[], listedPlaceIds: Set<string>, filter: MapFilter): Place[] {
   if (filter.kind === 'all') return places;
   if (filter.kind === 'category') return places.filter((place) => place.categoryId === filter.categoryId);
-  const listedPlaceIds = new Set(listItems.map((item) => item.placeId));
   return places.filter((place) => listedPlaceIds.has(place.id));
 }
 
 export function useFilteredPlaces(): FilteredPlaces {
   const { places } = useCatalog();
-  const { items } = useListItems();
+  const listedPlaceIds = useListedPlaceIds();
   const [filter, setFilter] = useState<MapFilter>({ kind: 'all' });
   return {
     filter,
-    places: useMemo(() => filterPlaces(places, items, filter), [places, items, filter]),
+    places: useMemo(() => filterPlaces(places, listedPlaceIds, filter), [places, listedPlaceIds, filter]),
     applyFilter(newFilter) {
       setFilter(newFilter);
-      return filterPlaces(places, items, newFilter);
+      return filterPlaces(places, listedPlaceIds, newFilter);
     },
   };
 }
