@@ -16,12 +16,18 @@ import { PreviewDatePicker } from './PreviewDatePicker';
 import { PreviewTileMap } from './PreviewTileMap';
 
 const device = createPreviewDeviceAdapters();
+// The benchmark selects an emulator project that holds its generated data.
+const projectId = new URLSearchParams(window.location.search).get('projectId') ?? undefined;
 
 const services = createServices({
   config: { ...createDevAppConfig(window.location.hostname), hasGoogleMapsKey: true },
   crashReporter: consoleCrashReporter,
   device,
-  firebase: createEmulatorClient({ host: window.location.hostname, persistence: browserLocalPersistence }),
+  firebase: createEmulatorClient({
+    host: window.location.hostname,
+    persistence: browserLocalPersistence,
+    projectId,
+  }),
   identityProviders: createFakeIdentityProviders(requestTestLogin),
   storage: AsyncStorage,
 });
