@@ -26,12 +26,14 @@ export function usePhotoSource(url: string, size: PhotoSize): PhotoSource {
     ({ index }) => sizedPhotoId ?? findCachedPhoto(index, url, 'card')?.id,
   );
   const isDiscarded = discardedUrl === url;
+  // The preview of an unsaved place passes the URIs of photos that have not been uploaded.
+  const isLocal = !/^https?:/i.test(url);
   const sizedUrl = getSizedPhotoUrl(url, size);
 
   const { error } = useQuery({
     queryKey: ['photo', sizedUrl],
     queryFn: ({ signal }) => photoCache.loadPhoto(url, size, signal).then(() => true),
-    enabled: sizedPhotoId === undefined && !isDiscarded,
+    enabled: !isLocal && sizedPhotoId === undefined && !isDiscarded,
     gcTime: 0,
     // One download for each mount. On a nearly full disk, the photos on screen would otherwise evict each other forever.
     staleTime: Infinity,
@@ -49,6 +51,7 @@ export function usePhotoSource(url: string, size: PhotoSize): PhotoSource {
 
   function getSource(): PhotoSource['source'] {
     if (isDiscarded) return null;
+    if (isLocal) return { uri: url };
     if (photoId) return { uri: device.fileStore.getUri(getCachedPhotoPath(photoId)) };
     // With a full disk, the image view loads the photo into memory itself.
     return error instanceof StorageError ? { uri: sizedUrl, headers: getPhotoRequestHeaders(config) } : null;
