@@ -24,7 +24,7 @@ function emulateNativeText(element) {
     adjustsFontSizeToFit,
   } = findTextProps(element);
   const scale = allowFontScaling ? Math.min(window.fontScale, maxFontSizeMultiplier) : 1;
-  const isSizeInherited = element.matches('span') && !findTextProps(element).maxFontSizeMultiplier;
+  const isSizeInherited = element.matches('[dir=auto] *') && !findTextProps(element).maxFontSizeMultiplier;
   if (scale !== 1 && !isSizeInherited) scaleText(element, scale);
   if (adjustsFontSizeToFit && element.scrollWidth > element.clientWidth) {
     scaleText(element, (element.clientWidth / element.scrollWidth) * 0.97);

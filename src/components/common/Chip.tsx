@@ -42,7 +42,13 @@ export function Chip({
             customColor={isSelected ? undefined : iconColor}
           />
         )}
-        <AppText variant="label" color={labelColor} numberOfLines={1} style={styles.label}>
+        <AppText
+          variant="label"
+          color={labelColor}
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.5}
+          style={styles.label}
+        >
           {label}
         </AppText>
         {trailingIconName && <Icon name={trailingIconName} size={15} color={labelColor} />}

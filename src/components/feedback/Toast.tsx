@@ -52,12 +52,18 @@ export function Toast({ options, onDismiss }: ToastProps) {
           name={isError ? 'alert-circle' : 'checkmark-circle'}
           customColor={isError ? DARK_THEME.colors.error : DARK_THEME.colors.success}
         />
-        <AppText role="alert" variant="secondary" color="onAccent" style={styles.message}>
+        <AppText
+          role="alert"
+          variant="secondary"
+          color="onAccent"
+          maxFontSizeMultiplier={1.5}
+          style={styles.message}
+        >
           {message}
         </AppText>
         {action && (
           <Touchable aria-label={action.label} onPress={runAction} style={styles.action}>
-            <AppText variant="label" style={styles.actionLabel}>
+            <AppText variant="label" maxFontSizeMultiplier={1.5} style={styles.actionLabel}>
               {action.label}
             </AppText>
           </Touchable>

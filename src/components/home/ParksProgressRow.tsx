@@ -33,10 +33,10 @@ export function ParksProgressRow() {
           <Icon name="leaf" size={22} color="onAccent" />
         </View>
         <View style={styles.text}>
-          <AppText variant="item" color="onAccent">
+          <AppText variant="item" color="onAccent" maxFontSizeMultiplier={1.5}>
             {title}
           </AppText>
-          <AppText variant="secondary" color="onAccent">
+          <AppText variant="secondary" color="onAccent" maxFontSizeMultiplier={1.5}>
             {subtitle}
           </AppText>
         </View>

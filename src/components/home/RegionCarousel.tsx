@@ -10,7 +10,6 @@ export function RegionCarousel() {
   return (
     <CardCarousel
       title="Browse by region"
-      subtitle="North to south"
       iconName="map"
       items={summarizeRegions(useCatalog().places)}
       getKey={({ region }) => region}

@@ -38,7 +38,7 @@ export function ListProgress({ items }: { items: ListItem[] }) {
           backgroundColor={colors.highlight}
         >
           {() => (
-            <AppText variant="item" color="onAccent" maxFontSizeMultiplier={1.1}>
+            <AppText variant="label" color="onAccent" maxFontSizeMultiplier={1.1}>
               {percent}%
             </AppText>
           )}

@@ -43,30 +43,32 @@ export function PictureCard({
         style={styles.fill}
       >
         <PlacePicture place={place} style={styles.picture}>
-          <Scrim />
-          <View>
-            <AppText
-              variant="item"
-              color="onAccent"
-              numberOfLines={3}
-              maxFontSizeMultiplier={1.3}
-              style={styles.text}
-            >
-              {title}
-            </AppText>
-            {subtitle ? (
+          <View style={styles.caption}>
+            <Scrim height="100%" />
+            <View>
               <AppText
-                variant="secondary"
+                variant="item"
                 color="onAccent"
-                numberOfLines={2}
-                maxFontSizeMultiplier={1.2}
+                numberOfLines={3}
+                maxFontSizeMultiplier={1.3}
                 style={styles.text}
               >
-                {subtitle}
+                {title}
               </AppText>
-            ) : null}
+              {subtitle ? (
+                <AppText
+                  variant="secondary"
+                  color="onAccent"
+                  numberOfLines={2}
+                  maxFontSizeMultiplier={1.2}
+                  style={styles.text}
+                >
+                  {subtitle}
+                </AppText>
+              ) : null}
+            </View>
+            <Pill tone="overlay" iconName={pillIconName} label={pillLabel} />
           </View>
-          <Pill tone="overlay" iconName={pillIconName} label={pillLabel} />
         </PlacePicture>
       </Touchable>
       {listTarget && (
@@ -81,7 +83,9 @@ export function PictureCard({
 const styles = StyleSheet.create({
   card: { height: PICTURE_CARD_HEIGHT },
   fill: { flex: 1 },
-  picture: { flex: 1, justifyContent: 'flex-end', gap: 6, padding: 13, borderRadius: RADII.photo },
+  picture: { flex: 1, justifyContent: 'flex-end', borderRadius: RADII.photo },
+  // The scrim fills the caption, so it grows with the number of text lines.
+  caption: { gap: 6, padding: 13, paddingTop: 62 },
   text: {
     textShadowColor: 'rgba(0, 0, 0, 0.5)',
     textShadowOffset: { width: 0, height: 1 },

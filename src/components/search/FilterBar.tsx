@@ -37,7 +37,13 @@ export function FilterBar({ filters, onChange, leadingChip, trailingChip, countL
         onSelect={(region) => onChange({ region })}
       />
       {trailingChip}
-      <AppText aria-live="polite" variant="secondary" color="textSecondary" style={styles.count}>
+      <AppText
+        aria-live="polite"
+        variant="secondary"
+        color="textSecondary"
+        maxFontSizeMultiplier={1.5}
+        style={styles.count}
+      >
         {getQueryHint(filters.query) ?? countLabel}
       </AppText>
     </View>
