@@ -2,14 +2,16 @@ import { isHttpsUrl } from '@fantail/domain';
 import { useState } from 'react';
 import { ArticleBody } from '../components/article/ArticleBody';
 import { ArticleHeader } from '../components/article/ArticleHeader';
+import { Button } from '../components/common/Button';
 import { EmptyState } from '../components/common/EmptyState';
 import { Screen } from '../components/common/Screen';
 import { ScreenHeader } from '../components/common/ScreenHeader';
+import { ScrollContent } from '../components/common/ScrollContent';
 import { useServices } from '../contexts/ServicesContext';
 import { useErrorToast } from '../hooks/common/useErrorToast';
 import type { ScreenProps } from '../navigation/types';
 
-export function ArticleScreen({ route }: ScreenProps<'Article'>) {
+export function ArticleScreen({ navigation, route }: ScreenProps<'Article'>) {
   const { url, title } = route.params;
   const { device } = useServices();
   const showError = useErrorToast();
@@ -23,12 +25,16 @@ export function ArticleScreen({ route }: ScreenProps<'Article'>) {
     return (
       <Screen>
         <ScreenHeader title="Article" subtitle={title} />
-        <EmptyState
-          iconName="lock-open"
-          tone="warning"
-          title="This link isn’t secure"
-          message="Fantail only opens pages whose address starts with https://"
-        />
+        <ScrollContent>
+          <EmptyState
+            iconName="lock-open"
+            tone="warning"
+            title="This link isn’t secure"
+            message="To keep you safe, Fantail only opens secure (https) pages."
+          >
+            <Button label="Go back" variant="tinted" onPress={navigation.goBack} />
+          </EmptyState>
+        </ScrollContent>
       </Screen>
     );
   }

@@ -34,7 +34,7 @@ function DownloadSections() {
         <PackCard pack={listPack} />
       ) : (
         <Notice
-          tone="primary"
+          tone="info"
           iconName="information-circle"
           message="Add places to My List, then download them here in one go."
         />

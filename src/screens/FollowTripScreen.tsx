@@ -30,7 +30,7 @@ export function FollowTripScreen({ navigation, route }: ScreenProps<'FollowTrip'
         ) : (
           <EmptyState
             iconName="cloud-offline"
-            title="Can’t load this trip"
+            title="Couldn’t load this trip"
             message="Check your signal and try again."
           >
             <Button label="Try again" iconName="refresh" onPress={() => void state.refreshTrip()} />

@@ -2,26 +2,31 @@ import { CardList } from '../components/common/CardList';
 import { EmptyState } from '../components/common/EmptyState';
 import { Screen } from '../components/common/Screen';
 import { ScreenHeader } from '../components/common/ScreenHeader';
+import { ScrollContent } from '../components/common/ScrollContent';
+import { IllustrationStack } from '../components/places/IllustrationStack';
 import { PastTripRow } from '../components/trip/PastTripRow';
 import { useTrips } from '../hooks/trips/useTrips';
 
 export function PastTripsScreen() {
-  const { trips } = useTrips();
+  const pastTrips = useTrips().trips.filter((trip) => !trip.active);
   return (
     <Screen>
       <ScreenHeader title="Past trips" subtitle="Everywhere you’ve been" />
-      <CardList
-        data={trips.filter((trip) => !trip.active)}
-        keyExtractor={(trip) => trip.id}
-        renderItem={({ item: trip }) => <PastTripRow trip={trip} />}
-        ListEmptyComponent={
+      {pastTrips.length === 0 ? (
+        <ScrollContent>
           <EmptyState
-            iconName="time"
+            picture={<IllustrationStack illustrationIds={['piha', 'cape-reinga', 'glenorchy']} />}
             title="No past trips"
-            message="When you stop a trip, its feed is kept here for you alone."
+            message="When you stop a trip, its feed is kept here. Only you can see it."
           />
-        }
-      />
+        </ScrollContent>
+      ) : (
+        <CardList
+          data={pastTrips}
+          keyExtractor={(trip) => trip.id}
+          renderItem={({ item: trip }) => <PastTripRow trip={trip} />}
+        />
+      )}
     </Screen>
   );
 }

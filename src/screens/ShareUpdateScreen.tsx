@@ -34,7 +34,7 @@ export function ShareUpdateScreen({ navigation, route: { params } }: ScreenProps
     <Screen>
       <ScreenHeader
         title="Share update"
-        subtitle={isPending ? undefined : (trip?.title ?? 'First, start a trip to share it on')}
+        subtitle={isPending ? undefined : (trip?.title ?? 'Start a trip first')}
         backKind="close"
       />
       {renderContent()}

@@ -10,7 +10,7 @@ export function UnsentChangesScreen() {
   const changes = useUnsentChanges();
   return (
     <Screen>
-      <ScreenHeader title="Waiting to send" subtitle="Safe on this phone until there’s signal" />
+      <ScreenHeader title="Unsent changes" subtitle="Safe on this phone until there’s signal" />
       {changes.length === 0 ? (
         <ScrollContent>
           <EmptyState

@@ -1,13 +1,12 @@
 import type { Place, PostKind } from '@fantail/domain';
 import { useController } from 'react-hook-form';
-import { useServices } from '../../contexts/ServicesContext';
 import { useProfile } from '../../hooks/accounts/useProfile';
 import { useIsAddingPhotos } from '../../hooks/photos/usePhotoInput';
 import { useContributeForm } from '../../hooks/posts/useContributeForm';
 import type { PostDraft } from '../../hooks/posts/usePostDraft';
 import { Button } from '../common/Button';
 import { FormContent } from '../common/FormContent';
-import { Notice } from '../common/Notice';
+import { SuspensionNotice } from '../posts/SuspensionNotice';
 import { DraftSheet } from './DraftSheet';
 import { KindPicker } from './KindPicker';
 import { PostFields } from './PostFields';
@@ -19,7 +18,6 @@ interface ContributeFormProps {
 }
 
 export function ContributeForm({ place, draft, initialKind }: ContributeFormProps) {
-  const { contactEmail } = useServices().config;
   const isSuspended = useProfile()?.isSuspended;
   const isAddingPhotos = useIsAddingPhotos();
   const { control, clearErrors, submitPost, isClosing, cancelClosing, finishClosing } = useContributeForm(
@@ -39,13 +37,7 @@ export function ContributeForm({ place, draft, initialKind }: ContributeFormProp
       <FormContent
         footer={<Button label="Post" isDisabled={isAddingPhotos || isSuspended} onPress={submitPost} />}
       >
-        {isSuspended && (
-          <Notice
-            tone="error"
-            title="You can’t post at the moment"
-            message={`An editor has suspended your account from the community. Write to ${contactEmail} to ask why.`}
-          />
-        )}
+        {isSuspended && <SuspensionNotice />}
         <KindPicker value={kindField.value} onChange={selectKind} />
         <PostFields control={control} />
       </FormContent>

@@ -17,7 +17,7 @@ export function MyListPlaceholder({ isStorageLoaded }: { isStorageLoaded: boolea
         <EmptyState
           iconName="cloud-offline"
           title="Your list isn’t on this phone yet"
-          message="It will appear once there’s signal. Anything you add now is kept and joins it."
+          message="It will appear once there’s signal. You can keep adding places in the meantime."
         >
           <Button label="Explore places" iconName="compass" onPress={() => navigation.navigate('Search')} />
         </EmptyState>

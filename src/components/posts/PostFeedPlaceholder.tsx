@@ -3,7 +3,7 @@ import { useIsOnline } from '../../hooks/common/useIsOnline';
 import type { PostFeedState } from '../../hooks/posts/usePostFeed';
 import { Notice } from '../common/Notice';
 import { Skeleton } from '../common/Skeleton';
-import { RetryNotice } from './RetryNotice';
+import { RetryNotice } from '../common/RetryNotice';
 
 /** The content of a feed without posts: a skeleton, an error, or `children` when the feed is known to be empty. */
 export function PostFeedPlaceholder({ feed, children }: PropsWithChildren<{ feed: PostFeedState }>) {

@@ -13,7 +13,7 @@ import { Notice } from '../common/Notice';
 import { ScrollContent } from '../common/ScrollContent';
 import { PostCard } from './PostCard';
 import { PostFeedPlaceholder } from './PostFeedPlaceholder';
-import { RetryNotice } from './RetryNotice';
+import { RetryNotice } from '../common/RetryNotice';
 
 interface PostListProps {
   filter: PostFilter;

@@ -13,18 +13,9 @@ import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { FieldError } from '../common/FieldError';
 import { FormContent } from '../common/FormContent';
-import type { IconName } from '../common/Icon';
 import { RadioCard } from '../common/RadioCard';
-import { REPORT_REASON_LABELS } from './postAppearance';
+import { REPORT_REASON_ICON_NAMES, REPORT_REASON_LABELS } from './postAppearance';
 import { PostHeader } from './PostHeader';
-
-const REASON_ICON_NAMES: Record<ReportReason, IconName> = {
-  spam: 'megaphone',
-  abusive: 'sad',
-  unsafe: 'warning',
-  privacy: 'lock-closed',
-  other: 'help-circle',
-};
 
 const reportFormSchema = object({ reason: reportReasonField });
 
@@ -69,7 +60,7 @@ export function ReportForm({ post }: { post: Post }) {
           <RadioCard
             key={reason}
             label={REPORT_REASON_LABELS[reason]}
-            iconName={REASON_ICON_NAMES[reason]}
+            iconName={REPORT_REASON_ICON_NAMES[reason]}
             isSelected={reason === field.value}
             onPress={() => field.onChange(reason)}
           />

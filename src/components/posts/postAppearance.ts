@@ -1,5 +1,6 @@
 import { formatNewZealandDate, type PostKind, type ReportReason } from '@fantail/domain';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import type { IconName } from '../common/Icon';
 
 const MS_PER_MINUTE = 60_000;
 const MAX_RELATIVE_AGE_MS = 28 * 24 * 60 * MS_PER_MINUTE;
@@ -17,6 +18,14 @@ export const REPORT_REASON_LABELS: Record<ReportReason, string> = {
   unsafe: 'Unsafe or misleading',
   privacy: 'A privacy or copyright problem',
   other: 'Something else',
+};
+
+export const REPORT_REASON_ICON_NAMES: Record<ReportReason, IconName> = {
+  spam: 'megaphone',
+  abusive: 'sad',
+  unsafe: 'warning',
+  privacy: 'lock-closed',
+  other: 'help-circle',
 };
 
 /** Formats as "just now", "2 days ago" or, after four weeks, "9 Jan 2027". */

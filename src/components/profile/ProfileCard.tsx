@@ -2,7 +2,6 @@ import { DEFAULT_DISPLAY_NAME, formatNewZealandDate } from '@fantail/domain';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { RADII } from '../../constants/theme';
-import { useServices } from '../../contexts/ServicesContext';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import { useProfile } from '../../hooks/accounts/useProfile';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
@@ -13,6 +12,7 @@ import { Avatar } from '../common/Avatar';
 import { Notice } from '../common/Notice';
 import { Pill } from '../common/Pill';
 import { PillButton } from '../common/PillButton';
+import { SuspensionNotice } from '../posts/SuspensionNotice';
 import { BannerCard } from './BannerCard';
 import { ProfilePlaceholder } from './ProfilePlaceholder';
 
@@ -20,7 +20,6 @@ import { ProfilePlaceholder } from './ProfilePlaceholder';
 export function ProfileCard() {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { config } = useServices();
   const profile = useProfile();
   const [lastDoneItem] = useListItems().doneItems;
   const { placesById } = useCatalog();
@@ -59,13 +58,7 @@ export function ProfileCard() {
           <Pill label="Editor" iconName="create" tone="violet" style={styles.role} />
         )}
       </BannerCard>
-      {profile.isSuspended && (
-        <Notice
-          tone="error"
-          title="You can’t post at the moment"
-          message={`An editor has suspended your posting. To appeal, email ${config.contactEmail}.`}
-        />
-      )}
+      {profile.isSuspended && <SuspensionNotice />}
       {profile.displayName === DEFAULT_DISPLAY_NAME && (
         <Notice
           tone="info"

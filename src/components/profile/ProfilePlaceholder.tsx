@@ -10,7 +10,7 @@ export function ProfilePlaceholder() {
     <Notice
       iconName="cloud-offline"
       title="You’re signed in"
-      message="Your profile will appear by itself as soon as we can reach it."
+      message="Your profile will appear once there’s signal."
     />
   );
 }

@@ -2,8 +2,8 @@ import { useServices } from '../../contexts/ServicesContext';
 import { useErrorToast } from '../../hooks/common/useErrorToast';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
 import { useQueueEntries } from '../../hooks/common/useQueueEntries';
+import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
-import { PillButton } from '../common/PillButton';
 
 /** Shown while a stop is in the write queue. `tripId` limits it to one trip. */
 export function PendingStopNotice({ tripId }: { tripId?: string }) {
@@ -19,18 +19,21 @@ export function PendingStopNotice({ tripId }: { tripId?: string }) {
     ? 'We’re stopping your trip now. Followers can open it until that goes through.'
     : 'You’ve stopped your trip, but the link stays live until this phone reconnects with Fantail open.';
   return (
-    <Notice
-      tone={entry.rejectionMessage === null ? 'warning' : 'error'}
-      iconName="link"
-      title="Your link is still live"
-      message={entry.rejectionMessage ?? waitingMessage}
-    >
+    <>
+      <Notice
+        tone={entry.rejectionMessage === null ? 'warning' : 'error'}
+        iconName="link"
+        title="Your link is still live"
+        message={entry.rejectionMessage ?? waitingMessage}
+      />
       {entry.rejectionMessage !== null && (
-        <PillButton
+        <Button
           label="Try again"
+          iconName="refresh"
+          variant="outline"
           onPress={() => void stopQueue.retryEntry(entry.sequence).catch(showError)}
         />
       )}
-    </Notice>
+    </>
   );
 }

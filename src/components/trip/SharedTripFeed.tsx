@@ -35,7 +35,7 @@ export function SharedTripFeed({ trip, state }: SharedTripFeedProps) {
         ListHeaderComponent={<SharedTripHeader trip={trip} />}
         ListEmptyComponent={
           <Notice
-            tone="primary"
+            tone="info"
             iconName="sparkles"
             title="Nothing to report just yet"
             message="Places, photos and updates will appear here."

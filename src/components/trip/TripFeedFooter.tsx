@@ -1,7 +1,7 @@
 import type { TripFeedState } from '../../hooks/trips/useTripFeed';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
-import { PillButton } from '../common/PillButton';
+import { RetryNotice } from '../common/RetryNotice';
 import { Skeleton } from '../common/Skeleton';
 
 interface TripFeedFooterProps {
@@ -11,18 +11,7 @@ interface TripFeedFooterProps {
 
 export function TripFeedFooter({ feed, isTripActive }: TripFeedFooterProps) {
   if (feed.isPending) return <Skeleton accessibilityLabel="Loading the trip feed" heights={[74, 74]} />;
-  if (!feed.hasServerCopy) {
-    return (
-      <Notice
-        tone="neutral"
-        iconName="cloud-offline"
-        title="Can’t load the feed"
-        message="It will appear once there’s signal."
-      >
-        <PillButton label="Try again" iconName="refresh" onPress={feed.refreshFeed} />
-      </Notice>
-    );
-  }
+  if (!feed.hasServerCopy) return <RetryNotice title="Couldn’t load the feed" onRetry={feed.refreshFeed} />;
   if (feed.hasOlderEvents) {
     return (
       <Button
@@ -40,7 +29,7 @@ export function TripFeedFooter({ feed, isTripActive }: TripFeedFooterProps) {
     : 'This trip had no check-offs or updates.';
   return (
     <Notice
-      tone="primary"
+      tone="info"
       iconName="sparkles"
       title={isTripActive ? 'Nothing shared yet' : undefined}
       message={message}

@@ -58,7 +58,7 @@ export function useContributeForm(place: Place, draft: PostDraft, kind?: PostKin
     await queryStore.saveValue(draft.query, null).catch(crashReporter.recordError);
     navigation.goBack();
     if (!connectivity.store.getState().isOnline)
-      showToast({ message: 'Saved. It will send when you have signal.' });
+      showToast({ message: 'Saved. It will be sent when you have signal.' });
   }
 
   function requestSignIn(): void {

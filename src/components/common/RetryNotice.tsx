@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { Notice } from '../common/Notice';
-import { PillButton } from '../common/PillButton';
+import { Notice } from './Notice';
+import { PillButton } from './PillButton';
 
 export function RetryNotice({ title, onRetry }: { title: string; onRetry: () => void }) {
   return (
