@@ -85,6 +85,12 @@ describe('starting', () => {
 });
 
 describe('sharing', () => {
+  test('shows the link', async () => {
+    const { url } = await renderTripTab();
+
+    expect(screen.getByText(url)).toBeOnTheScreen();
+  });
+
   test('passes the link to the share sheet', async () => {
     const { phone, url } = await renderTripTab();
 

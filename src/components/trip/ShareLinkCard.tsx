@@ -1,5 +1,6 @@
-import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../constants/theme';
+import { View } from 'react-native';
+import { RADII, SPACING } from '../../constants/theme';
+import { createThemedStyles } from '../../contexts/ThemeContext';
 import type { ShareLink } from '../../hooks/trips/useShareLink';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -7,7 +8,8 @@ import { ButtonRow } from '../common/ButtonRow';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
 
-export function ShareLinkCard({ link: { isReplacing, copyLink, shareLink } }: { link: ShareLink }) {
+export function ShareLinkCard({ link: { url, isReplacing, copyLink, shareLink } }: { link: ShareLink }) {
+  const styles = useStyles();
   return (
     <Card>
       <View style={styles.header}>
@@ -15,9 +17,14 @@ export function ShareLinkCard({ link: { isReplacing, copyLink, shareLink } }: { 
         <View style={styles.text}>
           <AppText variant="item">Your private link</AppText>
           <AppText variant="secondary" color="textSecondary">
-            {isReplacing ? 'Making a new link…' : 'Anyone who has it can follow. No app needed.'}
+            Anyone who has it can follow. No app needed.
           </AppText>
         </View>
+      </View>
+      <View style={styles.url}>
+        <AppText variant="secondary" numberOfLines={1} ellipsizeMode="middle" maxFontSizeMultiplier={1.4}>
+          {isReplacing ? 'Making a new link…' : url}
+        </AppText>
       </View>
       <ButtonRow>
         <Button
@@ -34,7 +41,13 @@ export function ShareLinkCard({ link: { isReplacing, copyLink, shareLink } }: { 
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
   text: { flex: 1 },
-});
+  url: {
+    paddingHorizontal: SPACING.gap,
+    paddingVertical: 9,
+    borderRadius: RADII.tile,
+    backgroundColor: colors.inputBackground,
+  },
+}));

@@ -5,6 +5,7 @@ import { useServices } from '../../contexts/ServicesContext';
 import { useErrorToast } from '../common/useErrorToast';
 
 export interface ShareLink {
+  url: string;
   isReplacing: boolean;
   copyLink: () => void;
   shareLink: () => void;
@@ -24,6 +25,7 @@ export function useShareLink(trip: Trip): ShareLink {
   });
 
   return {
+    url,
     isReplacing: rotation.isPending,
     copyLink: () =>
       void device.system.copyText(url).then(() => showToast({ message: 'Link copied' }), showError),
