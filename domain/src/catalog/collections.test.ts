@@ -1,4 +1,10 @@
-import { isShortWalk, selectPlacesForMonth, sortPlacesByDistance, summarizeRegions } from './collections';
+import {
+  isShortWalk,
+  selectActivities,
+  selectPlacesForMonth,
+  sortPlacesByDistance,
+  summarizeRegions,
+} from './collections';
 
 const PLACES = [
   {
@@ -29,6 +35,20 @@ test('summarizes regions from north to south', () => {
     { region: 'Auckland', placeCount: 1 },
     { region: 'Otago', placeCount: 2, coverPlace: { name: 'Queenstown' } },
   ]);
+});
+
+test('selects activities from the places that have the most matches', () => {
+  const wildlife = { type: 'wildlife' };
+  const places = [
+    { name: 'Auckland', region: 'Auckland', activities: [wildlife] },
+    { name: 'Nelson', region: 'Nelson', activities: [{ type: 'walk' }] },
+    { name: 'Queenstown', region: 'Otago', activities: [wildlife] },
+    { name: 'Otago Peninsula', region: 'Otago', activities: [wildlife, wildlife] },
+  ];
+
+  const selection = selectActivities(places, ({ type }) => type === 'wildlife');
+
+  expect(selection.map(({ place }) => place.name)).toEqual(['Otago Peninsula', 'Auckland']);
 });
 
 test('sorts places nearest first', () => {

@@ -51,12 +51,18 @@ export function isShortWalk({ type, durationMinutes, difficulty }: Activity): bo
   return type === 'walk' && isEasy && durationMinutes <= MAX_SHORT_WALK_MINUTES;
 }
 
-/** Returns one activity that satisfies `predicate` for each region that has one. */
+/**
+ * Returns one activity that satisfies `predicate` for each region that has one. Places with more such activities
+ * are preferred within a region, and come first.
+ */
 export function selectActivities(
   places: Place[],
   predicate: (activity: Activity) => boolean,
 ): PlaceActivity[] {
-  return selectOnePerRegion(places.filter((place) => place.activities.some(predicate))).flatMap((place) => {
+  const countMatches = (place: Place) => place.activities.filter(predicate).length;
+  const comparePlaces = (first: Place, second: Place) => countMatches(second) - countMatches(first);
+  const selectedPlaces = selectOnePerRegion([...places].sort(comparePlaces)).sort(comparePlaces);
+  return selectedPlaces.flatMap((place) => {
     const activity = place.activities.find(predicate);
     return activity ? [{ place, activity }] : [];
   });
