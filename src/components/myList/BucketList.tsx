@@ -1,8 +1,11 @@
 import type { ListItem } from '@fantail/domain';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
+import DraggableFlatList, {
+  type DragEndParams,
+  type RenderItemParams,
+} from 'react-native-draggable-flatlist';
 import { SPACING } from '../../constants/theme';
 import { useHaptics } from '../../hooks/common/useHaptics';
 import { useTodoOrder } from '../../hooks/list/useTodoOrder';
@@ -11,15 +14,13 @@ import { SectionHeader } from '../common/SectionHeader';
 import { ListItemRow } from './ListItemRow';
 import { ListProgress } from './ListProgress';
 
-const DONE_HEADER_KEY = 'doneHeader';
+const DONE_HEADER_PREFIX = 'doneHeader:';
+/** The drag gesture cancels a scroll if it activates first. A scroll starts at 8 points on Android and 10 on iOS. */
+const DRAG_ACTIVATION_DISTANCE = 20;
 
 interface BucketListProps {
   todoItems: ListItem[];
   doneItems: ListItem[];
-}
-
-function getRowKey(rowKey: string): string {
-  return rowKey;
 }
 
 /** To Do and Done share one virtualized list. Only To Do rows can be dragged. */
@@ -27,10 +28,18 @@ export function BucketList({ todoItems, doneItems }: BucketListProps) {
   const navigation = useNavigation();
   const playHaptic = useHaptics();
   const { todoIds, reorderItems, moveItem } = useTodoOrder(todoItems);
+  // After a drop, each row keeps its translation until its layout changes. A drop among the Done rows changes
+  // the layout of none of them, so this count is part of every key and remounts the rows.
+  const [invalidDropCount, setInvalidDropCount] = useState(0);
+
+  function handleDragEnd({ data, to: dropIndex }: DragEndParams<string>): void {
+    if (dropIndex >= todoIds.length) setInvalidDropCount((count) => count + 1);
+    reorderItems(data.filter((rowKey) => todoIds.includes(rowKey)));
+  }
 
   const renderRow = useCallback(
     ({ item: rowKey, drag, isActive }: RenderItemParams<string>) =>
-      rowKey === DONE_HEADER_KEY ? (
+      rowKey.startsWith(DONE_HEADER_PREFIX) ? (
         <SectionHeader
           title="Done"
           iconName="checkmark-done"
@@ -46,12 +55,12 @@ export function BucketList({ todoItems, doneItems }: BucketListProps) {
   return (
     <DraggableFlatList
       testID="bucketList"
-      data={[...todoIds, DONE_HEADER_KEY, ...doneItems.map((item) => item.id)]}
-      keyExtractor={getRowKey}
+      data={[...todoIds, DONE_HEADER_PREFIX + invalidDropCount, ...doneItems.map((item) => item.id)]}
+      keyExtractor={(rowKey) => `${invalidDropCount}:${rowKey}`}
       renderItem={renderRow}
       onDragBegin={() => playHaptic('selection')}
-      onDragEnd={({ data }) => reorderItems(data.filter((rowKey) => todoIds.includes(rowKey)))}
-      activationDistance={5}
+      onDragEnd={handleDragEnd}
+      activationDistance={DRAG_ACTIVATION_DISTANCE}
       windowSize={5}
       containerStyle={styles.list}
       contentContainerStyle={styles.content}
