@@ -34,6 +34,18 @@ function reportRegion(region) {
   fireEvent(getNativeMap(), 'regionChangeComplete', { nativeEvent: { region } });
 }
 
+test('replaces the existing markers when a marker is added, on Android only', () => {
+  const camera = { lat: -36.97, lng: 174.47, zoom: 14 };
+  const props = { provider: 'google', size: { width: 512, height: 512 }, initialCamera: camera };
+  render(<NativeTileMap {...props} pins={[PIHA]} carLocation={KAREKARE} />);
+  fireEvent(getNativeMap(), 'mapReady');
+  const carMarker = screen.getByLabelText('Your car');
+
+  screen.rerender(<NativeTileMap {...props} pins={[PIHA, KAREKARE]} carLocation={KAREKARE} />);
+
+  expect(screen.getByLabelText('Your car') !== carMarker).toBe(Platform.OS === 'android');
+});
+
 describe.each(PROVIDERS)('with the %s provider', (provider) => {
   function renderMap(props, theme = LIGHT_THEME) {
     render(

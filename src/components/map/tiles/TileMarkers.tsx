@@ -1,4 +1,6 @@
 import { getClusterImageName, getDiscImageName, getGlyphImageName, getPinImageName } from '@fantail/domain';
+import { Fragment } from 'react';
+import { Platform } from 'react-native';
 import { PIN_IMAGES } from '../../../assets/pins';
 import { DIMMED_PIN_OPACITY } from '../../../constants/mapTheme';
 import { usePinClusters } from '../../../hooks/map/usePinClusters';
@@ -32,8 +34,15 @@ export function TileMarkers({
   onCarPress,
 }: TileMarkersProps) {
   const { singlePins, clusters, selectedPin } = usePinClusters(pins, selectedPinId, zoom);
+  const markerSetKey = JSON.stringify([
+    [selectedPin, ...singlePins].map((pin) => pin && [pin.id, getPinImageNames(pin)]),
+    clusters.map((cluster) => [cluster.id, cluster.pins.length]),
+    Boolean(carLocation),
+  ]);
   return (
-    <>
+    // On Android, react-native-maps 1.27 overwrites the marker at the index of an inserted one, and can then no
+    // longer remove it. Replacing all markers together makes every insertion an append.
+    <Fragment key={Platform.OS === 'android' ? markerSetKey : undefined}>
       {singlePins.map((pin) => (
         <ImageMarker
           key={pin.id}
@@ -73,6 +82,6 @@ export function TileMarkers({
           zIndex={Z_INDEXES.selectedPin}
         />
       )}
-    </>
+    </Fragment>
   );
 }
