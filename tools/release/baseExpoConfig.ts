@@ -17,7 +17,13 @@ export const BASE_EXPO_CONFIG = {
   userInterfaceStyle: 'automatic',
   icon: `${BRAND_DIRECTORY}/icon.png`,
   primaryColor: BRAND_COLOR,
-  ios: { config: { usesNonExemptEncryption: false } },
+  ios: {
+    config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // The share sheet's Save Image action runs with the app's permissions.
+      NSPhotoLibraryAddUsageDescription: 'Fantail saves your passport picture to Photos when you ask it to.',
+    },
+  },
   android: {
     adaptiveIcon: {
       foregroundImage: `${BRAND_DIRECTORY}/adaptive-icon.png`,
@@ -69,7 +75,8 @@ export const BASE_EXPO_CONFIG = {
           'Fantail uses your location to show places near you and lead you back to your car. It stays on your phone.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // expo-location links Core Motion, and App Store Connect rejects such a binary without this text.
+        motionUsagePermission: 'Fantail doesn’t read your motion or fitness activity.',
       },
     ],
   ],

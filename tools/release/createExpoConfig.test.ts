@@ -51,3 +51,16 @@ test('claims the trip and sign-in links of the pages host', () => {
     { scheme: 'https', host: 'pages.example.com', pathPrefix: '/sign-in' },
   ]);
 });
+
+test('has the purpose text that App Store Connect requires of a binary that links Core Motion', () => {
+  expect(createExpoConfig(EXAMPLE_ENVIRONMENT).plugins).toContainEqual([
+    'expo-location',
+    expect.objectContaining({ motionUsagePermission: expect.any(String) }),
+  ]);
+});
+
+test('has the purpose text for Save Image in the share sheet', () => {
+  expect(createExpoConfig(EXAMPLE_ENVIRONMENT).ios.infoPlist).toHaveProperty(
+    'NSPhotoLibraryAddUsageDescription',
+  );
+});
