@@ -13,18 +13,23 @@ import { LOOPBACK_HOST } from './environment';
 import { consoleCrashReporter } from './fakes/consoleCrashReporter';
 import { createFakeIdentityProviders } from './fakes/createFakeIdentityProviders';
 import { requestTestLogin, TestLoginPicker } from './fakes/TestLoginPicker';
+import { redirectLoopbackRequests } from './redirectLoopbackRequests';
+
+/** An Android emulator has its own loopback interface, and reaches this machine's at this address. */
+const ANDROID_EMULATOR_HOST = '10.0.2.2';
 
 // The emulators run on the machine that serves the bundle.
-const host = Constants.expoConfig?.hostUri?.split(':')[0] ?? LOOPBACK_HOST;
+const metroHost = Constants.expoConfig?.hostUri?.split(':')[0] ?? LOOPBACK_HOST;
+const host = Platform.OS === 'android' && metroHost === LOOPBACK_HOST ? ANDROID_EMULATOR_HOST : metroHost;
 const { apple, google } = createFakeIdentityProviders(requestTestLogin);
 
 const services = createServices({
   config: {
-    ...createDevAppConfig(host),
+    ...createDevAppConfig(metroHost),
     hasGoogleMapsKey: Constants.expoConfig?.extra?.hasGoogleMapsKey[Platform.OS] === true,
   },
   crashReporter: consoleCrashReporter,
-  device: createDeviceAdapters(),
+  device: redirectLoopbackRequests(createDeviceAdapters(), host),
   firebase: createEmulatorClient({
     host,
     persistence: createAuthPersistence(AsyncStorage, consoleCrashReporter),
