@@ -99,6 +99,16 @@ describe('viewer', () => {
     expect(await screen.findByLabelText('Photo 2 of 7')).toBeOnTheScreen();
   });
 
+  test('decodes the photo at its full size, for zooming', async () => {
+    await renderViewer();
+
+    await waitFor(() =>
+      expect(
+        screen.UNSAFE_queryAllByProps({ recyclingKey: FIRST_PHOTO_URL, allowDownscaling: false }).length,
+      ).toBeGreaterThan(0),
+    );
+  });
+
   test('links to the licence of the photo', async () => {
     await renderViewer();
 

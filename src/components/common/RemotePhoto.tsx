@@ -10,13 +10,22 @@ interface RemotePhotoProps {
   /** Selects the width that is requested from a host that has several. */
   size: PhotoSize;
   contentFit?: ImageContentFit;
+  /** Decodes the whole photo. By default it is decoded at the size of the view. */
+  isZoomable?: boolean;
   onLoad?: (event: ImageLoadEventData) => void;
   /** Also called when the device is offline and the photo is not stored. */
   onError?: () => void;
 }
 
 /** Fills its parent, fades in when loaded, and draws nothing when loading fails. */
-export function RemotePhoto({ url, size, contentFit = 'cover', onLoad, onError }: RemotePhotoProps) {
+export function RemotePhoto({
+  url,
+  size,
+  contentFit = 'cover',
+  isZoomable,
+  onLoad,
+  onError,
+}: RemotePhotoProps) {
   const { source, hasFailed, discardSource } = usePhotoSource(url, size);
   const reportFailure = useEffectEvent(() => onError?.());
 
@@ -31,6 +40,7 @@ export function RemotePhoto({ url, size, contentFit = 'cover', onLoad, onError }
       cachePolicy="memory"
       recyclingKey={url}
       contentFit={contentFit}
+      allowDownscaling={!isZoomable}
       transition={DURATIONS_MS.normal}
       onLoad={onLoad}
       onError={discardSource}

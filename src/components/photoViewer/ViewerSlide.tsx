@@ -41,6 +41,7 @@ export function ViewerSlide({ url, onError }: { url: string; onError: () => void
         url={url}
         size="full"
         contentFit="contain"
+        isZoomable
         onLoad={({ source }) => setAspectRatio(source.width / source.height)}
         onError={handleError}
       />
