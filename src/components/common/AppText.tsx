@@ -17,7 +17,14 @@ export function AppText({ variant = 'body', color = 'text', isCentered, style, .
     <Text
       // Both systems scale large type less than body type.
       maxFontSizeMultiplier={textStyle.fontSize >= LARGE_FONT_SIZE ? 1.3 : 2}
-      style={[textStyle, { color: colors[color] }, isCentered && { textAlign: 'center' }, style]}
+      style={[
+        textStyle,
+        { color: colors[color] },
+        isCentered && { textAlign: 'center' },
+        // iOS does not shrink a line height, so one that exceeds the rounded frame reduces the font to 4 points.
+        textProps.adjustsFontSizeToFit && { lineHeight: undefined },
+        style,
+      ]}
       {...textProps}
     />
   );

@@ -34,6 +34,8 @@ export function SegmentedControl<Value extends string>({
                 variant="label"
                 color={isSelected ? 'primaryText' : 'textSecondary'}
                 isCentered
+                numberOfLines={1}
+                adjustsFontSizeToFit
                 maxFontSizeMultiplier={1.4}
               >
                 {label}
@@ -48,7 +50,7 @@ export function SegmentedControl<Value extends string>({
 
 const useStyles = createThemedStyles(({ colors }) => ({
   track: { flexDirection: 'row', borderRadius: RADII.control, backgroundColor: colors.inputBackground },
-  target: { flex: 1, minHeight: SIZES.touchTarget, padding: 3 },
-  segment: { flexGrow: 1, justifyContent: 'center', padding: 4, borderRadius: 12 },
+  target: { flex: 1, flexDirection: 'row', minHeight: SIZES.touchTarget, padding: 3 },
+  segment: { flex: 1, justifyContent: 'center', padding: 4, borderRadius: 12 },
   selectedSegment: { backgroundColor: colors.surface, boxShadow: SHADOWS.card },
 }));
