@@ -33,3 +33,13 @@ test('selects the date on iOS once it is confirmed', () => {
 
   expect(onSelect.mock.calls).toEqual([['2026-12-25']]);
 });
+
+test('passes no new props to the open Android dialog, which would reset its selection', () => {
+  const { nativeProps } = renderPicker('android');
+
+  screen.rerender(
+    <NativeDatePicker isOpen title="When?" date="2027-01-09" onSelect={jest.fn()} onClose={jest.fn()} />,
+  );
+
+  expect(DateTimePicker.mock.lastCall[0]).toEqual(nativeProps);
+});

@@ -19,6 +19,20 @@ export interface DatePickerProps {
   onClose: () => void;
 }
 
+interface AndroidDateDialogProps {
+  value: Date;
+  minimumDate?: Date;
+  maximumDate?: Date;
+  onValueChange: (event: unknown, value: Date) => void;
+  onDismiss: () => void;
+}
+
+/** Keeps its first props, because a new callback resets the open dialog to `value`. */
+function AndroidDateDialog(props: AndroidDateDialogProps) {
+  const [initialProps] = useState(props);
+  return <DateTimePicker {...initialProps} />;
+}
+
 /** Shows the system dialog on Android, and the system calendar in a sheet on iOS. */
 export function NativeDatePicker({
   isOpen,
@@ -49,7 +63,7 @@ export function NativeDatePicker({
 
   if (Platform.OS === 'android') {
     return isOpen ? (
-      <DateTimePicker
+      <AndroidDateDialog
         {...pickerProps}
         onValueChange={(_event, value) => confirmValue(value)}
         onDismiss={closePicker}
