@@ -11,3 +11,6 @@ export const FORM_SCREEN_OPTIONS: NativeStackNavigationOptions = {
   animation: 'slide_from_bottom',
   animationDuration: 250,
 };
+
+/** From iOS 26 a swipe anywhere on a screen goes back, which conflicts with a carousel or a map. */
+export const PANNABLE_SCREEN_OPTIONS: NativeStackNavigationOptions = { fullScreenGestureEnabled: false };

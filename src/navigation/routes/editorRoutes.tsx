@@ -12,7 +12,7 @@ import { EditorPlacesScreen } from '../../screens/editor/EditorPlacesScreen';
 import { EditorPreviewScreen } from '../../screens/editor/EditorPreviewScreen';
 import { EditorReportsScreen } from '../../screens/editor/EditorReportsScreen';
 import { EditorTeamScreen } from '../../screens/editor/EditorTeamScreen';
-import { FORM_SCREEN_OPTIONS, Stack } from '../Stack';
+import { FORM_SCREEN_OPTIONS, PANNABLE_SCREEN_OPTIONS, Stack } from '../Stack';
 
 export type EditorRoutes = {
   EditorOverview: undefined;
@@ -46,7 +46,11 @@ export const editorScreens = (
       getComponent={() => EditorIllustrationScreen}
       options={FORM_SCREEN_OPTIONS}
     />
-    <Stack.Screen name="EditorPreview" getComponent={() => EditorPreviewScreen} />
+    <Stack.Screen
+      name="EditorPreview"
+      getComponent={() => EditorPreviewScreen}
+      options={PANNABLE_SCREEN_OPTIONS}
+    />
     <Stack.Screen name="EditorCategories" getComponent={() => EditorCategoriesScreen} />
     <Stack.Screen
       name="EditorCategory"

@@ -3,7 +3,7 @@ import { ArticleScreen } from '../../screens/ArticleScreen';
 import { PhotoViewerScreen } from '../../screens/PhotoViewerScreen';
 import { PlaceDetailScreen } from '../../screens/PlaceDetailScreen';
 import { SearchScreen } from '../../screens/SearchScreen';
-import { Stack } from '../Stack';
+import { PANNABLE_SCREEN_OPTIONS, Stack } from '../Stack';
 
 export interface ViewerPhoto {
   url: string;
@@ -35,8 +35,7 @@ export const guideScreens = (
       name="PlaceDetail"
       getComponent={() => PlaceDetailScreen}
       getId={({ params }) => params.placeId}
-      // From iOS 26 a swipe anywhere on the screen goes back, which conflicts with the photo carousel.
-      options={{ fullScreenGestureEnabled: false }}
+      options={PANNABLE_SCREEN_OPTIONS}
     />
     <Stack.Screen
       name="PhotoViewer"

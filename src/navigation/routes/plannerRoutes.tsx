@@ -2,7 +2,7 @@ import { PassportScreen } from '../../screens/PassportScreen';
 import { RouteEndpointScreen } from '../../screens/RouteEndpointScreen';
 import { RouteMapScreen } from '../../screens/RouteMapScreen';
 import { RoutePlanScreen } from '../../screens/RoutePlanScreen';
-import { FORM_SCREEN_OPTIONS, Stack } from '../Stack';
+import { FORM_SCREEN_OPTIONS, PANNABLE_SCREEN_OPTIONS, Stack } from '../Stack';
 
 export type PlannerRoutes = {
   RoutePlan: undefined;
@@ -19,7 +19,7 @@ export const plannerScreens = (
       getComponent={() => RouteEndpointScreen}
       options={FORM_SCREEN_OPTIONS}
     />
-    <Stack.Screen name="RouteMap" getComponent={() => RouteMapScreen} />
+    <Stack.Screen name="RouteMap" getComponent={() => RouteMapScreen} options={PANNABLE_SCREEN_OPTIONS} />
     <Stack.Screen name="Passport" getComponent={() => PassportScreen} />
   </>
 );
