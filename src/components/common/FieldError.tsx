@@ -1,8 +1,10 @@
 import { StyleSheet, View } from 'react-native';
+import { useErrorAnnouncement } from '../../hooks/common/useErrorAnnouncement';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
 export function FieldError({ message }: { message: string }) {
+  useErrorAnnouncement(message);
   return (
     <View accessible role="alert" aria-live="polite" style={styles.row}>
       <Icon name="alert-circle" size={16} color="error" />

@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADII, TONES, type Tone } from '../../constants/theme';
 import { useTheme } from '../../contexts/ThemeContext';
+import { useErrorAnnouncement } from '../../hooks/common/useErrorAnnouncement';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -22,6 +23,7 @@ export function Notice({
 }: NoticeProps) {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
+  useErrorAnnouncement(tone === 'error' ? message : undefined);
   return (
     <View aria-live="polite" style={[styles.notice, { backgroundColor: colors[background] }]}>
       <Icon name={iconName} color={foreground} />

@@ -2,6 +2,7 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useCallback, useMemo, useState, type PropsWithChildren } from 'react';
 import { FeedbackContext, type Feedback, type ToastOptions } from '../../contexts/FeedbackContext';
 import { ConfirmationSheet, type ConfirmationSheetProps } from './ConfirmationSheet';
+import { ScreenLayer } from './ScreenLayer';
 import { Toast } from './Toast';
 
 interface ConfirmationRequest {
@@ -33,7 +34,7 @@ export function FeedbackProvider({ children }: PropsWithChildren) {
   return (
     <FeedbackContext value={feedback}>
       <BottomSheetModalProvider>
-        {children}
+        <ScreenLayer>{children}</ScreenLayer>
         {confirmation && <ConfirmationSheet key={confirmation.key} {...confirmation.props} />}
       </BottomSheetModalProvider>
       {toastOptions && <Toast options={toastOptions} onDismiss={dismissToast} />}
