@@ -1,11 +1,9 @@
 import type { PlaceEdit } from '@fantail/domain';
 import { useState } from 'react';
-import { View } from 'react-native';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useEditorAction } from '../../../hooks/editor/useEditorAction';
+import { ActionSheet } from '../../common/ActionSheet';
 import { IconButton } from '../../common/IconButton';
-import { MenuRow } from '../../common/MenuRow';
-import { Sheet } from '../../common/Sheet';
 
 interface PlaceFormMenuProps {
   getEdit: () => PlaceEdit;
@@ -42,11 +40,6 @@ export function PlaceFormMenu({ getEdit, hasChanges, isDraft, onPreview, onRemov
     onSuccess: onRemoved,
   });
 
-  function selectAction(runAction: () => void): void {
-    setIsOpen(false);
-    runAction();
-  }
-
   return (
     <>
       <IconButton
@@ -55,29 +48,27 @@ export function PlaceFormMenu({ getEdit, hasChanges, isDraft, onPreview, onRemov
         isDisabled={deleteAction.isPending}
         onPress={() => setIsOpen(true)}
       />
-      <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)}>
-        <View>
-          <MenuRow title="Preview as a traveller" iconName="eye" onPress={() => selectAction(onPreview)} />
-          {hasChanges && (
-            <MenuRow
-              title="Discard changes"
-              iconName="arrow-undo"
-              tone="error"
-              trailing={null}
-              onPress={() => selectAction(discardAction.runAction)}
-            />
-          )}
-          {isDraft && (
-            <MenuRow
-              title="Delete draft"
-              iconName="trash"
-              tone="error"
-              trailing={null}
-              onPress={() => selectAction(deleteAction.runAction)}
-            />
-          )}
-        </View>
-      </Sheet>
+      <ActionSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        actions={[
+          { title: 'Preview as a traveller', iconName: 'eye', onPress: onPreview },
+          hasChanges && {
+            title: 'Discard changes',
+            iconName: 'arrow-undo',
+            tone: 'error',
+            trailing: null,
+            onPress: discardAction.runAction,
+          },
+          isDraft && {
+            title: 'Delete draft',
+            iconName: 'trash',
+            tone: 'error',
+            trailing: null,
+            onPress: deleteAction.runAction,
+          },
+        ]}
+      />
     </>
   );
 }
