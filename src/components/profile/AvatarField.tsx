@@ -4,11 +4,10 @@ import { RADII } from '../../constants/theme';
 import { createThemedStyles, useTheme } from '../../contexts/ThemeContext';
 import { usePhotoInput } from '../../hooks/photos/usePhotoInput';
 import { Avatar } from '../common/Avatar';
-import { Button } from '../common/Button';
-import { ButtonRow } from '../common/ButtonRow';
 import { Card } from '../common/Card';
 import { FieldError } from '../common/FieldError';
 import { IconButton } from '../common/IconButton';
+import { PhotoSourceButtons } from '../photos/PhotoSourceButtons';
 
 interface AvatarFieldProps {
   profile: Profile;
@@ -20,7 +19,7 @@ export function AvatarField({ profile, onChange }: AvatarFieldProps) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { id, displayName, avatarUrl, pendingAvatarPath } = profile;
-  const { openCamera, openGallery, isProcessing, errorMessages } = usePhotoInput({
+  const photoInput = usePhotoInput({
     directory: `users/${id}/avatar`,
     maxCount: 1,
     onAdd: ([path]) => onChange(path ?? null),
@@ -30,7 +29,7 @@ export function AvatarField({ profile, onChange }: AvatarFieldProps) {
     <Card>
       <View style={styles.avatar}>
         <Avatar name={displayName} url={avatarUrl} localPath={pendingAvatarPath} size={120} />
-        {isProcessing && (
+        {photoInput.isProcessing && (
           <ActivityIndicator aria-label="Adding photo" color={colors.onAccent} style={styles.progress} />
         )}
         {(avatarUrl !== null || pendingAvatarPath !== null) && (
@@ -44,23 +43,8 @@ export function AvatarField({ profile, onChange }: AvatarFieldProps) {
           />
         )}
       </View>
-      <ButtonRow>
-        <Button
-          label="Camera"
-          iconName="camera"
-          variant="tinted"
-          isDisabled={isProcessing}
-          onPress={openCamera}
-        />
-        <Button
-          label="Gallery"
-          iconName="images"
-          variant="tinted"
-          isDisabled={isProcessing}
-          onPress={openGallery}
-        />
-      </ButtonRow>
-      {errorMessages.map((message) => (
+      <PhotoSourceButtons photoInput={photoInput} />
+      {photoInput.errorMessages.map((message) => (
         <FieldError key={message} message={message} />
       ))}
     </Card>

@@ -3,11 +3,11 @@ import { useFieldArray, type Control, type UseFieldArrayReturn } from 'react-hoo
 import { useServices } from '../../contexts/ServicesContext';
 import { createPendingPhoto } from '../../services/media/uploadPhotos';
 import { useUid } from '../common/useSession';
-import { usePhotoInput } from '../photos/usePhotoInput';
+import { type PhotoInput, usePhotoInput } from '../photos/usePhotoInput';
 
 export interface PlacePhotos {
   fieldArray: UseFieldArrayReturn<PlaceFormValues, 'photos'>;
-  photoInput: ReturnType<typeof usePhotoInput>;
+  photoInput: PhotoInput;
 }
 
 export function usePlacePhotos(control: Control<PlaceFormValues>, placeId: string): PlacePhotos {

@@ -22,7 +22,7 @@ interface PhotoInputOptions {
   onAdd: (paths: string[]) => void;
 }
 
-interface PhotoInput {
+export interface PhotoInput {
   openCamera: () => void;
   openGallery: () => void;
   isProcessing: boolean;

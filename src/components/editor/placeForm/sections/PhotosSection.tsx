@@ -3,13 +3,12 @@ import { useFormContext } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { RADII } from '../../../../constants/theme';
 import type { PlacePhotos } from '../../../../hooks/editor/usePlacePhotos';
-import { Button } from '../../../common/Button';
-import { ButtonRow } from '../../../common/ButtonRow';
 import { FieldError } from '../../../common/FieldError';
 import { FormTextField } from '../../../common/FormTextField';
 import { IconTile } from '../../../common/IconTile';
 import { RemotePhoto } from '../../../common/RemotePhoto';
 import { LocalPhoto } from '../../../photos/LocalPhoto';
+import { PhotoSourceButtons } from '../../../photos/PhotoSourceButtons';
 import { IllustrationField } from '../fields/IllustrationField';
 import { LinkField } from '../fields/LinkField';
 import { ItemCard } from '../ItemCard';
@@ -17,32 +16,13 @@ import { ItemList } from '../ItemList';
 
 export function PhotosSection({ placeId, fieldArray, photoInput }: PlacePhotos & { placeId: string }) {
   const { control } = useFormContext<PlaceFormValues>();
-  const { openCamera, openGallery, isProcessing, errorMessages } = photoInput;
-  const addControls = (
-    <ButtonRow>
-      <Button
-        label="Camera"
-        variant="tinted"
-        iconName="camera"
-        isDisabled={isProcessing}
-        onPress={openCamera}
-      />
-      <Button
-        label="Gallery"
-        variant="tinted"
-        iconName="images"
-        isLoading={isProcessing}
-        onPress={openGallery}
-      />
-    </ButtonRow>
-  );
 
   return (
     <>
       <ItemList
         listName="photos"
         hint="The first one leads on cards. Each needs a credit."
-        addControls={addControls}
+        addControls={<PhotoSourceButtons photoInput={photoInput} />}
       >
         {fieldArray.fields.map(({ id, url, upload }, index) => (
           <ItemCard
@@ -79,7 +59,7 @@ export function PhotosSection({ placeId, fieldArray, photoInput }: PlacePhotos &
           </ItemCard>
         ))}
       </ItemList>
-      {errorMessages.map((message) => (
+      {photoInput.errorMessages.map((message) => (
         <FieldError key={message} message={message} />
       ))}
       <IllustrationField placeId={placeId} />
