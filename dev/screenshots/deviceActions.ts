@@ -1,13 +1,9 @@
-import path from 'node:path';
 import { BUNDLED_CONTENT } from '../../content';
 import { getSizedPhotoUrl } from '../../src/services/photoCache/photoUrls';
 import { GALLERY_REQUEST_QUERY } from '../../src/services/photos/galleryRequest';
 import type { FakeLocationState } from '../fakes/createFakeLocationProvider';
+import { getIllustrationPath } from '../seed/storeSamplePhoto';
 import type { PreviewDriver } from './createPreviewDriver';
-
-export function getIllustrationPath(slug: string): string {
-  return path.join(__dirname, '../../src/assets/illustrations', `${slug}.webp`);
-}
 
 /** Presses the control that opens the gallery, and selects the illustrations of the places with `slugs`. */
 export async function pickGalleryPhotos(

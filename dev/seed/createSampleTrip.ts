@@ -1,20 +1,6 @@
 import { addCalendarDays, getNewZealandDate, getNewZealandInstant } from '@fantail/domain';
-import { randomUUID } from 'node:crypto';
-import sharp from 'sharp';
-import { DEV_PORTS, LOOPBACK_HOST } from '../environment';
-import { createDevMediaBucket } from '../media/createDevMediaBucket';
 import type { SeedEvent, SeedTrip } from './seedTrip';
-
-async function storeSamplePhoto(illustrationId: string): Promise<string> {
-  const key = `${randomUUID()}.jpg`;
-  const bytes = await sharp(`src/assets/illustrations/${illustrationId}.webp`)
-    .resize(900, 620)
-    .jpeg()
-    .toBuffer();
-  const mediaBucket = createDevMediaBucket(`http://${LOOPBACK_HOST}:${DEV_PORTS.media}`);
-  await mediaBucket.putObject(key, new Uint8Array(bytes), 'image/jpeg');
-  return key;
-}
+import { storeSamplePhoto } from './storeSamplePhoto';
 
 /** Returns a week in the South Island that ended yesterday. Its photo is stored on the media server. */
 export async function createSampleTrip(): Promise<SeedTrip & { events: SeedEvent[] }> {

@@ -1,12 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
 import type { Post, ReportReason } from '@fantail/domain';
-import { DEV_PORTS, LOOPBACK_HOST } from '../../environment';
-import { createDevMediaBucket } from '../../media/createDevMediaBucket';
 import { getPlace } from '../../seed/getPlace';
 import { seedPost } from '../../seed/seedPost';
+import { storeSamplePhoto } from '../../seed/storeSamplePhoto';
 import type { PreviewDriver } from '../createPreviewDriver';
-import { getIllustrationPath, pickGalleryPhotos, serveCatalogPhotos } from '../deviceActions';
+import { pickGalleryPhotos, serveCatalogPhotos } from '../deviceActions';
 import type { ScenariosByName } from '../Scenario';
 
 const RANGER = { id: 'sample-tama', displayName: 'Tama Whitiora-Fitzgerald of Ōtautahi', avatarUrl: null };
@@ -49,17 +47,6 @@ async function createReportedPost(
   );
   await driver.admin.firestore.doc(`posts/${post.id}`).delete();
   return { post, reasons };
-}
-
-async function storePhoto(slug: string): Promise<string> {
-  const key = `${randomUUID()}.jpg`;
-  const bytes = new Uint8Array(await readFile(getIllustrationPath(slug)));
-  await createDevMediaBucket(`http://${LOOPBACK_HOST}:${DEV_PORTS.media}`).putObject(
-    key,
-    bytes,
-    'image/webp',
-  );
-  return key;
 }
 
 export const SCENARIOS: ScenariosByName = {
@@ -137,7 +124,7 @@ export const SCENARIOS: ScenariosByName = {
   },
 
   async reports(driver) {
-    const photoKeys = await Promise.all(['cathedral-cove', 'piha'].map(storePhoto));
+    const photoKeys = await Promise.all(['cathedral-cove', 'piha'].map(storeSamplePhoto));
     const reportedPosts = await Promise.all([
       createReportedPost(driver, 'Ben', ['unsafe', 'unsafe', 'other'], {
         hiddenBy: 'reports',
