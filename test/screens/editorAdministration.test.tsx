@@ -5,7 +5,7 @@ import { seedPost } from '../../dev/seed/seedPost';
 import { setUserRole } from '../../functions/src/editor/userRoles';
 import { admin, createTestUser, readDocument } from '../support/admin';
 import { createTestContext } from '../support/createTestContext';
-import { createEntryName, readEntry, renderEditorMode } from '../support/editorActions';
+import { createEntryName, openEditorMode, readEntry, renderEditorMode } from '../support/editorActions';
 import { EDITOR_UID } from '../support/editorFixtures';
 import { renderApp } from '../support/renderApp';
 import { fillField, openTab, pressControl } from '../support/userActions';
@@ -53,13 +53,20 @@ describe('reported posts', () => {
     });
   });
 
-  test('suspends and reinstates an author', async () => {
+  test('suspends an author', async () => {
     const { author } = await renderReportedPost();
 
     await pressControl(`Suspend ${author.displayName}`);
     await pressControl('Suspend author');
     await screen.findByText(`${author.displayName} is suspended`);
     expect((await readDocument(`users/${author.uid}`)).isSuspended).toBe(true);
+  });
+
+  test('reinstates a suspended author from the Authors tab', async () => {
+    const { author } = await renderReportedPost();
+    await pressControl(`Suspend ${author.displayName}`);
+    await pressControl('Suspend author');
+    await screen.findByText(`${author.displayName} is suspended`);
 
     await pressControl('Authors', 'tab');
     await pressControl(`Reinstate ${author.displayName}`);
@@ -158,7 +165,7 @@ describe('roles', () => {
     expect((await readDocument(`users/${uid}`)).role).toBe('traveller');
   });
 
-  test('applies a grant and a revocation without another sign-in', async () => {
+  test('applies a grant without another sign-in', async () => {
     const user = await createNamedUser();
     await renderApp({ user });
     await openTab('Profile');
@@ -168,8 +175,16 @@ describe('roles', () => {
     await setUserRole(createTestContext(), { email: user.email, role: 'editor' }, EDITOR_UID);
     await pressControl('Editor mode');
     expect(await screen.findByLabelText(/^Draft places: \d/)).toBeOnTheScreen();
+  });
+
+  test('applies a revocation without another sign-in', async () => {
+    const user = await createTestUser({ role: 'editor' });
+    await renderApp({ user });
+    await openEditorMode();
+    await screen.findByLabelText(/^Draft places: \d/);
 
     await setUserRole(createTestContext(), { email: user.email, role: 'traveller' }, EDITOR_UID);
+
     expect(await screen.findByText('For editors only')).toBeOnTheScreen();
   });
 });
