@@ -30,7 +30,7 @@ async function copyLink(phone: TestPhone) {
 }
 
 /** Requests the link as a follower once the phone has sent everything. */
-async function fetchPage(phone: TestPhone, url: string) {
+async function fetchSyncedPage(phone: TestPhone, url: string) {
   await phone.waitUntilSynced();
   return (await fetch(url)).text();
 }
@@ -57,7 +57,7 @@ describe('starting', () => {
     await pressControl('Piha', 'checkbox');
 
     expect(await screen.findByText('Checked off Piha and shared on Roadie')).toBeOnTheScreen();
-    expect(await fetchPage(phone, url)).toMatch(/data-kind="check_off".*<h3>Piha<\/h3>/s);
+    expect(await fetchSyncedPage(phone, url)).toMatch(/data-kind="check_off".*<h3>Piha<\/h3>/s);
   });
 
   test('says that it needs a connection', async () => {
@@ -116,7 +116,7 @@ describe('sharing', () => {
 
     phone.setNetworkMode('online');
 
-    expect(await fetchPage(phone, url)).toMatch(/\.jpg".*Black sand, hot feet.*Piha, Auckland/s);
+    expect(await fetchSyncedPage(phone, url)).toMatch(/\.jpg".*Black sand, hot feet.*Piha, Auckland/s);
   });
 
   test.each([
@@ -140,7 +140,7 @@ describe('sharing', () => {
     await pressControl('Delete');
 
     await waitFor(() => expect(screen.queryByText('Posted too soon')).not.toBeOnTheScreen());
-    expect(await fetchPage(phone, url)).toContain('Nothing to report just yet');
+    expect(await fetchSyncedPage(phone, url)).toContain('Nothing to report just yet');
   });
 
   test('says that followers cannot see the no-signal date until it is sent', async () => {
@@ -153,7 +153,7 @@ describe('sharing', () => {
     phone.setNetworkMode('online');
 
     expect(await screen.findByText('Your followers can see this')).toBeOnTheScreen();
-    expect(await fetchPage(phone, url)).toContain('No signal until Thursday 1 Jan');
+    expect(await fetchSyncedPage(phone, url)).toContain('No signal until Thursday 1 Jan');
   });
 
   test('renames the trip', async () => {
@@ -165,7 +165,7 @@ describe('sharing', () => {
     await pressControl('Save');
     await screen.findByText('Winter up north');
 
-    expect(await fetchPage(phone, url)).toContain('<h1>Winter up north</h1>');
+    expect(await fetchSyncedPage(phone, url)).toContain('<h1>Winter up north</h1>');
   });
 
   test('replaces the link', async () => {
@@ -176,8 +176,8 @@ describe('sharing', () => {
     await pressControl('Make a new link');
     await screen.findByText(/Your new link is ready/);
 
-    expect(await fetchPage(phone, url)).toContain('This trip is no longer shared');
-    expect(await fetchPage(phone, await copyLink(phone))).toContain('Summer in the south');
+    expect(await fetchSyncedPage(phone, url)).toContain('This trip is no longer shared');
+    expect(await fetchSyncedPage(phone, await copyLink(phone))).toContain('Summer in the south');
   });
 
   test('shows the stored feed after an offline restart', async () => {
@@ -198,7 +198,7 @@ describe('stopping', () => {
 
     await stopTrip();
 
-    expect(await fetchPage(phone, url)).toContain('This trip is no longer shared');
+    expect(await fetchSyncedPage(phone, url)).toContain('This trip is no longer shared');
   });
 
   test('says that the link stays live while offline', async () => {
