@@ -1,6 +1,9 @@
+import { createUpdateEvent } from '@fantail/domain';
 import { FieldValue, Query } from 'firebase-admin/firestore';
+import { randomUUID } from 'node:crypto';
 import { BUNDLED_CONTENT } from '../../content';
 import { getPlace } from '../../dev/seed/getPlace';
+import { seedTrip } from '../../dev/seed/seedTrip';
 import { deleteTrip } from '../../functions/src/trips/deleteTrip';
 import { readSharedTrip } from '../../functions/src/trips/readSharedTrip';
 import { rotateShareToken } from '../../functions/src/trips/rotateShareToken';
@@ -59,6 +62,18 @@ describe('content', () => {
     const { url } = await server.createSharedTrip({ startedAt: MONDAY, events });
 
     expect(await fetchText(url)).toMatch(/Wednesday 7 Jan.*Back in town.*Monday 5 Jan.*At the hut/s);
+  });
+
+  test('dates the last contact by an event that follows one from a clock that was ahead', async () => {
+    const events = [{ text: 'Wrong clock', occurredAt: '2099-01-01T00:00:00.000Z' }];
+    const { id: tripId, shareToken: token } = await seedTrip(server.context, TRAVELLER.uid, { events });
+    const fields = { id: randomUUID(), tripId, text: 'Correct clock', placeId: null, photoKey: null };
+    const event = createUpdateEvent(fields, new Date());
+    await server.context.firestore.doc(`trips/${tripId}/events/${event.id}`).set(event);
+
+    const sharedTrip = await readSharedTrip(server.context, { token, cursor: null });
+
+    expect(sharedTrip?.lastHeardAt).toBe(event.createdAt);
   });
 
   test('dates the last contact by the arrival of an event', async () => {

@@ -1,5 +1,5 @@
 import { tripEventSchema, type TripEvent } from '@fantail/domain';
-import type { Firestore } from 'firebase-admin/firestore';
+import type { Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { getVisibleEventsQuery } from './tripReferences';
 
 const MAX_PAGE_EVENT_COUNT = 20;
@@ -16,6 +16,8 @@ interface Cursor {
 interface EventPage {
   events: TripEvent[];
   nextCursor: string | null;
+  /** Every document that was read for the page. */
+  snapshots: QueryDocumentSnapshot[];
 }
 
 function parseCursor(text: string | null): Cursor | null {
@@ -49,5 +51,9 @@ export async function readEventPage(
   const candidates = snapshot.docs.map((document) => tripEventSchema.validateSync(document.data()));
   const events = selectPageEvents(candidates);
   const nextEvent = candidates[events.length];
-  return { events, nextCursor: nextEvent ? formatNextCursor(cursor, events, nextEvent) : null };
+  return {
+    events,
+    nextCursor: nextEvent ? formatNextCursor(cursor, events, nextEvent) : null,
+    snapshots: snapshot.docs,
+  };
 }

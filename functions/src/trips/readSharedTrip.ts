@@ -7,7 +7,7 @@ import {
   type TripEvent,
   type VisitedPlace,
 } from '@fantail/domain';
-import type { Firestore } from 'firebase-admin/firestore';
+import type { Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import type { FunctionContext } from '../common/FunctionContext';
 import { readEventPage } from './readEventPage';
 import { readPublishedPlaces } from './readPublishedPlaces';
@@ -20,14 +20,15 @@ async function findActiveTrip(firestore: Firestore, shareToken: string): Promise
   return snapshot?.get('active') ? tripSchema.validateSync(snapshot.data()) : null;
 }
 
-/** An event's `createdAt` comes from the device's clock, so it is limited to the time of its commit. */
-async function readLastHeardAt(firestore: Firestore, trip: Trip): Promise<string> {
-  const query = getVisibleEventsQuery(firestore, trip.id).orderBy('createdAt', 'desc').limit(1);
-  const [lastEvent] = (await query.get()).docs;
-  const sentTimeMs = lastEvent
-    ? Math.min(Date.parse(lastEvent.get('createdAt')), lastEvent.updateTime.toMillis())
-    : 0;
-  return new Date(Math.max(sentTimeMs, Date.parse(trip.updatedAt))).toISOString();
+/**
+ * An event's `createdAt` comes from the device's clock, so it is limited to the time of its commit. An event from
+ * a clock that was ahead keeps the highest `createdAt`, so `eventSnapshots` must include more than that one.
+ */
+function getLastHeardAt(trip: Trip, eventSnapshots: QueryDocumentSnapshot[]): string {
+  const sentTimesMs = eventSnapshots.map((snapshot) =>
+    Math.min(Date.parse(snapshot.get('createdAt')), snapshot.updateTime.toMillis()),
+  );
+  return new Date(Math.max(Date.parse(trip.updatedAt), ...sentTimesMs)).toISOString();
 }
 
 /** A check-off at an unpublished place is left out. An update there is shared without its place. */
@@ -54,17 +55,17 @@ export async function readSharedTrip(
   const trip = shareToken === null ? null : await findActiveTrip(firestore, shareToken);
   if (!trip) return null;
 
-  const [traveller, { events, nextCursor }, lastHeardAt] = await Promise.all([
+  const [traveller, { events, nextCursor, snapshots }, lastSentEvent] = await Promise.all([
     firestore.doc(`users/${trip.userId}`).get(),
     readEventPage(firestore, trip.id, cursor),
-    readLastHeardAt(firestore, trip),
+    getVisibleEventsQuery(firestore, trip.id).orderBy('createdAt', 'desc').limit(1).get(),
   ]);
   const visitedPlaces = await readPublishedPlaces(firestore, trip.id, events);
   return {
     title: trip.title,
     travellerName: traveller.get('displayName') ?? 'Traveller',
     startedAt: trip.startedAt,
-    lastHeardAt,
+    lastHeardAt: getLastHeardAt(trip, [...lastSentEvent.docs, ...snapshots]),
     noSignalUntilDate: trip.noSignalUntilDate,
     visitedPlaces,
     events: createSharedEvents(context, events, visitedPlaces),
