@@ -1,10 +1,9 @@
 export type { Computation } from './Computation';
 export * from './createPlanStops';
-export { createRoadGraph, type RoadGraph } from './createRoadGraph';
+export { createRoadGraph } from './createRoadGraph';
 export { estimateRoute } from './estimateRoute';
 export { findRoadAccess } from './findRoadAccess';
 export * from './getHighwayLines';
-export { optimizeStopOrder } from './optimizeStopOrder';
 export * from './planQueries';
 export * from './planRoute';
 export * from './RoutePlan';

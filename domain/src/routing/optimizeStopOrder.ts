@@ -78,7 +78,10 @@ function* createInsertionPath(lastStop: number, { getCost }: SearchSpace): Compu
 }
 
 /** Swaps two adjacent sections of `path`, and returns the new path with the stops beside each cut. */
-function perturbPath(path: number[], getRandomIndex: (length: number) => number) {
+function perturbPath(
+  path: number[],
+  getRandomIndex: (length: number) => number,
+): { perturbedPath: number[]; changedStops: number[] } {
   const cutIndexes = new Set<number>();
   while (cutIndexes.size < 3) cutIndexes.add(1 + getRandomIndex(path.length - 1));
   const [first, second, third] = [...cutIndexes].sort((left, right) => left - right);
