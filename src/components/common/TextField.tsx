@@ -109,7 +109,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   inputWithIcon: { paddingLeft: 44 },
   icon: { position: 'absolute', left: 14, pointerEvents: 'none' },
   multilineInput: { minHeight: 132, maxHeight: 240, paddingTop: SPACING.gap, textAlignVertical: 'top' },
-  focusedInput: { borderColor: colors.primary, backgroundColor: colors.surface },
+  // The primary colour is too close to the error colour to mark focus.
+  focusedInput: { borderColor: colors.text, backgroundColor: colors.surface },
   invalidInput: { borderColor: colors.error, backgroundColor: colors.surface },
   footer: { flexDirection: 'row', gap: SPACING.gap },
   message: { flex: 1 },

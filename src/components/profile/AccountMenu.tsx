@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 import { useAccountEmail } from '../../hooks/accounts/useAccountEmail';
 import { useSignOut } from '../../hooks/auth/useSignOut';
 import { useUnsentChanges } from '../../hooks/common/useUnsentChanges';
@@ -14,7 +15,7 @@ export function AccountMenu() {
   const exportData = useExportData();
   const signOut = useSignOut();
   return (
-    <>
+    <View>
       <SectionHeader title="Account" iconName="key" />
       <RowGroup>
         <MenuRow
@@ -47,6 +48,6 @@ export function AccountMenu() {
           onPress={() => navigation.navigate('DeleteAccount')}
         />
       </RowGroup>
-    </>
+    </View>
   );
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 import { useProfile } from '../../hooks/accounts/useProfile';
 import { MenuRow } from '../common/MenuRow';
 import { RowGroup } from '../common/RowGroup';
@@ -8,7 +9,7 @@ export function CommunityMenu() {
   const navigation = useNavigation();
   const isEditor = useProfile()?.role === 'editor';
   return (
-    <>
+    <View>
       <SectionHeader title="Community" iconName="people" />
       <RowGroup>
         {isEditor && (
@@ -33,6 +34,6 @@ export function CommunityMenu() {
           onPress={() => navigation.navigate('BlockedUsers')}
         />
       </RowGroup>
-    </>
+    </View>
   );
 }

@@ -23,7 +23,7 @@ export function SettingsMenu() {
   const showError = useErrorToast();
   const themePreference = useStoredValue(THEME_PREFERENCE_QUERY);
   return (
-    <>
+    <View>
       <SectionHeader title="Settings" iconName="settings" />
       <RowGroup>
         <View style={styles.theme}>
@@ -41,7 +41,7 @@ export function SettingsMenu() {
           onPress={() => navigation.navigate('About')}
         />
       </RowGroup>
-    </>
+    </View>
   );
 }
 

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 import { useUid } from '../../hooks/common/useSession';
 import { MenuRow } from '../common/MenuRow';
 import { RowGroup } from '../common/RowGroup';
@@ -8,7 +9,7 @@ export function TravelMenu() {
   const navigation = useNavigation();
   const isSignedIn = useUid() !== null;
   return (
-    <>
+    <View>
       <SectionHeader title="On the road" iconName="compass" />
       <RowGroup>
         {isSignedIn && (
@@ -35,6 +36,6 @@ export function TravelMenu() {
           onPress={() => navigation.navigate('Downloads')}
         />
       </RowGroup>
-    </>
+    </View>
   );
 }

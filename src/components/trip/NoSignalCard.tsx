@@ -14,7 +14,7 @@ function describeNoSignalDate(date: string | null, today: string, isUnsent: bool
       ? 'Followers still see your last date until this is sent'
       : 'Tell followers before you go quiet';
   if (isUnsent) return 'Followers can’t see this yet. It’s waiting to be sent.';
-  return date < today ? 'That date has passed' : 'Your followers can see this';
+  return date < today ? 'That date has passed. Let followers know you’re OK.' : 'Your followers can see this';
 }
 
 export function NoSignalCard({ trip: { id: tripId, noSignalUntilDate: date } }: { trip: Trip }) {
@@ -26,6 +26,7 @@ export function NoSignalCard({ trip: { id: tripId, noSignalUntilDate: date } }: 
     ({ write }) => write.tripId === tripId && write.noSignalUntilDate !== undefined,
   );
   const today = getNewZealandDate(useCurrentTime());
+  const isOverdue = date !== null && date < today;
 
   function saveDate(noSignalUntilDate: string | null): void {
     trips.editTrip({ tripId, noSignalUntilDate }).catch(showError);
@@ -38,7 +39,7 @@ export function NoSignalCard({ trip: { id: tripId, noSignalUntilDate: date } }: 
           title={date === null ? 'No signal until…' : `No signal until ${formatTripDate(date)}`}
           subtitle={describeNoSignalDate(date, today, isUnsent)}
           iconName={isUnsent ? 'time' : 'cloud-offline'}
-          tone={isUnsent ? 'warning' : 'info'}
+          tone={isUnsent || isOverdue ? 'warning' : 'info'}
           onPress={() => setIsPickerOpen(true)}
         />
         {date !== null && (

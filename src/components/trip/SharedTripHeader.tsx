@@ -37,7 +37,7 @@ export function SharedTripHeader({ trip }: { trip: SharedTrip }) {
     <View style={styles.header}>
       <TripHero title={trip.title} subtitle={subtitle} place={latestPlace} />
       <Card style={styles.status}>
-        <IconTile iconName="chatbubbles" tone="success" />
+        <IconTile iconName="chatbubbles" tone={notice?.isOverdue ? 'warning' : 'success'} />
         <View style={styles.statusText}>
           <AppText variant="item">{`Last heard from ${formatLastHeard(lastHeardAt, now).toLowerCase()}`}</AppText>
           <AppText variant="secondary" color="textSecondary">

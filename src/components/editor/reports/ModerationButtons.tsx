@@ -5,11 +5,12 @@ import { useEditorAction } from '../../../hooks/editor/useEditorAction';
 import { Button } from '../../common/Button';
 import { ButtonRow } from '../../common/ButtonRow';
 import { OptionSheet } from '../../common/OptionSheet';
-import { REPORT_REASON_LABELS } from '../../posts/postAppearance';
+import { REPORT_REASON_ICON_NAMES, REPORT_REASON_LABELS } from '../../posts/postAppearance';
 
 const REASON_OPTIONS = REPORT_REASONS.map((reason) => ({
   value: reason,
   label: REPORT_REASON_LABELS[reason],
+  iconName: REPORT_REASON_ICON_NAMES[reason],
 }));
 
 export function ModerationButtons({ reportedPost }: { reportedPost: ReportedPost }) {

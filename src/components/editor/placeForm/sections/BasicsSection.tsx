@@ -23,7 +23,7 @@ export function BasicsSection() {
       <SelectField name="categoryId" label={PLACE_FIELDS.categoryId.label} options={categoryOptions} />
       <PlaceTextField
         name="summary"
-        hint="One line for cards."
+        hint="Shown when the place is shared."
         characterLimit={MAX_PLACE_SUMMARY_LENGTH}
         multiline
         submitBehavior="blurAndSubmit"
