@@ -67,11 +67,15 @@ export function countDaysBetween(startDate: string, endDate: string): number {
   return (Date.parse(endDate) - Date.parse(startDate)) / MS_PER_DAY;
 }
 
+/** Formats YYYY-MM-DD as "9 Jan". */
+export function formatDayAndMonth(date: string): string {
+  const parsedDate = new Date(date);
+  return `${parsedDate.getUTCDate()} ${MONTH_NAMES[parsedDate.getUTCMonth()]?.slice(0, 3)}`;
+}
+
 /** Formats YYYY-MM-DD as "9 Jan 2027". */
 export function formatCalendarDate(date: string): string {
-  const parsedDate = new Date(date);
-  const monthName = MONTH_NAMES[parsedDate.getUTCMonth()]?.slice(0, 3);
-  return `${parsedDate.getUTCDate()} ${monthName} ${parsedDate.getUTCFullYear()}`;
+  return `${formatDayAndMonth(date)} ${new Date(date).getUTCFullYear()}`;
 }
 
 /** Formats YYYY-MM-DD as "Saturday". */

@@ -1,7 +1,7 @@
-import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import {
   countDaysBetween,
-  formatCalendarDate,
+  formatAge,
+  formatDayAndMonth,
   formatNewZealandTime,
   formatWeekday,
   getNewZealandDate,
@@ -35,11 +35,6 @@ export function getShareUrl(pagesBaseUrl: string, shareToken: string): string {
 /** Returns 1 when `date` is the New Zealand date of `startedAt`, or earlier. */
 export function getTripDayNumber(startedAt: string, date: string): number {
   return Math.max(1, countDaysBetween(getNewZealandDate(startedAt), date) + 1);
-}
-
-/** Formats YYYY-MM-DD as "11 Jan". */
-function formatDayAndMonth(date: string): string {
-  return formatCalendarDate(date).replace(/ \d+$/, '');
 }
 
 /** Formats YYYY-MM-DD as "Monday 11 Jan". */
@@ -79,6 +74,6 @@ export function getNoSignalNotice(
 
 /** Formats as "Just now" or "3 hours ago". */
 export function formatLastHeard(lastHeardAt: string, now: Date): string {
-  if (now.getTime() - Date.parse(lastHeardAt) < 60_000) return 'Just now';
-  return formatDistanceStrict(lastHeardAt, now, { addSuffix: true, roundingMethod: 'floor' });
+  const ageText = formatAge(lastHeardAt, now);
+  return ageText.charAt(0).toUpperCase() + ageText.slice(1);
 }

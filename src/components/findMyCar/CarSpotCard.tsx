@@ -1,4 +1,4 @@
-import { formatCoordinates, formatLastHeard } from '@fantail/domain';
+import { formatAge, formatCoordinates } from '@fantail/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -67,7 +67,7 @@ export function CarSpotCard({ spot }: { spot: CarSpot }) {
             </AppText>
             <AppText variant="secondary" color="textSecondary" maxFontSizeMultiplier={1.5}>
               {joinDetails(
-                `Saved ${formatLastHeard(savedAt, now).toLowerCase()}`,
+                `Saved ${formatAge(savedAt, now)}`,
                 accuracyM !== null && `within ${formatAccuracy(accuracyM)}`,
               )}
             </AppText>

@@ -1,9 +1,7 @@
-import { formatNewZealandDate, type PostKind, type ReportReason } from '@fantail/domain';
-import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { formatAge, formatNewZealandDate, type PostKind, type ReportReason } from '@fantail/domain';
 import type { IconName } from '../common/Icon';
 
-const MS_PER_MINUTE = 60_000;
-const MAX_RELATIVE_AGE_MS = 28 * 24 * 60 * MS_PER_MINUTE;
+const MAX_RELATIVE_AGE_MS = 28 * 24 * 3_600_000;
 
 export const POST_KIND_LABELS: Record<PostKind, string> = {
   tip: 'Tip',
@@ -31,7 +29,5 @@ export const REPORT_REASON_ICON_NAMES: Record<ReportReason, IconName> = {
 /** Formats as "just now", "2 days ago" or, after four weeks, "9 Jan 2027". */
 export function formatPostAge(createdAt: string, now: Date): string {
   const ageMs = now.getTime() - Date.parse(createdAt);
-  if (ageMs < MS_PER_MINUTE) return 'just now';
-  if (ageMs > MAX_RELATIVE_AGE_MS) return formatNewZealandDate(createdAt);
-  return formatDistanceStrict(createdAt, now, { addSuffix: true, roundingMethod: 'trunc' });
+  return ageMs > MAX_RELATIVE_AGE_MS ? formatNewZealandDate(createdAt) : formatAge(createdAt, now);
 }

@@ -1,5 +1,5 @@
 import {
-  formatCalendarDate,
+  formatDayAndMonth,
   formatNewZealandTime,
   formatWeekday,
   type PlanWaypoint,
@@ -25,7 +25,7 @@ function formatArrivalTime(time: Date): string {
 
 /** Formats YYYY-MM-DD as "Sat 9 Jan". */
 export function formatPlanDate(date: string): string {
-  return `${formatWeekday(date).slice(0, 3)} ${formatCalendarDate(date).replace(/ \d+$/, '')}`;
+  return `${formatWeekday(date).slice(0, 3)} ${formatDayAndMonth(date)}`;
 }
 
 export function formatDrive(distanceKm: number, minutes: number): string {

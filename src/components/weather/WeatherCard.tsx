@@ -1,5 +1,10 @@
-import { calculateSunTimes, getAccessPoint, getNewZealandDate, type Place } from '@fantail/domain';
-import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import {
+  calculateSunTimes,
+  formatElapsedTime,
+  getAccessPoint,
+  getNewZealandDate,
+  type Place,
+} from '@fantail/domain';
 import { StyleSheet, View } from 'react-native';
 import { useWeather } from '../../hooks/weather/useWeather';
 import { AppText } from '../common/AppText';
@@ -32,7 +37,7 @@ export function WeatherCard({ place }: { place: Place }) {
             tone="warning"
             iconName="time"
             trailingIconName={isLoading ? 'ellipsis-horizontal' : 'refresh'}
-            label={`Last updated ${formatDistanceStrict(snapshot.fetchedAt, now, { roundingMethod: 'trunc' })} ago`}
+            label={`Last updated ${formatElapsedTime(snapshot.fetchedAt, now)}`}
             onPress={refreshWeather}
             style={styles.age}
           />
