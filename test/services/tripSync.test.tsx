@@ -1,8 +1,10 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { createPlaceTarget, createUpdateEvent, type TripEvent } from '@fantail/domain';
+import { createPlaceTarget, createUpdateEvent, tripEventSchema, type TripEvent } from '@fantail/domain';
 import { renderHook, waitFor } from '@testing-library/react-native';
+import { collection } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
+import { array } from 'yup';
 import { getEmulatorAdmin } from '../../dev/seed/emulatorAdmin';
 import { getPlace } from '../../dev/seed/getPlace';
 import { seedTrip } from '../../dev/seed/seedTrip';
@@ -10,6 +12,7 @@ import { FeedbackContext } from '../../src/contexts/FeedbackContext';
 import { ServicesContext } from '../../src/contexts/ServicesContext';
 import { useTripFeed } from '../../src/hooks/trips/useTripFeed';
 import { NetworkError } from '../../src/services/errors';
+import { mirrorCollection } from '../../src/services/queries/mirrorCollection';
 import { sendTripEvent } from '../../src/services/trips/sendTripEvent';
 import { addFeedEvent, EMPTY_TRIP_FEED } from '../../src/services/trips/tripFeedQuery';
 import { getTripsQuery } from '../../src/services/trips/tripsQuery';
@@ -268,4 +271,23 @@ test('sends an edit that was queued before a sign-out at the next sign-in', asyn
   await phone.waitUntilSynced();
 
   expect(await readTrip()).toMatchObject({ title: 'Roadie', noSignalUntilDate: '2099-01-01' });
+});
+
+test('restarts a listener that ended with an error', async () => {
+  const user = await createTestUser();
+  const { services, crashReporter } = await createTestPhone({ user });
+  const tripId = randomUUID();
+  const source = collection(services.firebase.firestore, 'trips', tripId, 'events');
+  const destination = { key: 'device/events', schema: array(tripEventSchema).required() };
+  services.lifecycle.onDispose(
+    mirrorCollection(services, { source, itemSchema: tripEventSchema, destination }),
+  );
+  // The rules deny the events of a trip that does not exist.
+  await waitUntil(() => expect(crashReporter.recordError).toHaveBeenCalled());
+
+  await seedTrip(admin, user.uid, { id: tripId, events: [{ text: 'Kia ora' }] });
+
+  await waitUntil(async () =>
+    expect(await services.queryStore.loadValue(destination)).toMatchObject([{ text: 'Kia ora' }]),
+  );
 });

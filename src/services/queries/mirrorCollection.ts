@@ -1,6 +1,7 @@
 import type { Validator } from '@fantail/domain';
 import { onSnapshot, type Query, type QuerySnapshot } from 'firebase/firestore';
 import type { CoreServices } from '../createCoreServices';
+import { listenWithRetry } from '../network/listenWithRetry';
 import type { StoredQuery } from './StoredQuery';
 
 interface MirrorOptions<Item> {
@@ -43,10 +44,14 @@ export function mirrorCollection<Item extends { id: string }>(
     });
   }
 
-  return onSnapshot(
-    source,
-    { includeMetadataChanges: true },
-    (snapshot) => void storeSnapshot(snapshot).catch(crashReporter.recordError),
-    crashReporter.recordError,
-  );
+  return listenWithRetry(crashReporter, (onError) => {
+    // A new listener does not report the documents that were deleted before it started.
+    serverItemsById.clear();
+    return onSnapshot(
+      source,
+      { includeMetadataChanges: true },
+      (snapshot) => void storeSnapshot(snapshot).catch(crashReporter.recordError),
+      onError,
+    );
+  });
 }
