@@ -50,7 +50,9 @@ export function createConnectivity(
     },
     onResume: (listener) => void resumeListeners.add(listener),
     recoverFromStall() {
-      if (!store.getState().isOnline || Date.now() - lastRecoveryTimeMs < REQUEST_TIMEOUT_MS) return;
+      // The difference is negative after the device's clock is set back.
+      const elapsedMs = Math.abs(Date.now() - lastRecoveryTimeMs);
+      if (!store.getState().isOnline || elapsedMs < REQUEST_TIMEOUT_MS) return;
       lastRecoveryTimeMs = Date.now();
       setFirestoreEnabled(false);
       setFirestoreEnabled(true);
