@@ -47,6 +47,19 @@ describe('a first sign-in', () => {
     );
   });
 
+  test('does not delete the account when the platform denies the call', async () => {
+    const handleCall = stubResponse('/createProfile', 403, {
+      error: { status: 'PERMISSION_DENIED', message: 'The caller does not have permission' },
+    });
+    const phone = await createTestPhone();
+    phone.selectLogin.mockResolvedValue(createNewLogin('Hemi Walker'));
+
+    await phone.services.accounts.signInWithProvider(phone.services.identityProviders.google);
+    await waitUntil(() => expect(handleCall.mock.calls.length).toBeGreaterThan(1));
+
+    expect(await readDocument(`deletedAccounts/${phone.services.session.requireUid()}`)).toBeUndefined();
+  });
+
   test('explains an exhausted e-mail quota', async () => {
     const { services } = await createTestPhone();
     stubResponse('accounts:sendOobCode', 400, {
@@ -123,6 +136,27 @@ describe('deletion', () => {
     await phone.restartServices();
 
     await waitUntil(() => expect(listUserKeys(phone, uid)).toEqual([]));
+  });
+
+  test('clears a signed-out second phone that reconnects after an offline launch', async () => {
+    const user = await createTestUser();
+    const [firstPhone, secondPhone] = [await createSyncedPhone(user), await createSyncedPhone(user)];
+    await secondPhone.services.session.signOut();
+    await firstPhone.services.accounts.deleteAccount();
+    secondPhone.setNetworkMode('offline');
+    await secondPhone.restartServices();
+
+    secondPhone.setNetworkMode('online');
+
+    await waitUntil(() => expect(listUserKeys(secondPhone, user.uid)).toEqual([]));
+  });
+
+  test('removes the file of a data export', async () => {
+    const phone = await createSyncedPhone(await createTestUser());
+
+    await phone.services.accounts.deleteAccount();
+
+    expect(phone.device.system.deleteSharedFile).toHaveBeenCalled();
   });
 
   test('is not assumed when a disabled account loses its session', async () => {

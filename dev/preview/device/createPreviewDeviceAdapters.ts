@@ -30,6 +30,7 @@ export function createPreviewDeviceAdapters(): DeviceAdapters & { fileStore: Pre
       shareFile: ({ uri }) => downloadUri(uri, 'fantail'),
       shareTextFile: ({ fileName, text, mimeType }) =>
         downloadUri(URL.createObjectURL(new Blob([text], { type: mimeType })), fileName),
+      deleteSharedFile: () => undefined,
     },
   };
 }

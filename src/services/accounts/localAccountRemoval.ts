@@ -1,9 +1,10 @@
 import { GET_ACCOUNT_STATUS, uidField } from '@fantail/domain';
+import pLimit from 'p-limit';
 import { mixed } from 'yup';
 import type { CoreServices } from '../createCoreServices';
 import { isNetworkError } from '../errors';
 import type { PhotoCache } from '../photoCache/createPhotoCache';
-import { getCacheKey, getDeviceKey } from '../storage/storageKeys';
+import { getCacheKey, getDeviceKey, parseKeyUid } from '../storage/storageKeys';
 
 /** Holds the uid of a deleted account until its local data is gone, so that a launch can finish the removal. */
 const PENDING_REMOVAL_KEY = getDeviceKey('pendingAccountRemoval');
@@ -32,13 +33,18 @@ export async function removeLocalAccount(
   await writeQueues.discardUserChanges(uid);
   await queryStore.removeUserValues(uid);
   await device.fileStore.deleteDirectory(`users/${uid}`);
+  // The last shared file can be a data export.
+  device.system.deleteSharedFile();
   await clearCommunityCaches(core, photoCache);
   await localStore.removeValue(PENDING_REMOVAL_KEY);
 }
 
-/** Finishes an interrupted removal, and removes an account whose session ends because it was deleted elsewhere. */
+/** Finishes an interrupted removal, and removes the data of each signed-out account that was deleted elsewhere. */
 export function watchForDeletedAccounts(core: CoreServices, photoCache: PhotoCache): void {
-  const { callFunction, crashReporter, firebase, localStore, session } = core;
+  const { callFunction, connectivity, crashReporter, firebase, localStore, session } = core;
+  const runSerially = pLimit(1);
+  /** The signed-out accounts whose status the server has reported since launch. */
+  const checkedUids = new Set<string>();
 
   async function resumeRemoval(): Promise<void> {
     const uid = await localStore.readValue(PENDING_REMOVAL_KEY, uidField);
@@ -46,19 +52,28 @@ export function watchForDeletedAccounts(core: CoreServices, photoCache: PhotoCac
   }
 
   // Firebase also ends the session of a disabled or revoked user, whose unsent changes must be kept.
-  async function removeIfDeleted(uid: string): Promise<void> {
-    try {
+  async function removeDeletedAccounts(): Promise<void> {
+    const storedUids = new Set((await localStore.listKeys()).flatMap((key) => parseKeyUid(key) ?? []));
+    for (const uid of storedUids) {
+      if (uid === session.store.getState().uid || checkedUids.has(uid)) continue;
       const { isDeleted } = await callFunction(GET_ACCOUNT_STATUS, { uid });
       if (isDeleted) await removeLocalAccount(core, photoCache, uid);
-    } catch (error) {
-      if (!isNetworkError(error)) crashReporter.recordError(error);
+      checkedUids.add(uid);
     }
   }
 
-  resumeRemoval().catch(crashReporter.recordError);
-  session.store.subscribe(({ uid }, { uid: previousUid }) => {
+  function scheduleCheck(): void {
+    runSerially(removeDeletedAccounts).catch((error: unknown) => {
+      if (!isNetworkError(error)) crashReporter.recordError(error);
+    });
+  }
+
+  runSerially(resumeRemoval).catch(crashReporter.recordError);
+  connectivity.onResume(scheduleCheck);
+  session.store.subscribe(({ uid }, previousState) => {
+    if (uid !== null) checkedUids.delete(uid);
     // A sign-out that the app requests clears `uid` before Firebase clears `currentUser`.
-    if (uid === null && previousUid !== null && firebase.auth.currentUser === null)
-      void removeIfDeleted(previousUid);
+    const isSessionLost = uid === null && previousState.uid !== null && firebase.auth.currentUser === null;
+    if (isSessionLost || !previousState.isLoaded) scheduleCheck();
   });
 }

@@ -1,7 +1,8 @@
-import { CREATE_PROFILE, userSchema, type User } from '@fantail/domain';
-import { doc, onSnapshot } from 'firebase/firestore';
+import { CREATE_PROFILE, GET_ACCOUNT_STATUS, userSchema, type User } from '@fantail/domain';
+import { doc, onSnapshot, type DocumentSnapshot } from 'firebase/firestore';
 import type { CoreServices } from '../createCoreServices';
 import { isExpectedError, RejectionError } from '../errors';
+import { listenWithRetry } from '../network/listenWithRetry';
 import { createRetrySchedule } from '../writeQueue/createRetrySchedule';
 import { getProfileQuery } from './profileQuery';
 import { PROVIDER_NAME_QUERY } from './providerName';
@@ -30,7 +31,7 @@ async function refreshRoleClaim({ firebase }: CoreServices, profile: User): Prom
 }
 
 function syncUserProfile(core: CoreServices, uid: string, finishDeletion: () => Promise<void>): ProfileSync {
-  const { crashReporter, firebase, queryStore } = core;
+  const { callFunction, crashReporter, firebase, queryStore } = core;
   const retrySchedule = createRetrySchedule(applyServerState);
   /** Undefined until the first server snapshot, and null while the document is missing. */
   let serverProfile: unknown;
@@ -49,10 +50,10 @@ function syncUserProfile(core: CoreServices, uid: string, finishDeletion: () => 
     await queryStore.saveValue(PROVIDER_NAME_QUERY, null);
   }
 
-  function handleRefusal(error: unknown): Promise<void> {
-    // createProfile refuses only an account that has a deletion tombstone.
-    if (isActive && error instanceof RejectionError && error.code === 'permission-denied')
-      return finishDeletion();
+  async function handleRefusal(error: unknown): Promise<void> {
+    const isDenied = isActive && error instanceof RejectionError && error.code === 'permission-denied';
+    // createProfile denies only a deleted account, but the hosting platform can answer with the same code.
+    if (isDenied && (await callFunction(GET_ACCOUNT_STATUS, { uid })).isDeleted) return finishDeletion();
     throw error;
   }
 
@@ -70,16 +71,20 @@ function syncUserProfile(core: CoreServices, uid: string, finishDeletion: () => 
     storeProfile().catch(handleRefusal).catch(scheduleRetry);
   }
 
-  const unsubscribe = onSnapshot(
-    doc(firebase.firestore, 'users', uid),
-    { includeMetadataChanges: true },
-    (snapshot) => {
-      if (snapshot.metadata.fromCache || snapshot.metadata.hasPendingWrites) return;
-      serverProfile = snapshot.data() ?? null;
-      isApplied = false;
-      applyServerState();
-    },
-    crashReporter.recordError,
+  function applySnapshot(snapshot: DocumentSnapshot): void {
+    if (snapshot.metadata.fromCache || snapshot.metadata.hasPendingWrites) return;
+    serverProfile = snapshot.data() ?? null;
+    isApplied = false;
+    applyServerState();
+  }
+
+  const unsubscribe = listenWithRetry(crashReporter, (onError) =>
+    onSnapshot(
+      doc(firebase.firestore, 'users', uid),
+      { includeMetadataChanges: true },
+      applySnapshot,
+      onError,
+    ),
   );
 
   return {

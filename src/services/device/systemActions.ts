@@ -24,14 +24,22 @@ export interface SystemActions {
   shareFile(file: { uri: string; mimeType: string }): Promise<unknown>;
   /** Opens the share sheet for a temporary file that contains `text`. */
   shareTextFile(file: TextFile): Promise<unknown>;
+  /** Deletes the file that `shareTextFile` wrote last. */
+  deleteSharedFile(): void;
 }
 
-/** The receiving app can read the file after the sheet closes, so it is deleted only by the next share. */
+const SHARED_DIRECTORY_NAME = 'shared';
+
+function deleteSharedFile(): void {
+  const directory = new Directory(Paths.cache, SHARED_DIRECTORY_NAME);
+  if (directory.exists) directory.delete();
+}
+
+/** The receiving app can read the file after the sheet closes, so it stays until the next share. */
 function writeSharedFile({ fileName, text }: TextFile): string {
   try {
-    const directory = new Directory(Paths.cache, 'shared');
-    if (directory.exists) directory.delete();
-    const file = new File(directory, fileName);
+    deleteSharedFile();
+    const file = new File(Paths.cache, SHARED_DIRECTORY_NAME, fileName);
     file.create({ intermediates: true });
     file.write(text);
     return file.uri;
@@ -49,4 +57,5 @@ export const systemActions: SystemActions = {
   shareText: (message) => Share.share({ message }),
   shareFile: ({ uri, mimeType }) => shareAsync(uri, { mimeType }),
   shareTextFile: async (file) => shareAsync(writeSharedFile(file), { mimeType: file.mimeType }),
+  deleteSharedFile,
 };

@@ -5,6 +5,11 @@ export function getUserKey(uid: string, name: string): string {
   return `user/${uid}/${name}`;
 }
 
+/** Returns the uid that `getUserKey` put in `key`, or undefined when `key` belongs to no account. */
+export function parseKeyUid(key: string): string | undefined {
+  return /(?:^|\/)user\/([^/]+)\//.exec(key)?.[1];
+}
+
 /** Returns the key of a value that belongs to the device, whoever is signed in. */
 export function getDeviceKey(name: string): string {
   return `device/${name}`;

@@ -18,6 +18,7 @@ export function createFakeDeviceAdapters() {
     photos: createFakePhotoProvider(),
     system: {
       copyText: jest.fn(async (_text: string) => undefined),
+      deleteSharedFile: jest.fn(),
       openUrl: jest.fn(async (_url: string) => undefined),
       openSettings: jest.fn(async () => undefined),
       playHaptic: jest.fn(async (_kind: string) => undefined),
