@@ -153,6 +153,17 @@ describe('deleting an unsent post', () => {
     expect([...phone.storage.values.values()].join()).not.toContain(post.id);
   });
 
+  test('by discarding its change removes a version that committed without an acknowledgement', async () => {
+    const { post } = await enqueueFailedPost();
+    await callCreatePost(user.uid, { ...post, photoKeys: [] });
+
+    await phone.services.writeQueues.store.getState().changes[0].discardChange();
+    await phone.waitUntilSynced();
+
+    expect(await readUserPosts(user.uid)).toEqual([]);
+    expect(await context.mediaBucket.hasObject(post.photoKeys[0])).toBe(false);
+  });
+
   test('stops a request that arrives late from creating it', async () => {
     phone.setNetworkMode('stalled');
     const post = await enqueuePost();

@@ -60,6 +60,7 @@ export function createPostWriteHandler(core: CoreServices, mediaStore: MediaStor
     schema: postWriteSchema,
     getDocumentKey: ({ post }) => post.id,
     getTimeoutMs: ({ photos }) => getUploadTimeoutMs(photos.length),
+    createRollbackWrite: (write) => (write.action === 'create' ? { ...write, action: 'delete' } : undefined),
     describeWrite,
     sendWrite,
   };

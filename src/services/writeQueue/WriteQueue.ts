@@ -45,6 +45,8 @@ export interface WriteHandler<Write> {
    * as rejected; any other error causes a retry with backoff.
    */
   sendWrite(write: Write, context: SendContext<Write>): Promise<void>;
+  /** Returns the write to send when the user discards `write`, of which an earlier attempt may have committed. */
+  createRollbackWrite?(write: Write): Write | undefined;
   /** Deletes the write's files after it is acknowledged or discarded. */
   releaseWrite?(write: Write): Promise<void>;
   /** Overrides `REQUEST_TIMEOUT_MS` as the limit of one attempt. */

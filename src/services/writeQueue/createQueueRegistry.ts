@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createWriteQueue } from './createWriteQueue';
-import type { WriteHandler, WriteQueue, WriteQueueDependencies } from './WriteQueue';
+import type { QueueEntry, WriteHandler, WriteQueue, WriteQueueDependencies } from './WriteQueue';
 
 /** A queue entry of any kind, as the user sees it. */
 export interface UnsentChange {
@@ -19,12 +19,24 @@ export interface QueueRegistry {
   /** The unsent changes of every queue and account, oldest first. */
   store: StoreApi<{ changes: UnsentChange[] }>;
   createQueue<Write>(handler: WriteHandler<Write>): WriteQueue<Write>;
+  /** Removes the entries of a deleted account, without rollback writes. */
   discardUserChanges(uid: string): Promise<void>;
+}
+
+async function discardWithRollback<Write>(
+  queue: WriteQueue<Write>,
+  handler: WriteHandler<Write>,
+  { sequence, uid, write }: Omit<QueueEntry<Write>, 'rejectionMessage'>,
+): Promise<void> {
+  const rollbackWrite = handler.createRollbackWrite?.(write);
+  if (rollbackWrite) await queue.enqueueWrites(uid, [rollbackWrite]);
+  await queue.discardEntry(sequence);
 }
 
 export function createQueueRegistry(dependencies: WriteQueueDependencies): QueueRegistry {
   const store = createStore<{ changes: UnsentChange[] }>(() => ({ changes: [] }));
   const changesByQueueName = new Map<string, UnsentChange[]>();
+  const queues: Pick<WriteQueue<unknown>, 'loadEntries' | 'discardEntry'>[] = [];
 
   function setQueueChanges(queueName: string, queueChanges: UnsentChange[]): void {
     changesByQueueName.set(queueName, queueChanges);
@@ -38,6 +50,7 @@ export function createQueueRegistry(dependencies: WriteQueueDependencies): Queue
     store,
     createQueue(handler) {
       const queue = createWriteQueue(dependencies, handler);
+      queues.push(queue);
       queue.store.subscribe(({ entries }) => {
         const queueChanges = entries.map(({ sequence, uid, write, rejectionMessage }) => ({
           key: `${handler.name}/${sequence}`,
@@ -48,15 +61,17 @@ export function createQueueRegistry(dependencies: WriteQueueDependencies): Queue
           description: handler.describeWrite(write),
           rejectionMessage,
           retryChange: () => queue.retryEntry(sequence),
-          discardChange: () => queue.discardEntry(sequence),
+          discardChange: () => discardWithRollback(queue, handler, { sequence, uid, write }),
         }));
         setQueueChanges(handler.name, queueChanges);
       });
       return queue;
     },
     async discardUserChanges(uid) {
-      const userChanges = store.getState().changes.filter((change) => change.uid === uid);
-      await Promise.all(userChanges.map((change) => change.discardChange()));
+      for (const queue of queues) {
+        const entries = await queue.loadEntries(uid);
+        await Promise.all(entries.map(({ sequence }) => queue.discardEntry(sequence)));
+      }
     },
   };
 }
