@@ -1,7 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { admin, createTestUser } from '../support/admin';
+import { seedTrip } from '../../dev/seed/seedTrip';
+import { PENDING_ACTION_QUERY } from '../../src/services/auth/pendingAction';
+import { admin, createTestUser, readCollection } from '../support/admin';
+import { renderApp } from '../support/renderApp';
 import { renderSignIn } from '../support/renderSignIn';
-import { pressControl } from '../support/userActions';
+import { openPlace, pressControl } from '../support/userActions';
 
 describe('provider sign-in', () => {
   test('shows progress on the pressed button', async () => {
@@ -47,5 +50,36 @@ describe('provider sign-in', () => {
     await pressControl('Close');
 
     await waitFor(() => expect(storage.values.has('device/pendingAction')).toBe(false));
+  });
+});
+
+describe('a pending action', () => {
+  test('is dropped when it is older than a day', async () => {
+    const user = await createTestUser();
+    const phone = await renderSignIn();
+    await waitFor(() => expect(phone.storage.values.has('device/pendingAction')).toBe(true));
+    await phone.services.queryStore.updateValue(
+      PENDING_ACTION_QUERY,
+      (record) => record && { ...record, requestedAt: new Date(Date.now() - 25 * 3_600_000).toISOString() },
+    );
+
+    await phone.signIn(user);
+    await waitFor(() => expect(phone.storage.values.has('device/pendingAction')).toBe(false));
+
+    expect(await phone.services.list.loadItems(user.uid)).toEqual([]);
+  });
+
+  test('adds its check-off to a trip that was started on another phone', async () => {
+    const user = await createTestUser();
+    const { id: tripId } = await seedTrip(admin, user.uid);
+    (await renderApp()).selectLogin.mockResolvedValue(user);
+    await openPlace('piha');
+    await pressControl('Check Off');
+
+    await pressControl('Continue with Google');
+
+    await waitFor(async () =>
+      expect(await readCollection(`trips/${tripId}/events`)).toMatchObject([{ kind: 'check_off' }]),
+    );
   });
 });

@@ -1,7 +1,11 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useServices } from '../../contexts/ServicesContext';
-import { PENDING_ACTION_QUERY, type PendingAction } from '../../services/auth/pendingAction';
+import {
+  isPendingActionExpired,
+  PENDING_ACTION_QUERY,
+  type PendingAction,
+} from '../../services/auth/pendingAction';
 import { useErrorToast } from '../common/useErrorToast';
 import { useUid } from '../common/useSession';
 import { useCheckOff } from '../list/useCheckOff';
@@ -11,7 +15,7 @@ import { isSignInRoute } from './isSignInRoute';
 /** After a sign-in, closes the sign-in screens and runs the pending action. Call once, outside any navigator. */
 export function useResumeAfterSignIn(): void {
   const navigation = useNavigation();
-  const { queryStore } = useServices();
+  const { queryStore, trips } = useServices();
   const uid = useUid();
   const { addToList } = useListActions();
   const checkOffTarget = useCheckOff();
@@ -31,15 +35,17 @@ export function useResumeAfterSignIn(): void {
     else action.targets.forEach(checkOffTarget);
   }
 
-  const resumePendingAction = useEffectEvent(async () => {
-    const action = await queryStore.loadValue(PENDING_ACTION_QUERY);
+  const resumePendingAction = useEffectEvent(async (signedInUid: string) => {
+    const record = await queryStore.loadValue(PENDING_ACTION_QUERY);
     closeSignInScreens();
-    if (!action) return;
-    runAction(action);
+    if (!record) return;
+    // A check-off joins the active trip, which a device that has just signed in does not know yet.
+    if (record.action.type === 'checkOff') await trips.refreshTrips(signedInUid);
+    if (!isPendingActionExpired(record, new Date())) runAction(record.action);
     await queryStore.saveValue(PENDING_ACTION_QUERY, null);
   });
 
   useEffect(() => {
-    if (uid !== null) resumePendingAction().catch(showError);
+    if (uid !== null) resumePendingAction(uid).catch(showError);
   }, [uid, showError]);
 }

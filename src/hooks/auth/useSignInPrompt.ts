@@ -21,7 +21,8 @@ export function useSignInPrompt(): SignInPromptActions {
   const showError = useErrorToast();
 
   function openSignIn(prompt?: SignInPrompt, action?: PendingAction): void {
-    queryStore.saveValue(PENDING_ACTION_QUERY, action ?? null).catch(showError);
+    const record = action ? { action, requestedAt: new Date().toISOString() } : null;
+    queryStore.saveValue(PENDING_ACTION_QUERY, record).catch(showError);
     navigation.navigate('SignIn', prompt);
   }
 

@@ -9,11 +9,13 @@ import {
   type TripEdit,
   type TripStop,
 } from '@fantail/domain';
-import { collection, query, where } from 'firebase/firestore';
+import { collection, getDocsFromServer, query, where, type Query } from 'firebase/firestore';
 import pLimit from 'p-limit';
 import type { CoreServices } from '../createCoreServices';
+import { isNetworkError } from '../errors';
 import type { ListTripDependencies } from '../list/createListService';
 import type { MediaStore } from '../media/createMediaStore';
+import { runWithTimeout } from '../network/runWithTimeout';
 import { mirrorCollection } from '../queries/mirrorCollection';
 import { upsertItem } from '../queries/upsertItem';
 import type { WriteQueue } from '../writeQueue/WriteQueue';
@@ -23,10 +25,14 @@ import { sendTripEvent } from './sendTripEvent';
 import { EMPTY_TRIP_FEED, getTripFeedQuery } from './tripFeedQuery';
 import { getTripsQuery } from './tripsQuery';
 
+const REFRESH_TIMEOUT_MS = 5000;
+
 export interface TripService extends ListTripDependencies {
   editQueue: WriteQueue<TripEdit>;
   stopQueue: WriteQueue<TripStop>;
   events: TripEventService;
+  /** Stores the server's trips without waiting for the listener. Also resolves after a failure. */
+  refreshTrips(uid: string): Promise<void>;
   /** Needs a connection. Repeating a call with the same `tripId` starts no second trip. */
   startTrip(tripId: string, title: string): Promise<Trip>;
   /** Resolves once the edit is stored on the device. */
@@ -46,9 +52,13 @@ export function createTripService(core: CoreServices, mediaStore: MediaStore): T
   const events = createTripEventService(core, mediaStore);
   const runSerially = pLimit(1);
 
+  function getServerQuery(uid: string): Query {
+    return query(collection(firebase.firestore, 'trips'), where('userId', '==', uid));
+  }
+
   session.runWhileAuthenticated((uid) =>
     mirrorCollection(core, {
-      source: query(collection(firebase.firestore, 'trips'), where('userId', '==', uid)),
+      source: getServerQuery(uid),
       itemSchema: tripSchema,
       destination: getTripsQuery(uid),
     }),
@@ -72,6 +82,14 @@ export function createTripService(core: CoreServices, mediaStore: MediaStore): T
     loadTrips,
     async sendCheckOffEvent(uid, event) {
       await sendTripEvent(core, uid, event);
+    },
+    async refreshTrips(uid) {
+      try {
+        const { docs } = await runWithTimeout(getDocsFromServer(getServerQuery(uid)), REFRESH_TIMEOUT_MS);
+        await updateStoredTrips(uid, () => docs.map((snapshot) => tripSchema.validateSync(snapshot.data())));
+      } catch (error) {
+        if (!isNetworkError(error)) core.crashReporter.recordError(error);
+      }
     },
     async startTrip(tripId, title) {
       const uid = session.requireUid();
