@@ -90,6 +90,15 @@ test('names unsent changes before signing out, and keeps them', async () => {
   expect(phone.services.writeQueues.store.getState().changes).toHaveLength(1);
 });
 
+test('warns before signing out that an unsent stop leaves the trip link live', async () => {
+  const phone = await renderProfile({ user: await createTestUser(), networkMode: 'offline' });
+  await phone.services.trips.stopTrip(phone.device.createUuid());
+
+  await pressControl('Sign out');
+
+  expect(await screen.findByText(/^Your trip link still works/)).toBeOnTheScreen();
+});
+
 test('offers editor mode only once the role is granted', async () => {
   const user = await createTestUser();
   await renderProfile({ user });

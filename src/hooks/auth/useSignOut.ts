@@ -2,14 +2,16 @@ import { useFeedback } from '../../contexts/FeedbackContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { formatCount } from '../../utils/formatters';
 import { useErrorToast } from '../common/useErrorToast';
+import { useQueueEntries } from '../common/useQueueEntries';
 import { useUnsentChanges } from '../common/useUnsentChanges';
 
 /** Returns a function that signs out after a confirmation, which names any unsent changes. */
 export function useSignOut(): () => void {
-  const { session } = useServices();
+  const { session, trips } = useServices();
   const { requestConfirmation } = useFeedback();
   const showError = useErrorToast();
   const unsentCount = useUnsentChanges().length;
+  const hasUnsentStop = useQueueEntries(trips.stopQueue).length > 0;
 
   function getPrompt(): { title: string; message: string } {
     if (unsentCount === 0)
@@ -19,7 +21,9 @@ export function useSignOut(): () => void {
       };
     return {
       title: `You have ${formatCount(unsentCount, 'unsent change')}`,
-      message: 'If you sign out now, anything unsent waits on this phone until you sign in here again.',
+      message: hasUnsentStop
+        ? 'Your trip link still works. If you sign out now, it stays live until you sign in here again.'
+        : 'If you sign out now, anything unsent waits on this phone until you sign in here again.',
     };
   }
 
