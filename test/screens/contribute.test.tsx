@@ -42,6 +42,23 @@ test('returns to the draft after sign-in and posts it', async () => {
   expect(screen.queryByLabelText('Your tip')).not.toBeOnTheScreen();
 });
 
+test('moves a draft that was started while signed out to the account that signs in', async () => {
+  const user = await createTestUser();
+  const phone = await renderApp();
+  phone.selectLogin.mockResolvedValue(user);
+  await openPlace(SLUG);
+  await writeTip(TIP_TEXT);
+  await pressControl('Post');
+
+  await pressControl('Continue with Google');
+
+  await waitFor(() =>
+    expect([...phone.storage.values.keys()].filter((key) => key.includes('postDrafts/'))).toEqual([
+      expect.stringContaining(user.uid),
+    ]),
+  );
+});
+
 test('reopens the draft when sign-in completes after a restart', async () => {
   const phone = await renderApp();
   await openPlace(SLUG);
