@@ -168,3 +168,9 @@ test('copies a changed name and avatar to the user’s posts', async () => {
     expect(await readStoredPost()).toMatchObject({ authorName: 'Tūī', authorAvatarUrl: avatarUrl }),
   );
 });
+
+test('does not copy an abusive name to the user’s posts', async () => {
+  await admin.firestore.doc(`users/${post.userId}`).update({ displayName: 'Total Dickhead' });
+
+  await waitUntil(async () => expect(await readStoredPost()).toMatchObject({ authorName: 'Traveller' }));
+});

@@ -35,6 +35,15 @@ test('stores a visible post with its author’s name and the server’s time', a
   });
 });
 
+test.each([
+  ['abusive', 'Total Dickhead'],
+  ['invisible', '\u200b\u200b'],
+])('replaces an %s display name', async (_description, displayName) => {
+  await admin.firestore.doc(`users/${uid}`).update({ displayName });
+
+  expect((await callCreatePost(uid)).authorName).toBe('Traveller');
+});
+
 test('returns the stored post for a repeated id', async () => {
   const post = await callCreatePost(uid);
 

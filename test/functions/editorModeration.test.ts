@@ -133,6 +133,19 @@ describe('setUserSuspension', () => {
     await expect(callCreatePost(uid)).rejects.toMatchObject({ code: 'permission-denied' });
   });
 
+  test('of an author with an invisible name keeps the moderation queue valid', async () => {
+    const { uid } = await createTestUser();
+    await context.firestore.doc(`users/${uid}`).update({ displayName: '\u200b\u200b' });
+
+    await setUserSuspension(context, { userId: uid, isSuspended: true }, EDITOR_UID);
+
+    expect((await getModerationQueue(context)).suspendedUsers).toContainEqual({
+      id: uid,
+      displayName: 'Traveller',
+      avatarUrl: null,
+    });
+  });
+
   test('lets a reinstated author post', async () => {
     const { uid } = await createTestUser();
     await setUserSuspension(context, { userId: uid, isSuspended: true }, EDITOR_UID);

@@ -22,6 +22,11 @@ export const displayNameField = string()
   .min(MIN_DISPLAY_NAME_LENGTH, `Use at least ${MIN_DISPLAY_NAME_LENGTH} characters`)
   .max(MAX_DISPLAY_NAME_LENGTH, `Keep your name to ${MAX_DISPLAY_NAME_LENGTH} characters`);
 
+/** The rules check a name's length before normalization, so a stored name can be invalid after it. */
+export const storedDisplayNameField = displayNameField.transform((value: unknown) =>
+  typeof value === 'string' && !displayNameField.isValidSync(value) ? DEFAULT_DISPLAY_NAME : value,
+);
+
 /** Converts an identity provider's name to a valid display name. The name is public, so an address is not used. */
 export function getInitialDisplayName(providerName: string | null | undefined): string {
   const displayName = normalizeDisplayName(providerName ?? '')

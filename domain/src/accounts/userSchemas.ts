@@ -1,13 +1,13 @@
 import { boolean, object, string, type InferType } from 'yup';
 import { dateTimeField, revisionField, uidField } from '../common';
-import { displayNameField } from './displayName';
+import { storedDisplayNameField } from './displayName';
 
 export const USER_ROLES = ['traveller', 'editor'] as const;
 
 /** A `users/{uid}` document. */
 export const userSchema = object({
   id: uidField,
-  displayName: displayNameField,
+  displayName: storedDisplayNameField,
   avatarUrl: string().defined().nullable(),
   /** Orders photo changes. Absent until the first one. */
   avatarRevision: revisionField.optional(),

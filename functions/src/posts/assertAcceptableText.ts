@@ -39,14 +39,19 @@ function createMatcher(): RegExpMatcher {
   });
 }
 
-/** Throws "invalid-argument", quoting the first match, when `text` is abusive or obscene. */
-export function assertAcceptableText(text: string): void {
+/** Returns the first abusive or obscene part of `text`, or undefined. */
+export function findAbusiveText(text: string): string | undefined {
   matcher ??= createMatcher();
   const checkedText = text
     .normalize()
     .replace(/\p{L}+/gu, (word) => (MAORI_WORD_PATTERN.test(word) ? '.' : word));
   const [match] = matcher.getAllMatches(checkedText, true);
-  if (!match) return;
-  const matchedText = checkedText.slice(match.startIndex, match.endIndex + 1);
+  return match && checkedText.slice(match.startIndex, match.endIndex + 1);
+}
+
+/** Throws "invalid-argument", quoting the first match, when `text` is abusive or obscene. */
+export function assertAcceptableText(text: string): void {
+  const matchedText = findAbusiveText(text);
+  if (matchedText === undefined) return;
   throw new HttpsError('invalid-argument', `Keep it friendly — reword “${matchedText}” and send it again`);
 }

@@ -8,6 +8,7 @@ import type { FunctionContext } from '../common/FunctionContext';
 import { checkRateLimit, CONTENDED_TRANSACTION_OPTIONS, type RateLimit } from '../common/rateLimit';
 import { attachUploads } from '../media/uploadRecords';
 import { assertAcceptableText } from './assertAcceptableText';
+import { getAuthorFields } from './getAuthorFields';
 import { getPostReference, prepareRatingUpdate, readPost } from './postDocuments';
 import { readActiveUser } from './readActiveUser';
 
@@ -28,8 +29,7 @@ async function storeNewPost(
   const post: Post = {
     ...createPendingPost(request, uid, context.getNow()),
     status: 'visible',
-    authorName: author.displayName,
-    authorAvatarUrl: author.avatarUrl,
+    ...getAuthorFields(author),
   };
   const updateRating = await prepareRatingUpdate(context, transaction, post);
   const recordUsage = await checkRateLimit(context, transaction, POST_RATE_LIMIT, uid);

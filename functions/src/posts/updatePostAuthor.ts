@@ -2,6 +2,7 @@ import { userSchema } from '@fantail/domain';
 import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import type { FunctionContext } from '../common/FunctionContext';
 import { processQueryPages } from '../common/processQueryPages';
+import { getAuthorFields } from './getAuthorFields';
 
 /** Copies the name and avatar of `uid` to their posts. Triggers can run out of order, so the profile is re-read. */
 export function updatePostAuthor({ firestore }: FunctionContext, uid: string): Promise<void> {
@@ -12,12 +13,8 @@ export function updatePostAuthor({ firestore }: FunctionContext, uid: string): P
         ...posts.map(({ ref }) => ref),
       );
       if (!profile?.exists) return;
-      const { displayName, avatarUrl } = userSchema.validateSync(profile.data());
-      currentPosts
-        .filter((post) => post.exists)
-        .forEach(({ ref }) =>
-          transaction.update(ref, { authorName: displayName, authorAvatarUrl: avatarUrl }),
-        );
+      const authorFields = getAuthorFields(userSchema.validateSync(profile.data()));
+      currentPosts.filter((post) => post.exists).forEach(({ ref }) => transaction.update(ref, authorFields));
     });
   }
 
