@@ -1,4 +1,4 @@
-import { createTestCaller, invokeCallable } from '../support/callables';
+import { createTestCaller, createUnverifiedCaller, invokeCallable } from '../support/callables';
 import { createTestContext } from '../support/createTestContext';
 import { callCreatePost, createPostRequest } from '../support/postCalls';
 import { createMediaKey, createTestUpload } from '../support/uploads';
@@ -25,6 +25,14 @@ test.each(OWNER_CALLABLES)('%s refuses another user, even an editor', async (nam
 
   await expect(invokeCallable(name, editor, validRequest)).rejects.toMatchObject({
     code: 'permission-denied',
+  });
+});
+
+test('reportPost refuses a password account with an unverified address', async () => {
+  await expect(
+    invokeCallable('reportPost', await createUnverifiedCaller(), validRequest),
+  ).rejects.toMatchObject({
+    code: 'unauthenticated',
   });
 });
 

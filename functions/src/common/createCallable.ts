@@ -1,5 +1,5 @@
 import type { CallableContract, Validator } from '@fantail/domain';
-import { HttpsError, onCall, type CallableOptions } from 'firebase-functions/v2/https';
+import { HttpsError, onCall, type CallableOptions, type CallableRequest } from 'firebase-functions/v2/https';
 import { ValidationError } from 'yup';
 import type { ContextGetter, FunctionContext } from './FunctionContext';
 
@@ -29,6 +29,16 @@ function validateRequest<Request>(schema: Validator<Request>, data: unknown): Re
 }
 
 /**
+ * E-mail links need the password provider, through which anyone can register any address without proving it.
+ * Such an account counts as signed out, so that it cannot post, report or upload.
+ */
+function getCaller(auth: CallableRequest['auth']): Caller | null {
+  if (!auth) return null;
+  const { firebase, email_verified: isEmailVerified, role } = auth.token;
+  return firebase.sign_in_provider === 'password' && !isEmailVerified ? null : { uid: auth.uid, role };
+}
+
+/**
  * Creates a callable function that validates its request against `contract`. The app displays the message of an
  * `HttpsError` that `handler` throws, so that message is text for users.
  */
@@ -41,7 +51,7 @@ export function createCallable<Request, Response>(
   return onCall(options, ({ data, auth }) =>
     handler(getContext(), {
       data: validateRequest(contract.requestSchema, data),
-      caller: auth ? { uid: auth.uid, role: auth.token.role } : null,
+      caller: getCaller(auth),
     }),
   );
 }
