@@ -133,6 +133,17 @@ describe('the deletion pages', () => {
     expect(await readDocument(`users/${otherUser.uid}`)).toBeDefined();
   });
 
+  test('send at most three links an hour to one account, and do not reveal that', async () => {
+    const { email } = await requestDeletion();
+    await submitEmailForm(getUrl('/delete-account'), email);
+    await submitEmailForm(getUrl('/delete-account'), email);
+
+    const { text } = await submitEmailForm(getUrl('/delete-account'), email);
+
+    expect(text).toContain('Check your inbox');
+    expect(await readEmailLinks(email)).toHaveLength(3);
+  });
+
   test('send nothing to an address without an account, and do not reveal that', async () => {
     const email = createEmailAddress();
 

@@ -1,5 +1,7 @@
 import { Router, urlencoded } from 'express';
+import { HttpsError } from 'firebase-functions/v2/https';
 import type { ContextGetter, FunctionContext } from '../../common/FunctionContext';
+import { checkRateLimit, type RateLimit } from '../../common/rateLimit';
 import { createMessagePage } from '../../pages/createMessagePage';
 import { createPageHandler } from '../../pages/createPageHandler';
 import { html } from '../../pages/html';
@@ -12,6 +14,8 @@ import { createEmailLinkRouter } from './createEmailLinkRouter';
 const REQUEST_PATH = '/delete-account';
 const CONFIRMATION_PATH = '/delete-account/confirm';
 const ILLUSTRATION_ID = 'cape-reinga';
+/** Anyone can submit the form, and each message uses the project's quota of sign-in e-mails. */
+const LINK_RATE_LIMIT: RateLimit = { name: 'deletionLinks', maxCount: 3, windowMs: 3_600_000 };
 
 const CONSEQUENCE_MESSAGE =
   'This removes your sign-in, profile, list, posts, reports, trips and photos for good. We keep only the account’s random identifier and the time of deletion.';
@@ -39,10 +43,25 @@ const CONFIRMATION_FORM: EmailForm = {
   submitLabel: 'Delete my account',
 };
 
+/** Counts one link for `uid`. Resolves with false when `LINK_RATE_LIMIT` is reached. */
+async function reserveLink(context: FunctionContext, uid: string): Promise<boolean> {
+  try {
+    await context.firestore.runTransaction(async (transaction) => {
+      const recordUsage = await checkRateLimit(context, transaction, LINK_RATE_LIMIT, uid);
+      recordUsage();
+    });
+    return true;
+  } catch (error) {
+    if (error instanceof HttpsError) return false;
+    throw error;
+  }
+}
+
 /** The page is the same for every address, so that it does not reveal who has an account. */
-async function sendConfirmationLink({ auth, config }: FunctionContext, email: string): Promise<Page> {
-  const { users } = await auth.getUsers([{ email }]);
-  if (users.length > 0) await sendEmailLink(config, email, CONFIRMATION_PATH);
+async function sendConfirmationLink(context: FunctionContext, email: string): Promise<Page> {
+  const { auth, config } = context;
+  const [user] = (await auth.getUsers([{ email }])).users;
+  if (user && (await reserveLink(context, user.uid))) await sendEmailLink(config, email, CONFIRMATION_PATH);
   return createMessagePage(config, {
     title: 'Check your inbox',
     message: `If ${email} has a Fantail account, we’ve sent it a sign-in email. Open its link to confirm. Nothing is deleted until you do.`,
