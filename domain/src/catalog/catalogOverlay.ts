@@ -1,5 +1,5 @@
 import { array, object, type InferType } from 'yup';
-import { createShallowSchema, uuidField } from '../common';
+import { createShallowSchema, dateTimeField, uuidField } from '../common';
 import type { CatalogContent } from './catalog';
 import {
   categorySchema,
@@ -11,12 +11,15 @@ import {
 
 /** The difference between the server's catalog and the one bundled with the app. */
 export const catalogOverlaySchema = object({
+  /** The latest `updatedAt` in the bundle that the overlay was computed against. */
+  bundleUpdatedAt: dateTimeField,
   changedPlaces: array(createShallowSchema(placeSchema)).required(),
   removedPlaceIds: array(uuidField).required(),
   categories: array(categorySchema).required(),
 });
 
-export type CatalogOverlay = InferType<typeof catalogOverlaySchema>;
+type CatalogOverlay = InferType<typeof catalogOverlaySchema>;
+export type CatalogDifference = Omit<CatalogOverlay, 'bundleUpdatedAt'>;
 
 export interface ManifestDifference {
   outdatedPlaceIds: string[];
@@ -43,13 +46,37 @@ export function createCatalogOverlay(bundled: CatalogContent, current: CatalogCo
   const bundledUpdatedAtById = new Map(bundled.places.map((place) => [place.id, place.updatedAt]));
   const currentPlaceIds = new Set(current.places.map((place) => place.id));
   return {
+    bundleUpdatedAt: [...bundled.places, ...bundled.categories]
+      .map((entry) => entry.updatedAt)
+      .reduce((latest, updatedAt) => (updatedAt > latest ? updatedAt : latest)),
     changedPlaces: current.places.filter((place) => bundledUpdatedAtById.get(place.id) !== place.updatedAt),
     removedPlaceIds: [...bundledUpdatedAtById.keys()].filter((id) => !currentPlaceIds.has(id)),
     categories: current.categories,
   };
 }
 
-export function applyCatalogOverlay(base: CatalogContent, overlay: CatalogOverlay): CatalogContent {
+/** Returns `overlay` with the entries that an app update has brought since, where they are the newer version. */
+export function rebaseCatalogOverlay(bundled: CatalogContent, overlay: CatalogOverlay): CatalogDifference {
+  function mergeEntries<Entry extends Place | Category>(
+    overlayEntries: Entry[],
+    bundledEntries: Entry[],
+  ): Entry[] {
+    const entriesById = new Map(overlayEntries.map((entry) => [entry.id, entry]));
+    bundledEntries
+      .filter(({ updatedAt }) => updatedAt > overlay.bundleUpdatedAt)
+      .filter(({ id, updatedAt }) => updatedAt > (entriesById.get(id)?.updatedAt ?? ''))
+      .forEach((entry) => entriesById.set(entry.id, entry));
+    return [...entriesById.values()];
+  }
+
+  return {
+    changedPlaces: mergeEntries(overlay.changedPlaces, bundled.places),
+    removedPlaceIds: overlay.removedPlaceIds,
+    categories: mergeEntries(overlay.categories, bundled.categories),
+  };
+}
+
+export function applyCatalogOverlay(base: CatalogContent, overlay: CatalogDifference): CatalogContent {
   const placesById = new Map([...base.places, ...overlay.changedPlaces].map((place) => [place.id, place]));
   overlay.removedPlaceIds.forEach((id) => placesById.delete(id));
   return { places: [...placesById.values()], categories: overlay.categories };

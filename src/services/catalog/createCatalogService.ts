@@ -5,16 +5,18 @@ import {
   compareWithManifest,
   createCatalog,
   createCatalogOverlay,
+  rebaseCatalogOverlay,
   type Catalog,
   type CatalogContent,
+  type CatalogDifference,
   type CatalogManifest,
-  type CatalogOverlay,
 } from '@fantail/domain';
 import { doc, onSnapshot, type DocumentSnapshot } from 'firebase/firestore';
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { CoreServices } from '../createCoreServices';
 import { isNetworkError } from '../errors';
+import { listenWithRetry } from '../network/listenWithRetry';
 import { fetchCategories, fetchPublishedPlaces, MAX_PLACE_BATCH_SIZE } from './fetchCatalogEntries';
 import { parseRecordValue, serializeRecord } from '../storage/storedRecord';
 
@@ -44,7 +46,7 @@ export function createCatalogService(
   let manifestSnapshot: DocumentSnapshot | undefined;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function publishChanges(changes: Partial<CatalogOverlay>): void {
+  function publishChanges(changes: Partial<CatalogDifference>): void {
     const { catalog } = store.getState();
     const overlay = { changedPlaces: [], removedPlaceIds: [], categories: catalog.categories, ...changes };
     store.setState({ catalog: createCatalog(applyCatalogOverlay(catalog, overlay)) });
@@ -55,7 +57,7 @@ export function createCatalogService(
     return device.fileStore.writeText(OVERLAY_FILE_PATH, serializeRecord(overlay));
   }
 
-  function saveChanges(changes: Partial<CatalogOverlay>): Promise<void> {
+  function saveChanges(changes: Partial<CatalogDifference>): Promise<void> {
     publishChanges(changes);
     return saveOverlay();
   }
@@ -75,8 +77,9 @@ export function createCatalogService(
 
   async function restoreOverlay(): Promise<void> {
     const text = await device.fileStore.readText(OVERLAY_FILE_PATH);
-    if (text !== null)
-      publishChanges(catalogOverlaySchema.validateSync(parseRecordValue(text), { strict: true }));
+    if (text === null) return;
+    const overlay = catalogOverlaySchema.validateSync(parseRecordValue(text), { strict: true });
+    publishChanges(rebaseCatalogOverlay(bundledContent, overlay));
   }
 
   async function applyManifest(manifest: CatalogManifest): Promise<void> {
@@ -116,11 +119,13 @@ export function createCatalogService(
     .finally(() => store.setState({ isLoaded: true }));
   connectivity.onResume(scheduleSynchronization);
   lifecycle.onDispose(
-    onSnapshot(
-      doc(firestore, 'catalog/manifest'),
-      { includeMetadataChanges: true },
-      setManifestSnapshot,
-      crashReporter.recordError,
+    listenWithRetry(crashReporter, (onError) =>
+      onSnapshot(
+        doc(firestore, 'catalog/manifest'),
+        { includeMetadataChanges: true },
+        setManifestSnapshot,
+        onError,
+      ),
     ),
   );
   lifecycle.onDispose(() => {
