@@ -65,3 +65,13 @@ test.each([
 ])('a %d minute walk graded %s is a short walk: %s', (durationMinutes, difficulty, expectedResult) => {
   expect(isShortWalk({ type: 'walk', durationMinutes, difficulty })).toBe(expectedResult);
 });
+
+test('lists the Chatham Islands after the regions once they have a place', () => {
+  const places = [{ name: 'Waitangi', region: 'Chatham Islands', activities: [] }, ...PLACES];
+
+  expect(summarizeRegions(places).map(({ region }) => region)).toEqual([
+    'Auckland',
+    'Otago',
+    'Chatham Islands',
+  ]);
+});

@@ -1,6 +1,6 @@
 import { calculateDistanceKm, type Coordinates } from '../common';
 import type { Activity, Place } from './catalogSchemas';
-import { REGIONS } from './regions';
+import { PLACE_REGIONS } from './regions';
 
 const MAX_SHORT_WALK_MINUTES = 60;
 
@@ -22,7 +22,7 @@ export interface RegionSummary {
 
 /** Keeps the first of each region's places, so that a collection spans the country. */
 function selectOnePerRegion(places: Place[]): Place[] {
-  return REGIONS.flatMap((region) => places.find((place) => place.region === region) ?? []);
+  return PLACE_REGIONS.flatMap((region) => places.find((place) => place.region === region) ?? []);
 }
 
 /** Returns the regions that have places. The cover is the place with the most activities. */

@@ -17,3 +17,6 @@ export const REGIONS = [
   'Otago',
   'Southland',
 ];
+
+/** The values of a place's `region`. The Chatham Islands are in none of the 16 regions. */
+export const PLACE_REGIONS = [...REGIONS, 'Chatham Islands'];

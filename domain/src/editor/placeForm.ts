@@ -1,5 +1,5 @@
 import { array, boolean, number, object, string, type InferType } from 'yup';
-import { ACTIVITY_TYPES, DIFFICULTIES, REGIONS } from '../catalog';
+import { ACTIVITY_TYPES, DIFFICULTIES, PLACE_REGIONS } from '../catalog';
 import { uuidField } from '../common';
 import { pendingPhotoSchema } from '../media';
 import {
@@ -10,8 +10,6 @@ import {
   referenceField,
 } from './formFields';
 
-/** The Chatham Islands are in none of the 16 regions. */
-export const PLACE_REGIONS = [...REGIONS, 'Chatham Islands'];
 export const MAX_PLACE_SUMMARY_LENGTH = 100;
 export const MAX_PLACE_DESCRIPTION_LENGTH = 2000;
 /** Applies to a tip, a safety note and an activity's description. */

@@ -1,12 +1,11 @@
-import { MAX_QUERY_LENGTH, MIN_QUERY_LENGTH, normalizeSearchText, REGIONS } from '@fantail/domain';
+import { MAX_QUERY_LENGTH, MIN_QUERY_LENGTH, normalizeSearchText, PLACE_REGIONS } from '@fantail/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
+import { useCatalog } from '../../hooks/catalog/useCatalog';
 import type { SearchFilters } from '../../hooks/search/useSearch';
 import { AppText } from '../common/AppText';
 import { FilterChip } from './FilterChip';
-
-const REGION_OPTIONS = REGIONS.map((region) => ({ value: region, label: region }));
 
 export interface FilterProps {
   filters: SearchFilters;
@@ -26,13 +25,15 @@ function getQueryHint(query: string): string | null {
 }
 
 export function FilterBar({ filters, onChange, leadingChip, trailingChip, countLabel }: FilterBarProps) {
+  const { places } = useCatalog();
+  const regions = PLACE_REGIONS.filter((region) => places.some((place) => place.region === region));
   return (
     <View style={styles.bar}>
       {leadingChip}
       <FilterChip
         name="Region"
         unfilteredLabel="All regions"
-        options={REGION_OPTIONS}
+        options={regions.map((region) => ({ value: region, label: region }))}
         selectedValue={filters.region}
         onSelect={(region) => onChange({ region })}
       />
