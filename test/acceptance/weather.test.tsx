@@ -12,9 +12,10 @@ import { getWeatherQuery } from '../../src/services/weather/weatherQuery';
 import { createIsolatedProjectId } from '../support/admin';
 import { createTestContext } from '../support/createTestContext';
 import type { TestPhone } from '../support/createTestPhone';
+import { startLoopbackServer } from '../support/loopbackServer';
 import { renderApp, restartApp } from '../support/renderApp';
 import { openPlace, pressControl } from '../support/userActions';
-import { SAMPLE_READING, startLoopbackServer } from '../support/weather';
+import { SAMPLE_READING } from '../support/weather';
 
 jest.mock('firebase-functions/logger');
 

@@ -20,7 +20,6 @@ beforeAll(async () => {
 afterEach(() => Promise.all(browser.contexts().map((context) => context.close())));
 
 afterAll(async () => {
-  server.close();
   await browser.close();
 });
 

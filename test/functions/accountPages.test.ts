@@ -1,6 +1,3 @@
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
-import { LOOPBACK_HOST } from '../../dev/environment';
 import { readEmailLinks } from '../../dev/seed/readEmailLinks';
 import { createPagesApp } from '../../functions/src/pages/createPagesApp';
 import { createTestUser, readDocument } from '../support/admin';
@@ -12,20 +9,17 @@ import {
   requestEmailLink,
   submitEmailForm,
 } from '../support/emailLinks';
+import { startLoopbackServer } from '../support/loopbackServer';
 import { stubResponse } from '../support/stubResponse';
 
 jest.mock('firebase-functions/logger');
 
 const context = createTestContext();
-const server = createPagesApp(() => context).listen(0, LOOPBACK_HOST);
-const listening = once(server, 'listening');
 
 beforeAll(async () => {
-  await listening;
-  context.config.pagesBaseUrl = `http://${LOOPBACK_HOST}:${(server.address() as AddressInfo).port}`;
+  const { baseUrl } = await startLoopbackServer(createPagesApp(() => context));
+  context.config.pagesBaseUrl = baseUrl;
 });
-
-afterAll(() => void server.close());
 
 function getUrl(path: string) {
   return context.config.pagesBaseUrl + path;

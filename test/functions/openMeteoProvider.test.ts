@@ -1,6 +1,7 @@
 import type { RequestListener } from 'node:http';
 import { createOpenMeteoProvider } from '../../functions/src/weather/createOpenMeteoProvider';
-import { SAMPLE_OPEN_METEO_BODY, SAMPLE_READING, startLoopbackServer } from '../support/weather';
+import { startLoopbackServer } from '../support/loopbackServer';
+import { SAMPLE_OPEN_METEO_BODY, SAMPLE_READING } from '../support/weather';
 
 const { current, daily } = SAMPLE_OPEN_METEO_BODY;
 const COORDINATES = { lat: -44.7, lng: 169.13 };

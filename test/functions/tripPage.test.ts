@@ -19,7 +19,6 @@ let server: TripPageServer;
 beforeAll(async () => {
   server = await startTripPageServer();
 });
-afterAll(() => server.close());
 
 async function fetchText(url: string) {
   return (await fetch(url)).text();

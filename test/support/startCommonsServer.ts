@@ -1,7 +1,5 @@
 import express from 'express';
-import assert from 'node:assert';
-import { once } from 'node:events';
-import { LOOPBACK_HOST } from '../../dev/environment';
+import { startLoopbackServer } from './loopbackServer';
 import { PHOTO_BYTES } from './uploads';
 
 const DEFAULT_METADATA = {
@@ -9,10 +7,6 @@ const DEFAULT_METADATA = {
   LicenseShortName: 'CC BY-SA 4.0',
   LicenseUrl: 'https://example.com/licence',
 };
-
-const closeFunctions: (() => void)[] = [];
-
-afterEach(() => closeFunctions.splice(0).forEach((closeServer) => closeServer()));
 
 /** Returns a body in the shape of the Commons `imageinfo` response. */
 export function createImageInfoBody(metadata: Record<string, string>, thumburl: string) {
@@ -26,12 +20,7 @@ export function createImageInfoBody(metadata: Record<string, string>, thumburl: 
 /** Starts a loopback server with a Commons API at /api and its images at /images. */
 export async function startCommonsServer() {
   const app = express();
-  const server = app.listen(0, LOOPBACK_HOST);
-  await once(server, 'listening');
-  closeFunctions.push(() => server.close().closeAllConnections());
-  const address = server.address();
-  assert(address && typeof address === 'object');
-  const origin = `http://${LOOPBACK_HOST}:${address.port}`;
+  const { baseUrl: origin } = await startLoopbackServer(app);
 
   const requests: express.Request[] = [];
   /** Replaces the API's body for a file name. */

@@ -1,6 +1,6 @@
-import { once } from 'node:events';
-import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
+import { connect, createServer, type Socket } from 'node:net';
 import { LOOPBACK_HOST } from '../../dev/environment';
+import { listenOnFreePort } from './loopbackServer';
 
 /** "reset" destroys every connection. "stall" discards all bytes, and "dropResponses" only the server's. */
 export type ProxyMode = 'forward' | 'reset' | 'stall' | 'dropResponses';
@@ -30,10 +30,9 @@ export async function startTcpProxy(targetPort: number) {
     forwardData(client, upstream, ['forward', 'dropResponses']);
     forwardData(upstream, client, ['forward']);
   });
-  await once(server.listen(0, LOOPBACK_HOST), 'listening');
 
   return {
-    port: (server.address() as AddressInfo).port,
+    port: await listenOnFreePort(server),
     setMode(nextMode: ProxyMode) {
       if (nextMode !== mode && ['forward', 'reset'].includes(nextMode)) destroySockets();
       mode = nextMode;

@@ -1,14 +1,12 @@
 import { getShareUrl } from '@fantail/domain';
-import { once } from 'node:events';
-import type { AddressInfo } from 'node:net';
 import { BUNDLED_CONTENT } from '../../content';
-import { LOOPBACK_HOST } from '../../dev/environment';
 import { getEmulatorAdmin } from '../../dev/seed/emulatorAdmin';
 import { seedTrip, type SeedTrip } from '../../dev/seed/seedTrip';
 import { createPagesApp } from '../../functions/src/pages/createPagesApp';
 import { importCatalog } from '../../tools/catalogImport/importCatalog';
 import { createIsolatedProjectId } from './admin';
 import { createTestContext } from './createTestContext';
+import { startLoopbackServer } from './loopbackServer';
 
 export const TRAVELLER = { uid: 'traveller-uid', displayName: 'Aroha', email: 'aroha@fantail.example' };
 
@@ -20,19 +18,14 @@ export async function startTripPageServer() {
   await importCatalog(firestore, BUNDLED_CONTENT);
   await firestore.doc(`users/${TRAVELLER.uid}`).set(TRAVELLER);
   const context = createTestContext({ firestore });
-  const server = createPagesApp(() => context).listen(0, LOOPBACK_HOST);
-  await once(server, 'listening');
-  context.config.pagesBaseUrl = `http://${LOOPBACK_HOST}:${(server.address() as AddressInfo).port}`;
+  const { baseUrl } = await startLoopbackServer(createPagesApp(() => context));
+  context.config.pagesBaseUrl = baseUrl;
 
   return {
     context,
     async createSharedTrip(fields?: SeedTrip) {
       const trip = await seedTrip(context, TRAVELLER.uid, fields);
       return { trip, url: getShareUrl(context.config.pagesBaseUrl, trip.shareToken) };
-    },
-    close() {
-      server.closeAllConnections();
-      server.close();
     },
   };
 }

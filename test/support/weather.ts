@@ -1,8 +1,4 @@
 import type { WeatherReading } from '@fantail/domain';
-import { once } from 'node:events';
-import { createServer, type RequestListener } from 'node:http';
-import type { AddressInfo } from 'node:net';
-import { LOOPBACK_HOST } from '../../dev/environment';
 
 /** 2 pm on Saturday 9 January 2027 in New Zealand, the first day of the sample forecast. */
 export const SAMPLE_FETCH_TIME = new Date('2027-01-09T01:00:00.000Z');
@@ -26,15 +22,3 @@ export const SAMPLE_READING: WeatherReading = {
     { date: '2027-01-11', minC: 11.3, maxC: 21, condition: 'clear' },
   ],
 };
-
-const closeFunctions: (() => void)[] = [];
-afterEach(() => closeFunctions.splice(0).forEach((closeServer) => closeServer()));
-
-/** Serves `listener` on a free loopback port until the test ends. */
-export async function startLoopbackServer(listener: RequestListener) {
-  const server = createServer(listener).listen(0, LOOPBACK_HOST);
-  closeFunctions.push(() => server.close().closeAllConnections());
-  await once(server, 'listening');
-  const { port } = server.address() as AddressInfo;
-  return { port, baseUrl: `http://${LOOPBACK_HOST}:${port}` };
-}
