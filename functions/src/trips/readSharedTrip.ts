@@ -1,10 +1,11 @@
 import {
-  tripSchema,
+  DEFAULT_DISPLAY_NAME,
   type SharedEvent,
   type SharedTrip,
   type SharedTripRequest,
   type Trip,
   type TripEvent,
+  tripSchema,
   type VisitedPlace,
 } from '@fantail/domain';
 import type { Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
@@ -63,7 +64,7 @@ export async function readSharedTrip(
   const visitedPlaces = await readPublishedPlaces(firestore, trip.id, events);
   return {
     title: trip.title,
-    travellerName: traveller.get('displayName') ?? 'Traveller',
+    travellerName: traveller.get('displayName') ?? DEFAULT_DISPLAY_NAME,
     startedAt: trip.startedAt,
     lastHeardAt: getLastHeardAt(trip, [...lastSentEvent.docs, ...snapshots]),
     noSignalUntilDate: trip.noSignalUntilDate,
