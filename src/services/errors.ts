@@ -1,4 +1,5 @@
 import { FirebaseError } from 'firebase/app';
+import type { CrashReporter } from './crashReporting/CrashReporter';
 
 /** A refusal that a retry alone does not fix. `message` is text for users. */
 export class RejectionError extends Error {
@@ -47,6 +48,10 @@ export function isNetworkError(error: unknown): boolean {
 /** Returns false for an error that indicates a defect or a device fault and belongs in a crash report. */
 export function isExpectedError(error: unknown): boolean {
   return error instanceof RejectionError || isNetworkError(error);
+}
+
+export function recordUnexpectedError(crashReporter: CrashReporter, error: unknown): void {
+  if (!isExpectedError(error)) crashReporter.recordError(error);
 }
 
 export function getErrorMessage(error: unknown): string {

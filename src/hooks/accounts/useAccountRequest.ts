@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useServices } from '../../contexts/ServicesContext';
-import { getErrorMessage, isExpectedError, RejectionError } from '../../services/errors';
+import { getErrorMessage, recordUnexpectedError, RejectionError } from '../../services/errors';
 
 interface AccountRequest<Input> {
   sendRequest: (input: Input, callbacks?: { onSuccess: () => void }) => void;
@@ -21,9 +21,7 @@ export function useAccountRequest<Input = void>(
     mutationFn: (input: Input) => runRequest(input),
     // The input can be a sign-in secret, so it is not kept after the screen closes.
     gcTime: 0,
-    onError(requestError) {
-      if (!isExpectedError(requestError)) crashReporter.recordError(requestError);
-    },
+    onError: (requestError) => recordUnexpectedError(crashReporter, requestError),
   });
   return {
     sendRequest: mutate,

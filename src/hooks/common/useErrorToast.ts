@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useServices } from '../../contexts/ServicesContext';
-import { getErrorMessage, isExpectedError } from '../../services/errors';
+import { getErrorMessage, recordUnexpectedError } from '../../services/errors';
 
 /** Returns a function that shows an error to the user, and reports it when it is unexpected. */
 export function useErrorToast(): (error: unknown) => void {
@@ -9,7 +9,7 @@ export function useErrorToast(): (error: unknown) => void {
   const { showToast } = useFeedback();
   return useCallback(
     (error) => {
-      if (!isExpectedError(error)) crashReporter.recordError(error);
+      recordUnexpectedError(crashReporter, error);
       showToast({ message: getErrorMessage(error), isError: true });
     },
     [crashReporter, showToast],

@@ -1,6 +1,6 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useServices } from '../../contexts/ServicesContext';
-import { isExpectedError } from '../../services/errors';
+import { recordUnexpectedError } from '../../services/errors';
 import { getRefreshQueryKey, type FetchedQuery } from '../../services/queries/StoredQuery';
 import { useStoredValue } from './useStoredValue';
 
@@ -25,7 +25,7 @@ export function useFetchedValue<Value>(query: FetchedQuery<Value> | null): Fetch
       await queryStore.refreshValue(fetchedQuery);
       return true;
     } catch (refreshError) {
-      if (!isExpectedError(refreshError)) crashReporter.recordError(refreshError);
+      recordUnexpectedError(crashReporter, refreshError);
       throw refreshError;
     }
   }

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { Keyboard } from 'react-native';
 import { useServices } from '../../contexts/ServicesContext';
-import { isExpectedError } from '../../services/errors';
+import { recordUnexpectedError } from '../../services/errors';
 
 interface FormRequest {
   /** `onSuccess` is not called when the form has closed in the meantime. */
@@ -16,9 +16,7 @@ export function useFormRequest(): FormRequest {
   const { mutate, isPending, error } = useMutation({
     mutationFn: (sendRequest: () => Promise<void>) => sendRequest(),
     onMutate: () => Keyboard.dismiss(),
-    onError(requestError) {
-      if (!isExpectedError(requestError)) crashReporter.recordError(requestError);
-    },
+    onError: (requestError) => recordUnexpectedError(crashReporter, requestError),
   });
   return { submitRequest: (sendRequest, onSuccess) => mutate(sendRequest, { onSuccess }), isPending, error };
 }

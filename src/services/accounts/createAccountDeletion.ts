@@ -2,7 +2,7 @@ import { DELETE_ACCOUNT, type AppleAuthorization } from '@fantail/domain';
 import pLimit from 'p-limit';
 import { APPLE_PROVIDER_ID } from '../auth/IdentityProvider';
 import type { CoreServices } from '../createCoreServices';
-import { isExpectedError, RejectionError } from '../errors';
+import { recordUnexpectedError, RejectionError } from '../errors';
 import { runWithTimeout } from '../network/runWithTimeout';
 import type { PhotoCache } from '../photoCache/createPhotoCache';
 import { removeLocalAccount } from './localAccountRemoval';
@@ -29,7 +29,7 @@ async function requestAppleAuthorization(
     if (!identity.authorizationCode) return null;
     return { code: identity.authorizationCode, idToken: await runWithTimeout(user.getIdToken()) };
   } catch (error) {
-    if (!isExpectedError(error)) core.crashReporter.recordError(error);
+    recordUnexpectedError(core.crashReporter, error);
     return null;
   }
 }

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { CoreServices } from '../createCoreServices';
-import { isExpectedError } from '../errors';
+import { recordUnexpectedError } from '../errors';
 import type { PhotoCache } from '../photoCache/createPhotoCache';
 import { getWeatherQuery } from '../weather/weatherQuery';
 import { downloadPackPhotos, type DownloadOutcome } from './downloadPackPhotos';
@@ -38,7 +38,7 @@ export function createDownloadService(core: CoreServices, photoCache: PhotoCache
       await queryStore.refreshValue(getWeatherQuery(core, placeId));
       return true;
     } catch (error) {
-      if (!isExpectedError(error)) crashReporter.recordError(error);
+      recordUnexpectedError(crashReporter, error);
       return false;
     }
   }
