@@ -1,6 +1,6 @@
-import type { CatalogContent } from '@fantail/domain';
+import { CATALOG_MANIFEST_PATH, type CatalogContent } from '@fantail/domain';
 import type { Firestore } from 'firebase-admin/firestore';
-import { MANIFEST_PATH, writeCatalogChanges } from '../../functions/src/editor/catalogDocuments';
+import { writeCatalogChanges } from '../../functions/src/editor/catalogDocuments';
 import { getImportRecords } from './importRecords';
 import { planImport, type ImportResult } from './planImport';
 
@@ -14,7 +14,7 @@ export function importCatalog(
   { isDryRun = false } = {},
 ): Promise<ImportResult[]> {
   return firestore.runTransaction(async (transaction) => {
-    const manifest = await transaction.get(firestore.doc(MANIFEST_PATH));
+    const manifest = await transaction.get(firestore.doc(CATALOG_MANIFEST_PATH));
     const plan = await planImport(firestore, transaction, content);
     if (isDryRun) return plan.results;
 

@@ -1,6 +1,8 @@
 import { array, boolean, mixed, number, object, string, type InferType } from 'yup';
 import { coordinatesSchema, dateTimeField, httpsUrlField, uuidField } from '../common';
 
+export const CATALOG_MANIFEST_PATH = 'catalog/manifest';
+
 export const ACTIVITY_TYPES = [
   'walk',
   'water',

@@ -1,15 +1,14 @@
 import {
   articleDocumentSchema,
+  CATALOG_MANIFEST_PATH,
+  type Category,
   categorySchema,
   getNextRevision,
   joinPlaceArticles,
-  placeDocumentSchema,
-  type Category,
   type Place,
+  placeDocumentSchema,
 } from '@fantail/domain';
 import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
-
-export const MANIFEST_PATH = 'catalog/manifest';
 
 export interface PlaceChange {
   place: Place;
@@ -85,5 +84,5 @@ export function writeCatalogChanges(
     manifestFields[`categories.${id}`] = FieldValue.delete();
   }
   if (Object.keys(manifestFields).length > 0)
-    transaction.update(firestore.doc(MANIFEST_PATH), manifestFields);
+    transaction.update(firestore.doc(CATALOG_MANIFEST_PATH), manifestFields);
 }

@@ -1,13 +1,14 @@
 import {
-  createSlug,
-  normalizeSearchText,
+  CATALOG_MANIFEST_PATH,
   type Category,
   type CategoryList,
+  createSlug,
+  normalizeSearchText,
   type SaveCategoryRequest,
 } from '@fantail/domain';
 import { HttpsError } from 'firebase-functions/v2/https';
 import type { FunctionContext } from '../common/FunctionContext';
-import { getNextUpdatedAt, MANIFEST_PATH, readCategories, writeCatalogChanges } from './catalogDocuments';
+import { getNextUpdatedAt, readCategories, writeCatalogChanges } from './catalogDocuments';
 import { checkEditVersion } from './checkEditVersion';
 
 function assertUniqueName(name: string, otherCategories: Category[]): void {
@@ -23,7 +24,7 @@ export function saveCategory(context: FunctionContext, request: SaveCategoryRequ
   const { categoryId, values } = request;
   return firestore.runTransaction(async (transaction) => {
     // A manifest that listed only this category would remove the bundled places from every app.
-    if (!(await transaction.get(firestore.doc(MANIFEST_PATH))).exists)
+    if (!(await transaction.get(firestore.doc(CATALOG_MANIFEST_PATH))).exists)
       throw new HttpsError('failed-precondition', 'The guide has to be imported before it can be edited.');
     const categories = await readCategories(firestore, transaction);
     const previousCategory = categories.find(({ id }) => id === categoryId) ?? null;

@@ -1,4 +1,10 @@
-import { createShallowSchema, visitedPlaceSchema, type TripEvent, type VisitedPlace } from '@fantail/domain';
+import {
+  CATALOG_MANIFEST_PATH,
+  createShallowSchema,
+  type TripEvent,
+  type VisitedPlace,
+  visitedPlaceSchema,
+} from '@fantail/domain';
 import type { Firestore } from 'firebase-admin/firestore';
 import { readVisitedPlace } from './readVisitedPlace';
 import { getSummaryReference } from './tripReferences';
@@ -13,7 +19,7 @@ export async function readPublishedPlaces(
 ): Promise<VisitedPlace[]> {
   const [summary, manifest] = await firestore.getAll(
     getSummaryReference(firestore, tripId),
-    firestore.doc('catalog/manifest'),
+    firestore.doc(CATALOG_MANIFEST_PATH),
   );
   const publishedIds = new Set(Object.keys(manifest?.get('places') ?? {}));
   const summaryPlaces = Object.values(summary?.get('visitedPlaces') ?? {}).map((place) =>

@@ -1,15 +1,16 @@
 import {
   applyCatalogOverlay,
+  type Catalog,
+  CATALOG_MANIFEST_PATH,
+  type CatalogContent,
+  type CatalogDifference,
+  type CatalogManifest,
   catalogManifestSchema,
   catalogOverlaySchema,
   compareWithManifest,
   createCatalog,
   createCatalogOverlay,
   rebaseCatalogOverlay,
-  type Catalog,
-  type CatalogContent,
-  type CatalogDifference,
-  type CatalogManifest,
 } from '@fantail/domain';
 import { doc, onSnapshot, type DocumentSnapshot } from 'firebase/firestore';
 import pLimit from 'p-limit';
@@ -121,7 +122,7 @@ export function createCatalogService(
   lifecycle.onDispose(
     listenWithRetry(crashReporter, (onError) =>
       onSnapshot(
-        doc(firestore, 'catalog/manifest'),
+        doc(firestore, CATALOG_MANIFEST_PATH),
         { includeMetadataChanges: true },
         setManifestSnapshot,
         onError,
