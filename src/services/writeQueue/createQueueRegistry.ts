@@ -5,7 +5,6 @@ import type { QueueEntry, WriteHandler, WriteQueue, WriteQueueDependencies } fro
 /** A queue entry of any kind, as the user sees it. */
 export interface UnsentChange {
   key: string;
-  queueName: string;
   sequence: number;
   uid: string;
   write: unknown;
@@ -54,7 +53,6 @@ export function createQueueRegistry(dependencies: WriteQueueDependencies): Queue
       queue.store.subscribe(({ entries }) => {
         const queueChanges = entries.map(({ sequence, uid, write, rejectionMessage }) => ({
           key: `${handler.name}/${sequence}`,
-          queueName: handler.name,
           sequence,
           uid,
           write,
