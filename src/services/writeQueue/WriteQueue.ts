@@ -27,8 +27,6 @@ export interface SendContext<Write> {
   isRetry: boolean;
   /** Throws when the attempt timed out, its entry was discarded or its user signed out. Call before each request. */
   assertActive(): void;
-  /** Persists a changed write, for example with the keys of the photos that are already uploaded. */
-  saveProgress(write: Write): Promise<void>;
 }
 
 /** Defines one kind of queued write. */

@@ -153,17 +153,6 @@ describe('retries', () => {
 
     expect(await getSentTexts(21_000)).toEqual(['first', 'first', 'second']);
   });
-
-  test('resumes from saved progress at the next launch', async () => {
-    const { queue, sendWrite, storage } = startQueue();
-    sendWrite.mockImplementationOnce((write, context) =>
-      context.saveProgress({ ...write, text: 'uploaded' }).then(createStalledRequest),
-    );
-    await queue.enqueueWrites('aroha', [FIRST_WRITE]);
-    await jest.advanceTimersByTimeAsync(0);
-
-    expect(await startQueue({ storage }).getSentTexts()).toEqual(['uploaded']);
-  });
 });
 
 describe('rejection', () => {

@@ -34,10 +34,6 @@ export function createWriteQueue<Write>(
         if (activeAttempts.get(sequence) === context && getSendingUid() === uid) return;
         throw new NetworkError(`The attempt to send ${handler.name} entry ${sequence} is no longer active`);
       },
-      async saveProgress(write) {
-        if (!isDisposed && activeAttempts.get(sequence) === context)
-          await repository.updateEntry(sequence, { write });
-      },
     };
     return context;
   }
