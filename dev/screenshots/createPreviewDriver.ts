@@ -20,6 +20,8 @@ export interface PreviewDriver {
   signIn(fields?: Partial<TestLogin>): Promise<TestLogin>;
   findControl(name: string | RegExp, role?: Role): Locator;
   pressControl(name: string | RegExp, role?: Role): Promise<void>;
+  /** Presses the backdrop of the open sheet, and waits until the sheet has closed. */
+  dismissSheet(): Promise<void>;
   fillField(label: string, text: string): Promise<void>;
   waitForText(text: string | RegExp): Promise<void>;
   /** Scrolls until `text` is at the top of its scroll view, less `offset` points. */
@@ -64,6 +66,10 @@ export function createPreviewDriver(page: Page, baseUrl: string, outputDirectory
       return login;
     },
     pressControl: (name, role) => findControl(name, role).click(),
+    async dismissSheet() {
+      await findControl('Dismiss').click({ position: { x: 10, y: 10 } });
+      await page.locator('[aria-modal=true]').waitFor({ state: 'detached' });
+    },
     fillField: (label, text) =>
       page.getByLabel(label, { exact: true }).and(page.locator('input, textarea')).last().fill(text),
     waitForText: (text) => findText(text).waitFor(),
@@ -82,6 +88,8 @@ export function createPreviewDriver(page: Page, baseUrl: string, outputDirectory
       for (const colorScheme of ['light', 'dark'] as const) {
         const screenshotPath = path.join(outputDirectory, `${name}.${colorScheme}.png`);
         await page.emulateMedia({ colorScheme });
+        // The page receives the colour scheme with its next frame, which is late on a busy machine.
+        await page.evaluate(() => new Promise(requestAnimationFrame));
         await page.waitForTimeout(ANIMATION_WAIT_MS);
         await page.screenshot({ path: screenshotPath });
         screenshotPaths.push(screenshotPath);

@@ -7,6 +7,7 @@ import { seedListItems } from '../../seed/seedListItems';
 import type { PreviewDriver } from '../createPreviewDriver';
 import { pickGalleryPhotos } from '../deviceActions';
 import type { ScenariosByName } from '../Scenario';
+import { startExpiredLinkServer } from '../startExpiredLinkServer';
 
 const { pagesBaseUrl } = createDevAppConfig(LOOPBACK_HOST);
 
@@ -163,5 +164,11 @@ export const SCENARIOS: ScenariosByName = {
     await captureAfterText(driver, 'That isn’t the address', 'page-deletion-wrong-address');
     await submitEmail(driver, email, 'Delete my account');
     await captureAfterText(driver, 'has been deleted', 'page-deletion-done');
+  },
+
+  async expiredLinkPage(driver) {
+    await driver.page.goto(`${await startExpiredLinkServer()}/sign-in?oobCode=expired`);
+    await submitEmail(driver, createEmailAddress(), 'Show my code');
+    await captureAfterText(driver, 'has expired', 'page-link-expired');
   },
 };

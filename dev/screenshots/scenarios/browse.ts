@@ -25,4 +25,22 @@ export const SCENARIOS: ScenariosByName = {
     await driver.pressControl('Type: All types');
     await driver.captureScreen('search-filter');
   },
+
+  async crash(driver) {
+    await driver.openApp();
+    await driver.page.evaluate(() => {
+      // React and the crash reporter log the render error, which would fail the scenario.
+      console.error = () => undefined;
+      window.preview.services.catalog.store.setState(({ catalog }) => ({
+        catalog: {
+          ...catalog,
+          get categories(): never {
+            throw new Error('Simulated render error');
+          },
+        },
+      }));
+    });
+    await driver.waitForText('wandered off the track');
+    await driver.captureScreen('crash-fallback');
+  },
 };

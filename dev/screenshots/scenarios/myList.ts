@@ -1,6 +1,10 @@
+import { randomUUID } from 'node:crypto';
 import { seedListItems } from '../../seed/seedListItems';
 import type { PreviewDriver } from '../createPreviewDriver';
 import type { ScenariosByName } from '../Scenario';
+
+/** Longer than the delay of `onPressIn`, which starts a drag. */
+const DRAG_START_DELAY_MS = 400;
 
 async function openFilledList(driver: PreviewDriver): Promise<string> {
   await driver.openApp('/list');
@@ -15,6 +19,17 @@ async function openFilledList(driver: PreviewDriver): Promise<string> {
   ]);
   await driver.waitForText('Parks Visited');
   return uid;
+}
+
+/** Drags the first To Do row over the second by its handle, and leaves the mouse button pressed. */
+async function dragFirstRowDown({ page }: PreviewDriver): Promise<void> {
+  const handles = page.getByTestId('dragHandle');
+  await handles.first().hover();
+  const targetBox = await handles.nth(1).boundingBox();
+  if (!targetBox) throw new Error('The second drag handle has no bounding box');
+  await page.mouse.down();
+  await page.waitForTimeout(DRAG_START_DELAY_MS);
+  await page.mouse.move(targetBox.x + targetBox.width / 2, targetBox.y + targetBox.height / 2, { steps: 15 });
 }
 
 export const SCENARIOS: ScenariosByName = {
@@ -44,6 +59,41 @@ export const SCENARIOS: ScenariosByName = {
     await driver.pressControl('Save');
     await driver.pressControl('Close');
     await driver.captureScreen('list-item-discard');
+  },
+
+  async editing(driver) {
+    const { page } = driver;
+    const uid = await openFilledList(driver);
+    await driver.pressControl('List options');
+    await driver.captureScreen('my-list-options');
+    await driver.dismissSheet();
+
+    await dragFirstRowDown(driver);
+    await driver.captureScreen('my-list-dragging');
+    await page.mouse.up();
+    await page
+      .getByRole('checkbox')
+      .first()
+      .and(driver.findControl(/^Westland/, 'checkbox'))
+      .waitFor();
+    await driver.captureScreen('my-list-reordered');
+
+    await driver.pressControl('Abel Tasman National Park', 'link');
+    await driver.pressControl('Change visit date');
+    await driver.fillField('Date', '2026-12-26');
+    await driver.captureScreen('list-item-visit-date');
+    await driver.pressControl('Use this date');
+    await driver.waitForText('26 Dec 2026');
+    await driver.pressControl('Close');
+
+    const placeId = randomUUID();
+    await seedListItems(driver.admin, uid, [
+      { slug: 'piha', id: placeId, placeId, title: 'Pink and White Terraces', position: -5000 },
+    ]);
+    await driver.scrollToText('No longer in the guide', 400);
+    await driver.captureScreen('my-list-unpublished');
+    await driver.pressControl('Pink and White Terraces', 'link');
+    await driver.captureScreen('list-item-unpublished');
   },
 
   async unsentChanges(driver) {

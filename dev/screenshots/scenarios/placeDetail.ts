@@ -92,6 +92,19 @@ export const SCENARIOS: ScenariosByName = {
     await driver.captureScreen('article');
   },
 
+  async insecureLink(driver) {
+    await driver.openApp();
+    // The place schema refuses an http URL, so only the catalog in memory is changed.
+    await driver.page.evaluate((placeId) => {
+      const place = window.preview.services.catalog.store.getState().catalog.placesById.get(placeId);
+      for (const article of place?.articles ?? []) article.url = 'http://articles.example/';
+    }, PLACE.id);
+    await driver.page.getByRole('link', { name: PLACE.name }).first().click();
+    await driver.page.getByText('Wikipedia').click();
+    await driver.waitForText('This link isn’t secure');
+    await driver.captureScreen('article-insecure');
+  },
+
   async unavailable(driver) {
     await driver.openApp('/places/unknown');
     await driver.captureScreen('place-unavailable');

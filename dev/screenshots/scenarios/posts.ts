@@ -163,6 +163,26 @@ export const SCENARIOS: ScenariosByName = {
     await driver.captureScreen('contribute-suspended');
   },
 
+  async photoForm(driver) {
+    await driver.openApp(`/places/${PLACE_ID}`);
+    await driver.pressControl('Add yours');
+    await driver.pressControl('Photo', 'radio');
+    await driver.pressControl(/[Pp]ost$/);
+    await driver.captureScreen('contribute-photo-missing');
+    await pickGalleryPhotos(driver, ILLUSTRATION_IDS);
+    await driver.captureScreen('contribute-photo');
+  },
+
+  async signedOut(driver) {
+    await driver.openApp('/profile');
+    await driver.signIn();
+    await driver.pressControl('My posts');
+    await driver.waitForText('You haven’t posted yet');
+    await driver.page.evaluate(() => window.preview.services.session.signOut());
+    await driver.waitForText('Sign in to see your posts');
+    await driver.captureScreen('my-posts-signed-out');
+  },
+
   async unavailable(driver) {
     await driver.page.route(FIRESTORE_URL_PATTERN, () => undefined);
     await driver.openApp(`/places/${PLACE_ID}`);

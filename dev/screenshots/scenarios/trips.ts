@@ -1,11 +1,23 @@
-import { addCalendarDays, getNewZealandDate, type Trip } from '@fantail/domain';
+import {
+  addCalendarDays,
+  getNewZealandDate,
+  getNewZealandInstant,
+  getShareUrl,
+  type Trip,
+} from '@fantail/domain';
+import { getTripsQuery } from '../../../src/services/trips/tripsQuery';
+import { createDevAppConfig } from '../../createDevAppConfig';
+import { LOOPBACK_HOST } from '../../environment';
 import { createLogin } from '../../seed/createLogin';
 import { createSampleTrip } from '../../seed/createSampleTrip';
+import { getPlace } from '../../seed/getPlace';
 import { seedListItems } from '../../seed/seedListItems';
 import { seedTrip } from '../../seed/seedTrip';
 import type { PreviewDriver } from '../createPreviewDriver';
 import { pickGalleryPhotos } from '../deviceActions';
 import type { ScenariosByName } from '../Scenario';
+
+const { pagesBaseUrl } = createDevAppConfig(LOOPBACK_HOST);
 
 async function openSampleTrip(driver: PreviewDriver): Promise<Trip> {
   await driver.openApp('/trip');
@@ -108,13 +120,69 @@ export const SCENARIOS: ScenariosByName = {
     await driver.captureScreen('trip-update-failed');
   },
 
+  async firstUpdate(driver) {
+    await driver.openApp(`/places/${getPlace('piha').id}`);
+    await driver.signIn();
+    await driver.pressControl('Share update');
+    await driver.findControl('Start trip and continue').waitFor();
+    await driver.captureScreen('share-update-start-trip');
+    await driver.fillField('Trip name', 'West coast weekend');
+    await driver.pressControl('Start trip and continue');
+    await driver.findControl('Share with followers').waitFor();
+    await driver.captureScreen('share-update-after-start');
+  },
+
+  async failures(driver) {
+    await driver.openApp('/list');
+    const { uid } = await driver.signIn();
+    const noSignalUntilDate = addCalendarDays(getNewZealandDate(new Date()), -2);
+    const startedAt = getNewZealandInstant(addCalendarDays(noSignalUntilDate, -3), 9 * 60).toISOString();
+    const trip = await seedTrip(driver.admin, uid, { noSignalUntilDate, startedAt, updatedAt: startedAt });
+    await driver.page.waitForFunction(
+      ([storageKey, tripId]) => localStorage.getItem(storageKey)?.includes(tripId),
+      [getTripsQuery(uid).key, trip.id] as const,
+    );
+    await driver.setOffline(true);
+    await driver.pressControl('Trip', 'tab');
+    await driver.scrollToText('Couldn’t load the feed');
+    await driver.captureScreen('trip-feed-error');
+    const deletionMarker = driver.admin.firestore.doc(`deletedAccounts/${uid}`);
+    await deletionMarker.set({});
+    await driver.setOffline(false);
+    await driver.pressControl('Manage trip');
+    await driver.pressControl('Stop trip');
+    await driver.pressControl('Stop sharing');
+    await driver.waitForText('Your link is still live');
+    await driver.findControl('Try again').waitFor();
+    await driver.captureScreen('trip-stop-rejected');
+    await deletionMarker.delete();
+    await driver.openApp(`/t/${trip.shareToken}`);
+    await driver.waitForText('Last heard from');
+    await driver.captureScreen('follow-trip-overdue');
+    await driver.page.goto(getShareUrl(pagesBaseUrl, trip.shareToken));
+    await driver.captureScreen('page-trip-overdue');
+  },
+
+  async page(driver) {
+    const { uid } = await createLogin(driver.admin);
+    const trip = await seedTrip(driver.admin, uid, await createSampleTrip());
+    await driver.page.goto(getShareUrl(pagesBaseUrl, trip.shareToken));
+    await driver.captureScreen('page-trip');
+    await driver.scrollToText('Heading into the hills', 140);
+    await driver.captureScreen('page-trip-feed');
+    await driver.admin.firestore.doc(`trips/${trip.id}`).update({ active: false });
+    await driver.page.reload();
+    await driver.waitForText('This trip is no longer shared');
+    await driver.captureScreen('page-trip-stopped');
+  },
+
   async follow(driver) {
     const { uid } = await createLogin(driver.admin);
     const noSignalUntilDate = addCalendarDays(getNewZealandDate(new Date()), 3);
     const trip = await seedTrip(driver.admin, uid, { ...(await createSampleTrip()), noSignalUntilDate });
     await driver.page.route(/getSharedTrip/, (route) => route.abort());
     await driver.openApp(`/t/${trip.shareToken}`);
-    await driver.waitForText('Can’t load this trip');
+    await driver.waitForText('Couldn’t load this trip');
     await driver.captureScreen('follow-trip-error');
     await driver.page.unrouteAll();
     await driver.pressControl('Try again');
