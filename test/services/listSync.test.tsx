@@ -5,6 +5,7 @@ import { seedListItems } from '../../dev/seed/seedListItems';
 import { getListQuery } from '../../src/services/list/listQuery';
 import { admin, createTestUser, readCollection } from '../support/admin';
 import { createTestPhone } from '../support/createTestPhone';
+import { reconnectPhone } from '../support/reconnectPhone';
 import { waitUntil } from '../support/waitUntil';
 
 const [PIHA, RAGLAN, NAPIER] = ['piha', 'raglan', 'napier'].map(getPlace);
@@ -33,8 +34,7 @@ async function createOfflinePhone(user) {
 
 async function reconnectInOrder(...phones) {
   for (const phone of phones) {
-    phone.setNetworkMode('online');
-    await phone.waitUntilSynced();
+    await reconnectPhone(phone);
   }
 }
 

@@ -8,6 +8,7 @@ import { createTestPhone, type TestPhone } from '../support/createTestPhone';
 import { interceptUploads } from '../support/interceptUploads';
 import { callCreatePost } from '../support/postCalls';
 import { readUserPosts } from '../support/readUserPosts';
+import { reconnectPhone } from '../support/reconnectPhone';
 import { PHOTO_BYTES } from '../support/uploads';
 import { waitUntil } from '../support/waitUntil';
 
@@ -52,11 +53,6 @@ async function retryPost() {
 
 function listPhotoFiles() {
   return phone.device.fileStore.listFiles(`users/${user.uid}/posts`);
-}
-
-async function reconnect() {
-  phone.setNetworkMode('online');
-  await phone.waitUntilSynced();
 }
 
 describe('uploads', () => {
@@ -107,7 +103,7 @@ describe('uploads', () => {
 
     phone.setNetworkMode('offline');
     await flushMicrotasks();
-    await reconnect();
+    await reconnectPhone(phone);
 
     expect(await readUserPosts(user.uid)).toHaveLength(1);
   });
@@ -121,7 +117,7 @@ test.each(['offline', 'unreachable', 'stalled'] as const)(
 
     await phone.restartServices();
     await phone.services.posts.queue.loadEntries(user.uid);
-    await reconnect();
+    await reconnectPhone(phone);
 
     expect(await readUserPosts(user.uid)).toMatchObject([{ id, photoKeys }]);
   },
@@ -168,7 +164,7 @@ describe('deleting an unsent post', () => {
     phone.setNetworkMode('stalled');
     const post = await enqueuePost();
     await phone.services.posts.deletePost(post);
-    await reconnect();
+    await reconnectPhone(phone);
 
     await createPost(context, { data: post, caller: { uid: user.uid, role: null } });
 
@@ -183,7 +179,7 @@ describe('editing an unsent post', () => {
     const content = { ...TIP, text: 'Go at high tide', photoKeys: post.photoKeys.slice(1) };
 
     await phone.services.posts.updatePost(post, content);
-    await reconnect();
+    await reconnectPhone(phone);
 
     expect(await readUserPosts(user.uid)).toMatchObject([{ ...content, editedAt: null }]);
   });
@@ -194,7 +190,7 @@ describe('editing an unsent post', () => {
     await callCreatePost(user.uid, post);
 
     await phone.services.posts.updatePost(post, { ...TIP, text: 'Go at high tide' });
-    await reconnect();
+    await reconnectPhone(phone);
 
     expect(await readUserPosts(user.uid)).toMatchObject([{ id: post.id, text: 'Go at high tide' }]);
   });

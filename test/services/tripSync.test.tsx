@@ -24,6 +24,7 @@ import {
   readDocument,
 } from '../support/admin';
 import { createTestPhone, type TestPhone } from '../support/createTestPhone';
+import { reconnectPhone } from '../support/reconnectPhone';
 import { waitUntil } from '../support/waitUntil';
 
 const piha = getPlace('piha');
@@ -54,11 +55,6 @@ function createUpdate(tripId: string, timeMs = Date.now()) {
     { id: randomUUID(), tripId, text: 'Kia ora', placeId: null, photoKey: null },
     new Date(timeMs),
   );
-}
-
-function reconnectPhone(phone: TestPhone) {
-  phone.setNetworkMode('online');
-  return phone.waitUntilSynced();
 }
 
 function waitForRejection(phone: TestPhone) {
