@@ -1,6 +1,6 @@
 import {
+  formatAge,
   formatEventTime,
-  formatLastHeard,
   getNewZealandDate,
   getNoSignalNotice,
   getTripDayNumber,
@@ -39,7 +39,7 @@ export function SharedTripHeader({ trip }: { trip: SharedTrip }) {
       <Card style={styles.status}>
         <IconTile iconName="chatbubbles" tone={notice?.isOverdue ? 'warning' : 'success'} />
         <View style={styles.statusText}>
-          <AppText variant="item">{`Last heard from ${formatLastHeard(lastHeardAt, now).toLowerCase()}`}</AppText>
+          <AppText variant="item">{`Last heard from ${formatAge(lastHeardAt, now)}`}</AppText>
           <AppText variant="secondary" color="textSecondary">
             {`${formatEventTime(lastHeardAt, now)} in New Zealand`}
           </AppText>
