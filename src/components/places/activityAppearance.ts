@@ -1,4 +1,4 @@
-import type { Activity, ActivityType, Difficulty } from '@fantail/domain';
+import { type Activity, ACTIVITY_TYPES, type ActivityType, type Difficulty } from '@fantail/domain';
 import type { Tone } from '../../constants/theme';
 import { formatDuration, joinDetails } from '../../utils/formatters';
 import type { IconName } from '../common/Icon';
@@ -12,6 +12,11 @@ export const ACTIVITY_APPEARANCES: Record<ActivityType, { label: string; iconNam
   scenic: { label: 'Scenic', iconName: 'camera', tone: 'info' },
   adventure: { label: 'Adventure', iconName: 'flash', tone: 'primary' },
 };
+
+export const ACTIVITY_TYPE_OPTIONS = ACTIVITY_TYPES.map((type) => ({
+  value: type,
+  ...ACTIVITY_APPEARANCES[type],
+}));
 
 export const DIFFICULTY_LABELS: Record<Difficulty, string> = {
   easiest: 'Easiest',

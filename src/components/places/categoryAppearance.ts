@@ -2,6 +2,7 @@ import type { Category } from '@fantail/domain';
 import { interpolateColor } from 'react-native-reanimated';
 import type { Theme } from '../../constants/theme';
 import { isIconName, type IconName } from '../common/Icon';
+import type { Option } from '../common/OptionSheet';
 
 const DARK_THEME_WHITE_FRACTION = 0.3;
 
@@ -15,4 +16,13 @@ export function getCategoryIconColor({ color }: Pick<Category, 'color'>, { isDar
   return isDark
     ? interpolateColor(DARK_THEME_WHITE_FRACTION, [0, 1], [color, '#ffffff'], 'RGB', { gamma: 1 })
     : color;
+}
+
+export function createCategoryOption(category: Category, theme: Theme): Option<string> {
+  return {
+    value: category.id,
+    label: category.name,
+    iconName: getCategoryIconName(category),
+    iconColor: getCategoryIconColor(category, theme),
+  };
 }

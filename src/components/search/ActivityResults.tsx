@@ -1,16 +1,14 @@
-import { ACTIVITY_TYPES, type PlaceActivity } from '@fantail/domain';
+import type { PlaceActivity } from '@fantail/domain';
 import { StyleSheet } from 'react-native';
 import { useScrollReset } from '../../hooks/search/useScrollReset';
 import { useActivitySearch } from '../../hooks/search/useSearch';
 import { formatCount } from '../../utils/formatters';
 import { CardList } from '../common/CardList';
-import { ACTIVITY_APPEARANCES } from '../places/activityAppearance';
+import { ACTIVITY_TYPE_OPTIONS } from '../places/activityAppearance';
 import { ActivityResultRow } from './ActivityResultRow';
 import { FilterBar, type FilterProps } from './FilterBar';
 import { FilterChip } from './FilterChip';
 import { NoMatches } from './NoMatches';
-
-const TYPE_OPTIONS = ACTIVITY_TYPES.map((type) => ({ value: type, ...ACTIVITY_APPEARANCES[type] }));
 
 export function ActivityResults(filterProps: FilterProps) {
   const { filters, onChange } = filterProps;
@@ -25,7 +23,7 @@ export function ActivityResults(filterProps: FilterProps) {
           <FilterChip
             name="Type"
             unfilteredLabel="All types"
-            options={TYPE_OPTIONS}
+            options={ACTIVITY_TYPE_OPTIONS}
             selectedValue={filters.activityType}
             onSelect={(activityType) => onChange({ activityType })}
           />

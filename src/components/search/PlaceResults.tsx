@@ -9,7 +9,7 @@ import { usePlaceSearch } from '../../hooks/search/useSearch';
 import { formatCount, formatStraightLineDistance, joinDetails } from '../../utils/formatters';
 import { CardList } from '../common/CardList';
 import { Chip } from '../common/Chip';
-import { getCategoryIconColor, getCategoryIconName } from '../places/categoryAppearance';
+import { createCategoryOption } from '../places/categoryAppearance';
 import { PlaceCard } from '../places/PlaceCard';
 import { ActivityMatchesButton } from './ActivityMatchesButton';
 import { FilterBar, type FilterProps } from './FilterBar';
@@ -27,12 +27,7 @@ export function PlaceResults({ onShowActivities, ...filterProps }: PlaceResultsP
   const origin = filters.isSortedByDistance ? location : null;
   const places = usePlaceSearch(filters, origin);
   const listRef = useScrollReset<Place>(filters);
-  const categoryOptions = useCatalog().categories.map((category) => ({
-    value: category.id,
-    label: category.name,
-    iconName: getCategoryIconName(category),
-    iconColor: getCategoryIconColor(category, theme),
-  }));
+  const categoryOptions = useCatalog().categories.map((category) => createCategoryOption(category, theme));
 
   function getSubtitle(place: Place): string {
     const alternateName = findMatchedAlternateName(place, filters.query);

@@ -1,10 +1,14 @@
-import { ACTIVITY_TYPES, DIFFICULTIES, MAX_PLACE_NOTE_LENGTH, type PlaceFormValues } from '@fantail/domain';
+import { DIFFICULTIES, MAX_PLACE_NOTE_LENGTH, type PlaceFormValues } from '@fantail/domain';
 import { useFieldArray, useFormContext, useWatch } from 'react-hook-form';
 import { useServices } from '../../../../contexts/ServicesContext';
 import { Button } from '../../../common/Button';
 import { FormTextField } from '../../../common/FormTextField';
 import { IconTile } from '../../../common/IconTile';
-import { ACTIVITY_APPEARANCES, DIFFICULTY_LABELS } from '../../../places/activityAppearance';
+import {
+  ACTIVITY_APPEARANCES,
+  ACTIVITY_TYPE_OPTIONS,
+  DIFFICULTY_LABELS,
+} from '../../../places/activityAppearance';
 import { LinkField } from '../fields/LinkField';
 import { SelectField } from '../fields/SelectField';
 import { ItemCard } from '../ItemCard';
@@ -19,7 +23,7 @@ const EMPTY_ACTIVITY = {
   difficulty: null,
   url: '',
 } as const;
-const TYPE_OPTIONS = ACTIVITY_TYPES.map((type) => ({ value: type, ...ACTIVITY_APPEARANCES[type] }));
+
 const DIFFICULTY_OPTIONS = [
   { value: null, label: 'Not graded' },
   ...DIFFICULTIES.map((difficulty) => ({ value: difficulty, label: DIFFICULTY_LABELS[difficulty] })),
@@ -62,7 +66,7 @@ export function ActivitiesSection() {
             characterLimit={MAX_PLACE_NOTE_LENGTH}
             multiline
           />
-          <SelectField name={`activities.${index}.type`} label="Type" options={TYPE_OPTIONS} />
+          <SelectField name={`activities.${index}.type`} label="Type" options={ACTIVITY_TYPE_OPTIONS} />
           <FormTextField
             control={control}
             name={`activities.${index}.duration`}

@@ -4,19 +4,14 @@ import { PLACE_FIELDS } from '../../../../constants/placeFields';
 import { useTheme } from '../../../../contexts/ThemeContext';
 import { useEditorCategories } from '../../../../hooks/editor/useEditorCatalog';
 import { RowGroup } from '../../../common/RowGroup';
-import { getCategoryIconColor, getCategoryIconName } from '../../../places/categoryAppearance';
+import { createCategoryOption } from '../../../places/categoryAppearance';
 import { CheckboxField } from '../fields/CheckboxField';
 import { PlaceTextField } from '../fields/PlaceTextField';
 import { SelectField } from '../fields/SelectField';
 
 export function BasicsSection() {
   const theme = useTheme();
-  const categoryOptions = useEditorCategories().map((category) => ({
-    value: category.id,
-    label: category.name,
-    iconName: getCategoryIconName(category),
-    iconColor: getCategoryIconColor(category, theme),
-  }));
+  const categoryOptions = useEditorCategories().map((category) => createCategoryOption(category, theme));
   return (
     <>
       <PlaceTextField name="name" autoCapitalize="words" autoCorrect={false} />
