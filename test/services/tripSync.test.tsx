@@ -1,29 +1,17 @@
-import { QueryClientProvider } from '@tanstack/react-query';
-import { createPlaceTarget, createUpdateEvent, tripEventSchema, type TripEvent } from '@fantail/domain';
-import { renderHook, waitFor } from '@testing-library/react-native';
+import { createPlaceTarget, tripEventSchema, type TripEvent } from '@fantail/domain';
 import { collection } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
 import { array } from 'yup';
-import { getEmulatorAdmin } from '../../dev/seed/emulatorAdmin';
 import { getPlace } from '../../dev/seed/getPlace';
 import { seedTrip } from '../../dev/seed/seedTrip';
-import { FeedbackContext } from '../../src/contexts/FeedbackContext';
-import { ServicesContext } from '../../src/contexts/ServicesContext';
-import { useTripFeed } from '../../src/hooks/trips/useTripFeed';
 import { NetworkError } from '../../src/services/errors';
 import { mirrorCollection } from '../../src/services/queries/mirrorCollection';
 import { sendTripEvent } from '../../src/services/trips/sendTripEvent';
-import { addFeedEvent, EMPTY_TRIP_FEED } from '../../src/services/trips/tripFeedQuery';
 import { getTripsQuery } from '../../src/services/trips/tripsQuery';
-import {
-  admin,
-  createIsolatedProjectId,
-  createTestUser,
-  readCollection,
-  readDocument,
-} from '../support/admin';
+import { admin, createTestUser, readCollection, readDocument } from '../support/admin';
 import { createTestPhone, type TestPhone } from '../support/createTestPhone';
+import { createTripUpdate } from '../support/createTripUpdate';
 import { reconnectPhone } from '../support/reconnectPhone';
 import { waitUntil } from '../support/waitUntil';
 
@@ -48,13 +36,6 @@ async function createPhoneWithTrip() {
     readEvents: async () =>
       (await readCollection(`trips/${tripId}/events`)).filter((event) => !event.isRemoved) as TripEvent[],
   };
-}
-
-function createUpdate(tripId: string, timeMs = Date.now()) {
-  return createUpdateEvent(
-    { id: randomUUID(), tripId, text: 'Kia ora', placeId: null, photoKey: null },
-    new Date(timeMs),
-  );
 }
 
 function waitForRejection(phone: TestPhone) {
@@ -121,7 +102,7 @@ describe('check-offs', () => {
 describe('updates', () => {
   test('does not restore a deleted event when its send arrives late', async () => {
     const { phone, user, tripId, readEvents } = await createPhoneWithTrip();
-    const event = createUpdate(tripId);
+    const event = createTripUpdate(tripId);
     await phone.services.trips.events.deleteEvent(event);
     await phone.waitUntilSynced();
 
@@ -132,7 +113,7 @@ describe('updates', () => {
 
   test('acknowledges a repeated send', async () => {
     const { phone, user, tripId } = await createPhoneWithTrip();
-    const event = createUpdate(tripId);
+    const event = createTripUpdate(tripId);
     await sendTripEvent(phone.services, user.uid, event);
 
     expect(await sendTripEvent(phone.services, user.uid, event)).toBe('stored');
@@ -166,44 +147,6 @@ describe('updates', () => {
     await waitUntil(async () =>
       expect(await readDocument(`uploads/${event?.photoKey}`)).toMatchObject({ removableAt: null }),
     );
-  });
-});
-
-describe('feed', () => {
-  test('pages through events that have the same time', async () => {
-    const projectId = createIsolatedProjectId();
-    const user = await createTestUser();
-    const events = Array.from({ length: 60 }, () => ({
-      text: 'Kia ora',
-      occurredAt: '2027-01-04T00:00:00.000Z',
-    }));
-    const trip = await seedTrip(getEmulatorAdmin(projectId), user.uid, { events });
-    const { services } = await createTestPhone({ user, projectId });
-    Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
-    const feedback = { showToast: jest.fn(), requestConfirmation: jest.fn() };
-    const { result } = renderHook(() => useTripFeed(trip), {
-      wrapper: ({ children }) => (
-        <ServicesContext value={services}>
-          <QueryClientProvider client={services.queryStore.queryClient}>
-            <FeedbackContext value={feedback}>{children}</FeedbackContext>
-          </QueryClientProvider>
-        </ServicesContext>
-      ),
-    });
-    await waitFor(() => expect(result.current.items).toHaveLength(50));
-
-    result.current.loadOlderEvents();
-
-    await waitFor(() => expect(result.current.items).toHaveLength(60));
-    expect(result.current.hasOlderEvents).toBe(false);
-  });
-
-  test('stores only the newest 50 events', () => {
-    const events = Array.from({ length: 60 }, (_, index) => createUpdate('trip', index + 1));
-
-    const feed = events.reduce(addFeedEvent, EMPTY_TRIP_FEED);
-
-    expect([feed.events.length, feed.events[0]?.revision, feed.hasOlderEvents]).toEqual([50, 60, true]);
   });
 });
 
