@@ -1,5 +1,6 @@
 const { request } = require('node:http');
 const { checkRequestIndexes } = require('../indexes/indexCheck');
+const { recordWebChannel } = require('../webChannels');
 
 const READY_STATES = { unsent: 0, opened: 1, headersReceived: 2, loading: 3, done: 4 };
 
@@ -15,6 +16,7 @@ module.exports = class StreamingXmlHttpRequest {
   #request;
 
   open(method, url) {
+    recordWebChannel(url);
     this.#url = url;
     this.#requestOptions.method = method;
     this.#setReadyState(READY_STATES.opened);
