@@ -80,8 +80,8 @@ export const SCENARIOS: ScenariosByName = {
 
     await driver.pressControl('Abel Tasman National Park', 'link');
     await driver.pressControl('Change visit date');
-    await driver.fillField('Date', '2026-12-26');
     await driver.captureScreen('list-item-visit-date');
+    await driver.fillField('Date', '2026-12-26');
     await driver.pressControl('Use this date');
     await driver.waitForText('26 Dec 2026');
     await driver.pressControl('Close');

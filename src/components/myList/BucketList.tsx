@@ -16,7 +16,9 @@ import { ListProgress } from './ListProgress';
 
 const DONE_HEADER_PREFIX = 'doneHeader:';
 /** The drag gesture cancels a scroll if it activates first. A scroll starts at 8 points on Android and 10 on iOS. */
-const DRAG_ACTIVATION_DISTANCE = 20;
+const IDLE_ACTIVATION_DISTANCE = 20;
+/** A lifted row follows the first movement. */
+const DRAG_ACTIVATION_DISTANCE = 1;
 
 interface BucketListProps {
   todoItems: ListItem[];
@@ -31,8 +33,18 @@ export function BucketList({ todoItems, doneItems }: BucketListProps) {
   // After a drop, each row keeps its translation until its layout changes. A drop among the Done rows changes
   // the layout of none of them, so this count is part of every key and remounts the rows.
   const [invalidDropCount, setInvalidDropCount] = useState(0);
+  const rowKeys = [...todoIds, DONE_HEADER_PREFIX + invalidDropCount, ...doneItems.map((item) => item.id)];
+  const [dragStartOrder, setDragStartOrder] = useState<string | null>(null);
+  // When `data` changes, DraggableFlatList cancels the drag without calling `onDragEnd`.
+  if (dragStartOrder !== null && dragStartOrder !== rowKeys.join()) setDragStartOrder(null);
+
+  function handleDragBegin(): void {
+    setDragStartOrder(rowKeys.join());
+    playHaptic('selection');
+  }
 
   function handleDragEnd({ data, to: dropIndex }: DragEndParams<string>): void {
+    setDragStartOrder(null);
     if (dropIndex >= todoIds.length) setInvalidDropCount((count) => count + 1);
     reorderItems(data.filter((rowKey) => todoIds.includes(rowKey)));
   }
@@ -55,12 +67,12 @@ export function BucketList({ todoItems, doneItems }: BucketListProps) {
   return (
     <DraggableFlatList
       testID="bucketList"
-      data={[...todoIds, DONE_HEADER_PREFIX + invalidDropCount, ...doneItems.map((item) => item.id)]}
+      data={rowKeys}
       keyExtractor={(rowKey) => `${invalidDropCount}:${rowKey}`}
       renderItem={renderRow}
-      onDragBegin={() => playHaptic('selection')}
+      onDragBegin={handleDragBegin}
       onDragEnd={handleDragEnd}
-      activationDistance={DRAG_ACTIVATION_DISTANCE}
+      activationDistance={dragStartOrder === null ? IDLE_ACTIVATION_DISTANCE : DRAG_ACTIVATION_DISTANCE}
       windowSize={5}
       containerStyle={styles.list}
       contentContainerStyle={styles.content}
