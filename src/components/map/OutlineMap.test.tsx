@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { State } from 'react-native-gesture-handler';
 import { layoutMaps, tapOutlineMap } from '../../../test/support/mapActions';
+import { MapAnchor } from './outline/MapAnchor';
 import { OutlineMap } from './OutlineMap';
 
 const QUEENSTOWN = { lat: -45.031, lng: 168.663 };
@@ -152,4 +153,12 @@ describe('an interactive map', () => {
 
     expect((await getCoordinatesAt({ x: 512, y: 256 })).lng).toBeCloseTo(expectedEdgeLng);
   });
+});
+
+test('has no touch target over a town label', async () => {
+  await renderMap({ isInteractive: true, fitCoordinates: [QUEENSTOWN] });
+
+  const anchorView = screen.UNSAFE_getAllByType(MapAnchor)[0].findByType('View');
+
+  expect(anchorView).toHaveStyle({ pointerEvents: 'none' });
 });

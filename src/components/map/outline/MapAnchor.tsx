@@ -10,17 +10,26 @@ interface MapAnchorProps extends PropsWithChildren, Pick<OutlineCamera, 'liveCam
   coordinates: Coordinates;
   /** The content's rectangle in screen points, relative to the position of `coordinates`. */
   frame: MapBounds;
+  /** Without it, touches pass through to the map. */
+  isPressable?: boolean;
 }
 
 /** Keeps its children at `coordinates`, at a constant size, while the camera moves. */
-export function MapAnchor({ liveCamera, size, coordinates, frame, children }: MapAnchorProps) {
+export function MapAnchor({ liveCamera, size, coordinates, frame, isPressable, children }: MapAnchorProps) {
   const { x, y } = projectCoordinates(coordinates);
   const positionStyle = useAnimatedStyle(() => {
     const screenPoint = getScreenPoint({ x, y }, liveCamera.get(), size);
     return { transform: [{ translateX: screenPoint.x }, { translateY: screenPoint.y }] };
   });
   const frameStyle = { left: frame.x, top: frame.y, width: frame.width, height: frame.height };
-  return <Animated.View style={[styles.anchor, frameStyle, positionStyle]}>{children}</Animated.View>;
+  return (
+    <Animated.View style={[styles.anchor, !isPressable && styles.inert, frameStyle, positionStyle]}>
+      {children}
+    </Animated.View>
+  );
 }
 
-const styles = StyleSheet.create({ anchor: { position: 'absolute', pointerEvents: 'box-none' } });
+const styles = StyleSheet.create({
+  anchor: { position: 'absolute', pointerEvents: 'box-none' },
+  inert: { pointerEvents: 'none' },
+});

@@ -50,6 +50,7 @@ export function OverlayLayer({
           size={size}
           coordinates={marker.coordinates}
           frame={marker.touchFrame}
+          isPressable={marker.onPress !== undefined}
         >
           <MarkerTarget marker={marker} />
         </MapAnchor>
