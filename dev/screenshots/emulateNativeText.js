@@ -1,5 +1,3 @@
-/* global document, getComputedStyle, MutationObserver, window */
-
 // Runs in the page. React Native for Web ignores the system text size, `maxFontSizeMultiplier` and
 // `adjustsFontSizeToFit`, so this script applies them from each text element's React props.
 const TEXT_COMPONENT_NAMES = ['Text', 'TextInput'];
