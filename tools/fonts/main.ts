@@ -17,7 +17,10 @@ const TEXT_CODE_POINT_RANGES = [
 
 async function writeSubset(fontModulePath: string, codePoints: number[]): Promise<void> {
   const font = readFileSync(require.resolve(fontModulePath));
-  const subset = await subsetFont(font, String.fromCodePoint(...codePoints), { targetFormat: 'sfnt' });
+  const subset = await subsetFont(font, String.fromCodePoint(...codePoints), {
+    targetFormat: 'sfnt',
+    noLayoutClosure: true,
+  });
   writeFileSync(path.join(OUTPUT_DIRECTORY, path.basename(fontModulePath)), subset);
 }
 
