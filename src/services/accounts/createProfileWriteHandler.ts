@@ -35,7 +35,7 @@ export function createProfileWriteHandler(
 
   async function sendAvatar(
     { photo, revision }: AvatarWrite,
-    { assertActive }: SendContext<ProfileWrite>,
+    { assertActive }: SendContext,
   ): Promise<Partial<User>> {
     if (photo) await uploadPhotos(mediaStore, [photo], assertActive);
     assertActive();

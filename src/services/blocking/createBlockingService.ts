@@ -33,10 +33,7 @@ export function createBlockingService(core: CoreServices): BlockingService {
     session,
   } = core;
 
-  async function sendWrite(
-    write: BlockWrite,
-    { uid, isRetry, assertActive }: SendContext<BlockWrite>,
-  ): Promise<void> {
+  async function sendWrite(write: BlockWrite, { uid, isRetry, assertActive }: SendContext): Promise<void> {
     if (isRetry) await waitForPendingWrites(firestore);
     assertActive();
     const reference = doc(firestore, 'users', uid, 'blockedUsers', write.user.id);

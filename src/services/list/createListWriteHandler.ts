@@ -47,7 +47,7 @@ export function createListWriteHandler(
 ): WriteHandler<ListWrite> {
   async function sendItem(
     write: ListWrite,
-    { uid, assertActive }: SendContext<ListWrite>,
+    { uid, assertActive }: SendContext,
   ): Promise<ListItem | undefined> {
     const reference = doc(firestore, 'users', uid, 'listItems', write.item.id);
     const cachedItem = (await queryStore.loadValue(getListQuery(uid)))?.find(
@@ -67,7 +67,7 @@ export function createListWriteHandler(
     return commitWrite(reference, serverItem, write);
   }
 
-  async function sendWrite(write: ListWrite, context: SendContext<ListWrite>): Promise<void> {
+  async function sendWrite(write: ListWrite, context: SendContext): Promise<void> {
     // A timed-out write stays in the SDK's memory. Waiting for it avoids adding one copy for each retry.
     if (context.isRetry) await waitForPendingWrites(firestore);
     const item = await sendItem(write, context).catch((error: unknown) => {

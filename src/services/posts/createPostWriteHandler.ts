@@ -46,7 +46,7 @@ export function createPostWriteHandler(core: CoreServices, mediaStore: MediaStor
     return (await callFunction(UPDATE_POST, version)).post;
   }
 
-  async function sendWrite(write: PostWrite, { uid, assertActive }: SendContext<PostWrite>): Promise<void> {
+  async function sendWrite(write: PostWrite, { uid, assertActive }: SendContext): Promise<void> {
     if (write.action !== 'delete') await uploadPhotos(mediaStore, write.photos, assertActive);
     const result = await runSerially(commitWrite, write, assertActive);
     assertActive();

@@ -21,7 +21,7 @@ export interface QueueState<Write> {
   entries: QueueEntry<Write>[];
 }
 
-export interface SendContext<Write> {
+export interface SendContext {
   uid: string;
   /** True when an earlier attempt in this process failed or timed out. */
   isRetry: boolean;
@@ -42,7 +42,7 @@ export interface WriteHandler<Write> {
    * Sends the write and stores its result in the query store. Must be idempotent. `RejectionError` marks the entry
    * as rejected; any other error causes a retry with backoff.
    */
-  sendWrite(write: Write, context: SendContext<Write>): Promise<void>;
+  sendWrite(write: Write, context: SendContext): Promise<void>;
   /** Returns the write to send when the user discards `write`, of which an earlier attempt may have committed. */
   createRollbackWrite?(write: Write): Write | undefined;
   /** Deletes the write's files after it is acknowledged or discarded. */

@@ -11,7 +11,7 @@ export function createWriteQueue<Write>(
 ): WriteQueue<Write> {
   const repository = createEntryRepository(localStore, handler);
   const retrySchedule = createRetrySchedule(flushQueue);
-  const activeAttempts = new Map<number, SendContext<Write>>();
+  const activeAttempts = new Map<number, SendContext>();
   let isDisposed = false;
 
   function getSendingUid(): string | null {
@@ -26,8 +26,8 @@ export function createWriteQueue<Write>(
     if (entry) await handler.releaseWrite?.(entry.write).catch(crashReporter.recordError);
   }
 
-  function createSendContext({ sequence, uid }: QueueEntry<Write>): SendContext<Write> {
-    const context: SendContext<Write> = {
+  function createSendContext({ sequence, uid }: QueueEntry<Write>): SendContext {
+    const context: SendContext = {
       uid,
       isRetry: retrySchedule.getFailureCount(sequence) > 0,
       assertActive() {
@@ -38,10 +38,7 @@ export function createWriteQueue<Write>(
     return context;
   }
 
-  async function attemptSend(
-    { sequence, write }: QueueEntry<Write>,
-    context: SendContext<Write>,
-  ): Promise<void> {
+  async function attemptSend({ sequence, write }: QueueEntry<Write>, context: SendContext): Promise<void> {
     try {
       await runWithTimeout(handler.sendWrite(write, context), handler.getTimeoutMs?.(write));
     } catch (error) {
