@@ -8,6 +8,7 @@ test.each([
   'Ko Whakapapa te wāhi, he rapeti kei Ruakikeno',
   'The flight cost $455 and landed at -43.77175, 170.45570',
   'Cockles with cumin and shiitake at the café-cum-bar',
+  'Thanks to Anushka, Annalise, Supaporn and Ms Fukuda',
 ])('accepts "%s"', (text) => {
   expect(() => assertAcceptableText(text)).not.toThrow();
 });

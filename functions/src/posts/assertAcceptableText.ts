@@ -18,6 +18,11 @@ const ALLOWED_WORDS =
   'fagan fagin fagus fanal fukuoka fukushima gorgy jillianalma penisula rapeseed retardant shiitake'.split(
     ' ',
   );
+/** Parts of personal names that contain a refused phrase, as in Anushka and Supaporn. */
+const ALLOWED_NAME_PARTS =
+  'analia analis annal anush aporn dikshit fagund fukuda fukui iporn pornchai pornthip semenov shital'.split(
+    ' ',
+  );
 
 /** Te reo Māori has only open syllables. Two refused four-letter words do too, so five letters are required. */
 const MAORI_WORD_PATTERN = /^(?=.{5})((ng|wh|[hkmnprtw])?[aeiouāēīōū])+$/i;
@@ -35,7 +40,7 @@ function createMatcher(): RegExpMatcher {
   return new RegExpMatcher({
     ...englishRecommendedTransformers,
     blacklistedTerms,
-    whitelistedTerms: [...whitelistedTerms, ...ALLOWED_WORDS],
+    whitelistedTerms: [...whitelistedTerms, ...ALLOWED_WORDS, ...ALLOWED_NAME_PARTS],
   });
 }
 
