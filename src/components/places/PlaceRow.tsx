@@ -38,7 +38,7 @@ export function PlaceRow({ place, title, details, trailing, style, ...touchableP
               key={index}
               variant="secondary"
               color="textSecondary"
-              numberOfLines={1}
+              numberOfLines={2}
               maxFontSizeMultiplier={1.5}
             >
               {line}
