@@ -11,9 +11,9 @@ import { createAuthPersistence } from '../../src/services/auth/createAuthPersist
 import { createServices, type Services } from '../../src/services/createServices';
 import { createInMemoryStorage } from './createInMemoryStorage';
 import { createFakeDeviceAdapters } from './device/createFakeDeviceAdapters';
+import { removeListeners } from './listenSessions';
 import { startTcpProxy } from './startTcpProxy';
 import { waitUntil } from './waitUntil';
-import { terminateWebChannels } from './webChannels';
 
 /** Only in the "offline" mode does the system report that there is no connection. */
 const NETWORK_MODES = {
@@ -81,7 +81,7 @@ export async function createTestPhone({
     // deleteApp() waits for the auth restore, which does not end while its connection is stalled.
     Object.values(proxies).forEach((proxy) => proxy.setMode('reset'));
     await deleteApp(phone.services.firebase.auth.app);
-    await terminateWebChannels(ports.firestore);
+    await removeListeners(ports.firestore);
   }
 
   function setNetworkMode(mode: keyof typeof NETWORK_MODES) {

@@ -1,6 +1,6 @@
 const { request } = require('node:http');
 const { checkRequestIndexes } = require('../indexes/indexCheck');
-const { recordWebChannel } = require('../webChannels');
+const { recordListenRequest } = require('../listenSessions');
 
 const READY_STATES = { unsent: 0, opened: 1, headersReceived: 2, loading: 3, done: 4 };
 
@@ -16,7 +16,6 @@ module.exports = class StreamingXmlHttpRequest {
   #request;
 
   open(method, url) {
-    recordWebChannel(url);
     this.#url = url;
     this.#requestOptions.method = method;
     this.#setReadyState(READY_STATES.opened);
@@ -37,6 +36,9 @@ module.exports = class StreamingXmlHttpRequest {
   }
 
   send(body) {
+    // A session stays open until `removeListeners` has used it.
+    if (this.#url.includes('TYPE=terminate')) return;
+    recordListenRequest(this.#url, body ?? '');
     if (body) checkRequestIndexes(body);
     // Without an agent there is no keep-alive, so no request reuses a socket that the TCP proxy has destroyed.
     this.#request = request(this.#url, { ...this.#requestOptions, agent: false }, (response) =>
