@@ -11,20 +11,20 @@ import type { ScreenProps } from '../navigation/types';
 
 export function ShareUpdateScreen({ navigation, route: { params } }: ScreenProps<'ShareUpdate'>) {
   const { activeTrip, isPending } = useTrips();
-  const { draftText, saveDraftText } = useUpdateDraft();
+  const { draft, saveDraft } = useUpdateDraft();
   // The form keeps its text when another device stops the trip.
   const lastActiveTrip = useLastDefinedValue(activeTrip);
   const trip = activeTrip ?? (lastActiveTrip && { ...lastActiveTrip, active: false });
 
   function renderContent(): ReactElement {
-    if (isPending || draftText === undefined) return <TripSkeleton />;
+    if (isPending || draft === undefined) return <TripSkeleton />;
     if (!trip) return <StartTripForm isFollowedByUpdate />;
     return (
       <ShareUpdateForm
         trip={trip}
         placeId={params?.placeId}
-        draftText={draftText ?? ''}
-        onTextChange={saveDraftText}
+        draft={draft}
+        onDraftChange={saveDraft}
         onRemovePlace={() => navigation.setParams({ placeId: undefined })}
       />
     );

@@ -119,6 +119,23 @@ describe('sharing', () => {
     expect(await fetchSyncedPage(phone, url)).toMatch(/\.jpg".*Black sand, hot feet.*Piha, Auckland/s);
   });
 
+  test('restores the text and photo of an open update after the app is killed', async () => {
+    const { phone } = await renderTripTab();
+    await pressControl('Share update');
+    await fillField('What’s happening?', 'Half written');
+    await pressControl('Gallery');
+    await screen.findByLabelText('Remove photo 1');
+
+    // A killed process does not run the unmount effect that clears the draft.
+    jest.spyOn(phone.storage, 'removeItem').mockResolvedValue(undefined);
+    await restartApp(phone);
+    await openTab('Trip');
+    await pressControl('Share update');
+
+    expect(await screen.findByDisplayValue('Half written')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Remove photo 1')).toBeOnTheScreen();
+  });
+
   test.each([
     ['   ', 'Write a few words for your followers'],
     ['x'.repeat(1001), 'Keep your update to 1000 characters'],

@@ -1,13 +1,14 @@
 import { MAX_TRIP_EVENT_TEXT_LENGTH, tripUpdateTextField, type Trip } from '@fantail/domain';
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useEffect } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { array, object, string, type InferType } from 'yup';
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useErrorToast } from '../../hooks/common/useErrorToast';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
 import { useUnsavedChangesGuard } from '../../hooks/common/useUnsavedChangesGuard';
 import { useIsAddingPhotos } from '../../hooks/photos/usePhotoInput';
+import { updateDraftSchema, type UpdateDraft } from '../../services/trips/updateDraftQuery';
 import { Button } from '../common/Button';
 import { FormContent } from '../common/FormContent';
 import { FormTextField } from '../common/FormTextField';
@@ -15,24 +16,21 @@ import { Notice } from '../common/Notice';
 import { PhotoField } from '../photos/PhotoField';
 import { UpdatePlaceField } from './UpdatePlaceField';
 
-const updateFormSchema = object({
-  text: tripUpdateTextField,
-  photoPaths: array(string().required()).required(),
-});
+const updateFormSchema = updateDraftSchema.shape({ text: tripUpdateTextField });
 
 interface ShareUpdateFormProps {
   trip: Trip;
   placeId: string | undefined;
-  draftText: string;
-  onTextChange: (text: string) => void;
+  draft: UpdateDraft | null;
+  onDraftChange: (draft: UpdateDraft) => void;
   onRemovePlace: () => void;
 }
 
 export function ShareUpdateForm({
   trip,
   placeId,
-  draftText,
-  onTextChange,
+  draft,
+  onDraftChange,
   onRemovePlace,
 }: ShareUpdateFormProps) {
   const { trips } = useServices();
@@ -40,14 +38,19 @@ export function ShareUpdateForm({
   const showError = useErrorToast();
   const isOnline = useIsOnline();
   const isAddingPhoto = useIsAddingPhotos();
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState, subscribe } = useForm({
     resolver: yupResolver(updateFormSchema),
-    defaultValues: { text: draftText, photoPaths: [] },
+    defaultValues: draft ?? { text: '', photoPaths: [] },
   });
   const { value: paths, onChange: setPaths } = useController({ control, name: 'photoPaths' }).field;
-  const closeScreen = useUnsavedChangesGuard(formState.isDirty || draftText !== '');
+  const closeScreen = useUnsavedChangesGuard(formState.isDirty || Boolean(draft?.text) || paths.length > 0);
 
-  async function shareUpdate({ text, photoPaths }: InferType<typeof updateFormSchema>): Promise<void> {
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: ({ values }) => onDraftChange({ ...values }) }),
+    [subscribe, onDraftChange],
+  );
+
+  async function shareUpdate({ text, photoPaths }: UpdateDraft): Promise<void> {
     await trips.events.shareUpdate({ tripId: trip.id, text, placeId, photoPath: photoPaths[0] });
     showToast({
       message: isOnline ? `Update added to ${trip.title}` : 'Saved. It will be sent when you have signal.',
@@ -79,7 +82,6 @@ export function ShareUpdateForm({
         label="What’s happening?"
         placeholder="Made it to the hut. Sore feet, huge views."
         characterLimit={MAX_TRIP_EVENT_TEXT_LENGTH}
-        onChange={(event) => onTextChange(event.nativeEvent.text)}
         multiline
       />
       <PhotoField

@@ -1,27 +1,28 @@
 import { useCallback, useEffect } from 'react';
 import { useServices } from '../../contexts/ServicesContext';
-import { getUpdateDraftQuery } from '../../services/trips/updateDraftQuery';
+import { getUpdateDraftQuery, type UpdateDraft } from '../../services/trips/updateDraftQuery';
 import { useUid } from '../common/useSession';
 import { useStoredValue } from '../common/useStoredValue';
 
-interface UpdateDraft {
+interface StoredUpdateDraft {
   /** Undefined until storage has been read. */
-  draftText: string | null | undefined;
-  saveDraftText: (text: string) => void;
+  draft: UpdateDraft | null | undefined;
+  saveDraft: (values: UpdateDraft) => void;
 }
 
 /** The draft is cleared when the screen closes, so only the end of the process leaves one behind. */
-export function useUpdateDraft(): UpdateDraft {
+export function useUpdateDraft(): StoredUpdateDraft {
   const { crashReporter, queryStore } = useServices();
   const uid = useUid();
-  const draftText = useStoredValue(uid === null ? null : getUpdateDraftQuery(uid));
-  const saveDraftText = useCallback(
-    (text: string | null) => {
-      if (uid !== null) queryStore.saveValue(getUpdateDraftQuery(uid), text).catch(crashReporter.recordError);
+  const draft = useStoredValue(uid === null ? null : getUpdateDraftQuery(uid));
+  const saveDraft = useCallback(
+    (values: UpdateDraft | null) => {
+      if (uid !== null)
+        queryStore.saveValue(getUpdateDraftQuery(uid), values).catch(crashReporter.recordError);
     },
     [crashReporter, queryStore, uid],
   );
 
-  useEffect(() => () => saveDraftText(null), [saveDraftText]);
-  return { draftText, saveDraftText };
+  useEffect(() => () => saveDraft(null), [saveDraft]);
+  return { draft, saveDraft };
 }
