@@ -118,13 +118,13 @@ describe('things to do', () => {
     expect(await screen.findByLabelText('Cruise out to the Tasman Sea is checked off')).toBeOnTheScreen();
   });
 
-  test('opens the Department of Conservation page of a walk', async () => {
-    await renderPlace({ networkMode: 'online' });
+  test('opens the Department of Conservation page of a walk in the browser', async () => {
+    const phone = await renderPlace({ networkMode: 'online' });
 
     fireEvent.press(screen.getByText('20 min return · Easy'));
     await pressControl('Check current conditions');
 
-    expect(await screen.findByLabelText('Web view')).toHaveTextContent(String(LOOKOUT_TRACK?.url));
+    expect(phone.device.system.openUrl).toHaveBeenCalledWith(LOOKOUT_TRACK.url);
   });
 
   test('opens the sheet of an activity that was chosen in Search', async () => {

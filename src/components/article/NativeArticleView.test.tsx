@@ -1,5 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { NativeArticleView } from './NativeArticleView';
 
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
@@ -48,4 +49,13 @@ test.each([
   fireEvent(webView, 'openWindow', { nativeEvent: { targetUrl } });
 
   expect(webView).toHaveProp('source', { uri: expectedUrl });
+});
+
+test('runs no script on Android, where a script could use the camera', () => {
+  const platform = jest.replaceProperty(Platform, 'OS', 'android');
+
+  const { webView } = renderWebView();
+  platform.restore();
+
+  expect(webView).toHaveProp('javaScriptEnabled', false);
 });

@@ -59,6 +59,8 @@ export function NativeArticleView({
       }}
       thirdPartyCookiesEnabled={false}
       mediaCapturePermissionGrantType="deny"
+      // Android ignores the prop above, and grants a script the camera without asking once the app has it.
+      javaScriptEnabled={Platform.OS !== 'android'}
       allowsBackForwardNavigationGestures
       decelerationRate={NORMAL_DECELERATION_RATE}
       onNavigationStateChange={(state) => setCanGoBack(state.canGoBack)}

@@ -4,7 +4,8 @@ import {
   type DisplayedPost,
   type Place,
 } from '@fantail/domain';
-import { useNavigation } from '@react-navigation/native';
+import { useServices } from '../../contexts/ServicesContext';
+import { useErrorToast } from '../../hooks/common/useErrorToast';
 import { useLastDefinedValue } from '../../hooks/common/useLastDefinedValue';
 import { AppText } from '../common/AppText';
 import { Sheet } from '../common/Sheet';
@@ -22,7 +23,8 @@ interface ActivitySheetProps {
 }
 
 export function ActivitySheet({ place, posts, activityId, isPreview, onClose }: ActivitySheetProps) {
-  const navigation = useNavigation();
+  const { device } = useServices();
+  const showError = useErrorToast();
   // The last id is retained, so that the sheet keeps its content while it closes.
   const displayedId = useLastDefinedValue(activityId);
 
@@ -33,9 +35,9 @@ export function ActivitySheet({ place, posts, activityId, isPreview, onClose }: 
     : post && createCommunityActivityTarget(post);
   const title = activity?.title ?? 'From a traveller';
 
+  // Track alerts can depend on scripts, which the article view does not run on Android.
   function openLink(url: string): void {
-    onClose();
-    navigation.navigate('Article', { url, title });
+    device.system.openUrl(url).catch(showError);
   }
 
   return (
