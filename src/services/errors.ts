@@ -22,6 +22,8 @@ export class StorageError extends Error {
   name = 'StorageError';
 }
 
+export const WRITE_DENIED_MESSAGE = 'We couldn’t save this to your account';
+
 const NETWORK_ERROR_CODES = new Set([
   'auth/network-request-failed',
   'auth/timeout',

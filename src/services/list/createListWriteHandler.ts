@@ -16,7 +16,7 @@ import {
   type DocumentReference,
 } from 'firebase/firestore';
 import type { CoreServices } from '../createCoreServices';
-import { hasErrorCode, RejectionError } from '../errors';
+import { hasErrorCode, RejectionError, WRITE_DENIED_MESSAGE } from '../errors';
 import { upsertItem } from '../queries/upsertItem';
 import type { SendContext, WriteHandler } from '../writeQueue/WriteQueue';
 import { describeListWrite } from './describeListWrite';
@@ -71,9 +71,7 @@ export function createListWriteHandler(
     // A timed-out write stays in the SDK's memory. Waiting for it avoids adding one copy for each retry.
     if (context.isRetry) await waitForPendingWrites(firestore);
     const item = await sendItem(write, context).catch((error: unknown) => {
-      throw hasErrorCode(error, 'permission-denied')
-        ? new RejectionError('Your account didn’t accept this change')
-        : error;
+      throw hasErrorCode(error, 'permission-denied') ? new RejectionError(WRITE_DENIED_MESSAGE) : error;
     });
     if (!item) return;
 

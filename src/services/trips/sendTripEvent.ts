@@ -1,7 +1,7 @@
 import { tripEventSchema, type TripEvent } from '@fantail/domain';
 import { doc, getDocFromServer, setDoc, type DocumentReference } from 'firebase/firestore';
 import type { CoreServices } from '../createCoreServices';
-import { hasErrorCode, RejectionError } from '../errors';
+import { hasErrorCode, RejectionError, WRITE_DENIED_MESSAGE } from '../errors';
 import { addFeedEvent, getTripFeedQuery } from './tripFeedQuery';
 
 function rethrowUnlessDenied(error: unknown): null {
@@ -18,7 +18,7 @@ async function commitEvent(reference: DocumentReference, event: TripEvent): Prom
   const snapshot = await getDocFromServer(reference).catch(rethrowUnlessDenied);
   if (snapshot === null) return null;
   if (snapshot.get('revision') >= event.revision) return tripEventSchema.validateSync(snapshot.data());
-  throw new RejectionError('Your account didn’t accept this change');
+  throw new RejectionError(WRITE_DENIED_MESSAGE);
 }
 
 /** Writes an event or a tombstone and updates the stored feed. A repeated or superseded write is also "stored". */
