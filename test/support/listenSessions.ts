@@ -7,16 +7,22 @@ const LISTEN_PATH = '/google.firestore.v1.Firestore/Listen/channel';
 
 const trafficByPort = new Map();
 
-/** Records the sessions and listeners of a request from the Firestore client SDK. */
+/** Records the listeners of a request from the Firestore client SDK. */
 export function recordListenRequest(requestUrl: string, requestBody: string) {
-  const { pathname, port, searchParams } = new URL(requestUrl);
+  const { pathname, port } = new URL(requestUrl);
   if (pathname !== LISTEN_PATH) return;
   const traffic = trafficByPort.get(port) ?? { sessionIds: new Set(), messages: [] };
   trafficByPort.set(port, traffic);
-  if (searchParams.has('SID')) traffic.sessionIds.add(searchParams.get('SID'));
   for (const [name, value] of new URLSearchParams(requestBody)) {
     if (name.endsWith('___data__')) traffic.messages.push(JSON.parse(value));
   }
+}
+
+/** Reads a session id from the emulator's response, which the client may never receive. */
+export function recordListenSession(proxyPort: number, requestText: string, responseText: string) {
+  const sessionId = /\["c","([^"]+)"/.exec(responseText)?.[1];
+  if (sessionId && requestText.includes(LISTEN_PATH))
+    trafficByPort.get(String(proxyPort))?.sessionIds.add(sessionId);
 }
 
 function createRemovalBody(sentMessages) {

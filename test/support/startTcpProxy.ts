@@ -1,5 +1,6 @@
 import { connect, createServer, type Socket } from 'node:net';
 import { LOOPBACK_HOST } from '../../dev/environment';
+import { recordListenSession } from './listenSessions';
 import { listenOnFreePort } from './loopbackServer';
 
 /** "reset" destroys every connection. "stall" discards all bytes, and "dropResponses" only the server's. */
@@ -29,10 +30,14 @@ export async function startTcpProxy(targetPort: number) {
     const upstream = connect(targetPort, LOOPBACK_HOST);
     forwardData(client, upstream, ['forward', 'dropResponses']);
     forwardData(upstream, client, ['forward']);
+    client.once('data', (request) =>
+      upstream.on('data', (response) => recordListenSession(port, String(request), String(response))),
+    );
   });
+  const port = await listenOnFreePort(server);
 
   return {
-    port: await listenOnFreePort(server),
+    port,
     setMode(nextMode: ProxyMode) {
       if (nextMode !== mode && ['forward', 'reset'].includes(nextMode)) destroySockets();
       mode = nextMode;
