@@ -13,7 +13,7 @@ async function selectPlace(driver: PreviewDriver, name: string | RegExp): Promis
   await driver.pressControl(name, 'radio');
 }
 
-async function zoomIn(driver: PreviewDriver, levelCount: number): Promise<void> {
+async function increaseZoom(driver: PreviewDriver, levelCount: number): Promise<void> {
   for (let level = 0; level < levelCount; level++) await driver.pressControl('Zoom in');
 }
 
@@ -30,7 +30,7 @@ export const SCENARIOS: ScenariosByName = {
     await driver.pressControl('All');
     await driver.pressControl(/^\d\d places near/);
     await driver.captureScreen('map-cluster-expanded');
-    await zoomIn(driver, 1);
+    await increaseZoom(driver, 1);
     await driver.captureScreen('map-zoomed');
   },
 
@@ -62,7 +62,7 @@ export const SCENARIOS: ScenariosByName = {
     await driver.captureScreen('map-during-pan');
     await page.mouse.up();
     await driver.pressControl('Show my location');
-    await zoomIn(driver, 2);
+    await increaseZoom(driver, 2);
     await driver.captureScreen('map-close-up');
   },
 
