@@ -29,6 +29,10 @@ export interface PreviewDriver {
   setOffline(isOffline: boolean): Promise<void>;
   /** Writes NAME.light.png and NAME.dark.png. */
   captureScreen(name: string): Promise<void>;
+  /** Captures the screen once `text` is visible. */
+  captureAfterText(text: string | RegExp, name: string): Promise<void>;
+  /** Presses the button named `buttonName`, and captures the screen. */
+  captureAfterPress(buttonName: string | RegExp, name: string): Promise<void>;
 }
 
 export function createPreviewDriver(page: Page, baseUrl: string, outputDirectory: string): PreviewDriver {
@@ -45,6 +49,18 @@ export function createPreviewDriver(page: Page, baseUrl: string, outputDirectory
       .and(page.locator(':not([aria-hidden=true] *)'))
       .filter({ visible: true })
       .first();
+  }
+
+  async function captureScreen(name: string): Promise<void> {
+    for (const colorScheme of ['light', 'dark'] as const) {
+      const screenshotPath = path.join(outputDirectory, `${name}.${colorScheme}.png`);
+      await page.emulateMedia({ colorScheme });
+      // The page receives the colour scheme with its next frame, which is late on a busy machine.
+      await page.evaluate(() => new Promise(requestAnimationFrame));
+      await page.waitForTimeout(ANIMATION_WAIT_MS);
+      await page.screenshot({ path: screenshotPath });
+      screenshotPaths.push(screenshotPath);
+    }
   }
 
   return {
@@ -84,16 +100,14 @@ export function createPreviewDriver(page: Page, baseUrl: string, outputDirectory
         Object.defineProperty(navigator, 'onLine', { value: isOnline, configurable: true });
         window.dispatchEvent(new Event(isOnline ? 'online' : 'offline'));
       }, !isOffline),
-    async captureScreen(name) {
-      for (const colorScheme of ['light', 'dark'] as const) {
-        const screenshotPath = path.join(outputDirectory, `${name}.${colorScheme}.png`);
-        await page.emulateMedia({ colorScheme });
-        // The page receives the colour scheme with its next frame, which is late on a busy machine.
-        await page.evaluate(() => new Promise(requestAnimationFrame));
-        await page.waitForTimeout(ANIMATION_WAIT_MS);
-        await page.screenshot({ path: screenshotPath });
-        screenshotPaths.push(screenshotPath);
-      }
+    captureScreen,
+    async captureAfterText(text, name) {
+      await findText(text).waitFor();
+      await captureScreen(name);
+    },
+    async captureAfterPress(buttonName, name) {
+      await findControl(buttonName).click();
+      await captureScreen(name);
     },
   };
 }

@@ -24,15 +24,6 @@ async function openEditorMode(driver: PreviewDriver): Promise<string> {
   return uid;
 }
 
-async function pressAndCapture(
-  driver: PreviewDriver,
-  controlName: string | RegExp,
-  screenshotName: string,
-): Promise<void> {
-  await driver.pressControl(controlName);
-  await driver.captureScreen(`editor-${screenshotName}`);
-}
-
 async function createReportedPost(
   driver: PreviewDriver,
   displayName: string,
@@ -56,7 +47,7 @@ export const SCENARIOS: ScenariosByName = {
       error: { status: 'ABORTED', message: 'Another editor has changed this since you opened it.' },
     });
     await openEditorMode(driver);
-    await pressAndCapture(driver, 'Draft places: 0', 'no-drafts');
+    await driver.captureAfterPress('Draft places: 0', 'editor-no-drafts');
     await driver.pressControl('All', 'tab');
     await driver.captureScreen('editor-places');
     await driver.fillField('Search places', 'Atlantis');
@@ -65,62 +56,58 @@ export const SCENARIOS: ScenariosByName = {
     await driver.pressControl(/^Milford Sound/, 'link');
     await driver.captureScreen('editor-basics');
     for (const sectionName of ['Location', 'Photos', 'Visiting', 'Tips', 'Things to do'])
-      await pressAndCapture(driver, sectionName, sectionName.toLowerCase().replaceAll(' ', '-'));
-    await pressAndCapture(driver, 'Thing to do 1', 'activity');
+      await driver.captureAfterPress(sectionName, `editor-${sectionName.toLowerCase().replaceAll(' ', '-')}`);
+    await driver.captureAfterPress('Thing to do 1', 'editor-activity');
     await driver.pressControl('Articles');
     await driver.pressControl('Article 1');
     await driver.fillField('Link', 'http://example.com');
     await driver.fillField('Publisher', 'Example');
     await driver.captureScreen('editor-article-error');
     await driver.fillField('Link', 'https://example.com');
-    await pressAndCapture(driver, 'Unpublish', 'unpublish');
-    await pressAndCapture(driver, 'Unpublish place', 'conflict');
-    await pressAndCapture(driver, 'Close', 'leave');
+    await driver.captureAfterPress('Unpublish', 'editor-unpublish');
+    await driver.captureAfterPress('Unpublish place', 'editor-conflict');
+    await driver.captureAfterPress('Close', 'editor-leave');
     await driver.pressControl('Leave for now');
-    await pressAndCapture(driver, 'Back', 'overview-unsaved');
+    await driver.captureAfterPress('Back', 'editor-overview-unsaved');
   },
 
   async newPlace(driver) {
     await openEditorMode(driver);
-    await pressAndCapture(driver, 'New place', 'new-place');
-    await pressAndCapture(driver, 'Publish', 'missing-fields');
-    await pressAndCapture(driver, 'Add a name', 'field-errors');
+    await driver.captureAfterPress('New place', 'editor-new-place');
+    await driver.captureAfterPress('Publish', 'editor-missing-fields');
+    await driver.captureAfterPress('Add a name', 'editor-field-errors');
     await driver.fillField('Name', 'Wharariki Sea Caves');
-    await pressAndCapture(driver, 'Category', 'category-sheet');
+    await driver.captureAfterPress('Category', 'editor-category-sheet');
     await driver.pressControl('Beaches', 'radio');
     await driver.fillField('Description', 'Arches and caves that open up at low tide.');
     await driver.pressControl(/^Location/);
     await driver.fillField('Coordinates', '172.67, -40.5');
     await driver.captureScreen('editor-swapped-coordinates');
-    await driver.pressControl('Use map for the place');
-    await driver.captureScreen('editor-no-location');
+    await driver.captureAfterPress('Use map for the place', 'editor-no-location');
     await driver.findControl('Map of New Zealand', 'group').click({ position: { x: 150, y: 400 } });
-    await driver.waitForText(/^-4\d\.\d{5}, /);
-    await driver.captureScreen('editor-pick-location');
+    await driver.captureAfterText(/^-4\d\.\d{5}, /, 'editor-pick-location');
     await driver.pressControl('Use this point');
     await driver.pressControl('Photos');
-    await pressAndCapture(driver, 'Change illustration', 'illustrations');
-    await pressAndCapture(driver, 'abel tasman national park', 'no-photos');
+    await driver.captureAfterPress('Change illustration', 'editor-illustrations');
+    await driver.captureAfterPress('abel tasman national park', 'editor-no-photos');
     await pickGalleryPhotos(driver, ['cathedral-cove']);
     await driver.fillField('Photographer', 'Mere');
     await driver.fillField('Licence', 'Used with permission');
     await driver.captureScreen('editor-photo-credit');
     await driver.pressControl('Preview');
-    await driver.waitForText(/Mere.*Used with permission/);
-    await driver.captureScreen('editor-preview');
+    await driver.captureAfterText(/Mere.*Used with permission/, 'editor-preview');
     await driver.pressControl('Back');
     await driver.setOffline(true);
-    await pressAndCapture(driver, 'Save draft', 'save-failed');
+    await driver.captureAfterPress('Save draft', 'editor-save-failed');
     await driver.setOffline(false);
     await driver.pressControl('Save draft');
-    await driver.waitForText('Draft saved');
-    await driver.captureScreen('editor-draft-saved');
-    await pressAndCapture(driver, 'Place options', 'place-options');
-    await pressAndCapture(driver, 'Delete draft', 'delete-draft');
+    await driver.captureAfterText('Draft saved', 'editor-draft-saved');
+    await driver.captureAfterPress('Place options', 'editor-place-options');
+    await driver.captureAfterPress('Delete draft', 'editor-delete-draft');
     await driver.pressControl('Delete');
     await driver.waitForText('Draft deleted');
     await driver.setOffline(true);
-    await pressAndCapture(driver, 'Refresh', 'overview-offline');
+    await driver.captureAfterPress('Refresh', 'editor-overview-offline');
   },
 
   async reports(driver) {
@@ -144,39 +131,39 @@ export const SCENARIOS: ScenariosByName = {
     await openEditorMode(driver);
     await driver.findControl(/^Draft places: \d/).waitFor();
     await driver.captureScreen('editor-overview');
-    await pressAndCapture(driver, 'Reported posts', 'reports');
-    await pressAndCapture(driver, 'Suspend Ben', 'suspend');
+    await driver.captureAfterPress('Reported posts', 'editor-reports');
+    await driver.captureAfterPress('Suspend Ben', 'editor-suspend');
     await driver.pressControl('Cancel');
     for (const tabName of ['Hidden', 'Authors']) {
       await driver.pressControl(tabName, 'tab');
       await driver.captureScreen(`editor-reports-${tabName.toLowerCase()}`);
     }
     await driver.pressControl('Waiting', 'tab');
-    await pressAndCapture(driver, 'Hide', 'hide-reason');
+    await driver.captureAfterPress('Hide', 'editor-hide-reason');
   },
 
   async emptyReports(driver) {
     await driver.page.route('**/getModerationQueue', (route) => route.abort());
     await openEditorMode(driver);
-    await pressAndCapture(driver, 'Reported posts', 'reports-error');
+    await driver.captureAfterPress('Reported posts', 'editor-reports-error');
     await stubCallable(driver, 'getModerationQueue', {
       result: { reportedPosts: [], omittedCount: 0, suspendedUsers: [] },
     });
-    await pressAndCapture(driver, 'Try again', 'reports-empty');
+    await driver.captureAfterPress('Try again', 'editor-reports-empty');
     await driver.page.route('**/listEditors', () => undefined);
     await driver.pressControl('Back');
-    await pressAndCapture(driver, 'Editors', 'loading');
+    await driver.captureAfterPress('Editors', 'editor-loading');
   },
 
   async categoriesAndTeam(driver) {
     const uid = await openEditorMode(driver);
-    await pressAndCapture(driver, 'Categories', 'categories');
-    await pressAndCapture(driver, 'Move Beaches up', 'categories-reordered');
+    await driver.captureAfterPress('Categories', 'editor-categories');
+    await driver.captureAfterPress('Move Beaches up', 'editor-categories-reordered');
     await driver.pressControl('Reset');
-    await pressAndCapture(driver, 'Edit Beaches', 'category');
+    await driver.captureAfterPress('Edit Beaches', 'editor-category');
     await driver.pressControl('Close');
     await driver.pressControl('New category');
-    await pressAndCapture(driver, 'Save category', 'category-errors');
+    await driver.captureAfterPress('Save category', 'editor-category-errors');
     await driver.pressControl('Close');
     await driver.pressControl('Back');
     const editors = [
@@ -184,14 +171,12 @@ export const SCENARIOS: ScenariosByName = {
       { ...RANGER, email: 'tama.whitiora-fitzgerald@fantail.example' },
     ];
     await stubCallable(driver, 'listEditors', { result: { editors } });
-    await pressAndCapture(driver, 'Editors', 'team');
+    await driver.captureAfterPress('Editors', 'editor-team');
     await driver.pressControl('Add an editor');
     await driver.fillField('Email address', 'nobody@fantail.example');
     await driver.pressControl('Make editor');
-    await driver.waitForText('Nobody has signed in');
-    await driver.captureScreen('editor-grant-refused');
+    await driver.captureAfterText('Nobody has signed in', 'editor-grant-refused');
     await driver.admin.firestore.doc(`users/${uid}`).update({ role: 'traveller' });
-    await driver.waitForText('For editors only');
-    await driver.captureScreen('editor-revoked');
+    await driver.captureAfterText('For editors only', 'editor-revoked');
   },
 };

@@ -21,10 +21,8 @@ export const SCENARIOS: ScenariosByName = {
     await driver.captureScreen('car-saved');
     await setLocationState(driver, { position: TRACK_POSITION });
     await driver.openApp('/car');
-    await driver.waitForText('in a straight line');
-    await driver.captureScreen('car-compass');
-    await driver.pressControl('View photo');
-    await driver.captureScreen('car-photo');
+    await driver.captureAfterText('in a straight line', 'car-compass');
+    await driver.captureAfterPress('View photo', 'car-photo');
   },
 
   async guidance(driver) {
@@ -37,20 +35,17 @@ export const SCENARIOS: ScenariosByName = {
     await setLocationState(driver, { heading: { degrees: 130, isCalibrated: false } });
     await driver.captureScreen('car-uncalibrated');
     await setLocationState(driver, { position: null });
-    await driver.pressControl('Save Spot');
-    await driver.captureScreen('car-replacing');
+    await driver.captureAfterPress('Save Spot', 'car-replacing');
     await driver.pressControl('Cancel');
     await setLocationState(driver, { access: 'denied' });
     await driver.captureScreen('car-location-off');
-    await driver.pressControl('Save Spot');
-    await driver.captureScreen('car-replace-denied');
+    await driver.captureAfterPress('Save Spot', 'car-replace-denied');
     await driver.pressControl(/^Add a note or photo/);
     await driver.fillField(
       'Note (optional)',
       'Past the second cattle stop, on the grass by the long drop. '.repeat(4),
     );
-    await driver.pressControl('Save');
-    await driver.captureScreen('car-details-error');
+    await driver.captureAfterPress('Save', 'car-details-error');
     await driver.fillField(
       'Note (optional)',
       'Past the second cattle stop, on the grass by the long drop. '.repeat(3),
@@ -60,35 +55,29 @@ export const SCENARIOS: ScenariosByName = {
     await driver.captureScreen('car-long-note');
     await setLocationState(driver, { position: { ...CAR_POSITION, accuracyM: 120 } });
     await driver.pressControl('Save Spot');
-    await driver.waitForText('New spot saved');
-    await driver.captureScreen('car-poor-accuracy');
+    await driver.captureAfterText('New spot saved', 'car-poor-accuracy');
     await driver.page.getByText('New spot saved').waitFor({ state: 'detached' });
-    await driver.pressControl('Clear');
-    await driver.captureScreen('car-cleared');
+    await driver.captureAfterPress('Clear', 'car-cleared');
   },
 
   async failures(driver) {
     await driver.openApp('/car');
     await setLocationState(driver, { access: 'denied' });
-    await driver.pressControl('Save Spot');
-    await driver.captureScreen('car-denied');
+    await driver.captureAfterPress('Save Spot', 'car-denied');
     await setLocationState(driver, { access: 'servicesOff' });
     await driver.captureScreen('car-services-off');
     await setLocationState(driver, { access: 'approximate' });
     await driver.captureScreen('car-approximate');
     await setLocationState(driver, { access: 'precise', position: null });
-    await driver.pressControl('Save Spot');
-    await driver.captureScreen('car-locating');
+    await driver.captureAfterPress('Save Spot', 'car-locating');
     await setLocationState(driver, { hasSensorFailure: true });
     await driver.captureScreen('car-no-fix');
   },
 
   async camera(driver) {
     await driver.openApp('/car');
-    await driver.pressControl('Camera');
-    await driver.captureScreen('camera');
-    await driver.pressControl('Take photo');
-    await driver.captureScreen('camera-review');
+    await driver.captureAfterPress('Camera', 'camera');
+    await driver.captureAfterPress('Take photo', 'camera-review');
     await driver.pressControl('Use photo');
     await driver.pressControl('Remove photo 1');
 
@@ -107,13 +96,11 @@ export const SCENARIOS: ScenariosByName = {
     await driver.page.route(/cathedral-cove/, (route) => route.abort());
     await driver.openApp('/car');
     await driver.pressControl('Camera');
-    await driver.pressControl('Use front camera');
-    await driver.captureScreen('camera-failure');
+    await driver.captureAfterPress('Use front camera', 'camera-failure');
     await driver.pressControl('Close');
     await driver.page.evaluate(() => {
       window.preview.services.device.photos.requestCameraPermission = async () => false;
     });
-    await driver.pressControl('Camera');
-    await driver.captureScreen('camera-denied');
+    await driver.captureAfterPress('Camera', 'camera-denied');
   },
 };

@@ -46,18 +46,15 @@ export const SCENARIOS: ScenariosByName = {
     await driver.openApp(`/places/${PLACE_ID}`);
     await driver.signIn();
     await capturePosts(driver, 'No posts yet', 'posts-empty');
-    await driver.pressControl('Write the first post');
-    await driver.captureScreen('contribute');
+    await driver.captureAfterPress('Write the first post', 'contribute');
     await driver.pressControl('Recommend', 'radio');
     await driver.fillField('Your review', 'Wow');
-    await driver.pressControl('Post');
-    await driver.captureScreen('contribute-errors');
+    await driver.captureAfterPress('Post', 'contribute-errors');
     await driver.pressControl('4 stars', 'radio');
     await driver.fillField('Your review', 'Seal pups were playing in the rock pools at low tide.');
     await pickGalleryPhotos(driver, ILLUSTRATION_IDS.slice(0, 2));
     await driver.captureScreen('contribute-filled');
-    await driver.pressControl('Close');
-    await driver.captureScreen('contribute-draft');
+    await driver.captureAfterPress('Close', 'contribute-draft');
     await driver.pressControl('Keep editing');
     await driver.setOffline(true);
     await driver.pressControl('Post');
@@ -71,14 +68,11 @@ export const SCENARIOS: ScenariosByName = {
     await driver.page.unrouteAll();
     await driver.pressControl('Retry');
     await driver.page.getByText('Sending…').waitFor({ state: 'detached' });
-    await driver.pressControl('Options for your post');
-    await driver.captureScreen('post-own-menu');
-    await driver.pressControl('Edit');
-    await driver.captureScreen('post-edit');
+    await driver.captureAfterPress('Options for your post', 'post-own-menu');
+    await driver.captureAfterPress('Edit', 'post-edit');
     await driver.pressControl('Save');
     await driver.pressControl('Options for your post');
-    await driver.pressControl('Delete');
-    await driver.captureScreen('post-delete');
+    await driver.captureAfterPress('Delete', 'post-delete');
   },
 
   async community(driver) {
@@ -105,18 +99,14 @@ export const SCENARIOS: ScenariosByName = {
     await driver.captureScreen('home-recent-posts');
     await driver.openApp(`/places/${PLACE_ID}`);
     await capturePosts(driver, 'Wild, windy', 'posts');
-    await driver.pressControl('See all posts');
-    await driver.captureScreen('posts-all');
-    await driver.pressControl(`Options for the post by ${LONG_NAME}`);
-    await driver.captureScreen('post-menu');
+    await driver.captureAfterPress('See all posts', 'posts-all');
+    await driver.captureAfterPress(`Options for the post by ${LONG_NAME}`, 'post-menu');
     await driver.pressControl('Report');
-    await driver.pressControl('Send report');
-    await driver.captureScreen('report-error');
+    await driver.captureAfterPress('Send report', 'report-error');
     await driver.pressControl('Spam or advertising', 'radio');
     await driver.captureScreen('report');
     await driver.setOffline(true);
-    await driver.pressControl('Block this person instead');
-    await driver.captureScreen('posts-blocked');
+    await driver.captureAfterPress('Block this person instead', 'posts-blocked');
     await driver.page.mouse.move(160, 300);
     await driver.page.mouse.wheel(0, 10_000);
     await driver.scrollToText('Couldn’t load older posts');
@@ -124,10 +114,8 @@ export const SCENARIOS: ScenariosByName = {
     await driver.pressControl('Back');
     await driver.pressControl('Back');
     await driver.pressControl('Profile', 'tab');
-    await driver.pressControl('Blocked users');
-    await driver.captureScreen('blocked-users');
-    await driver.pressControl(`Unblock ${LONG_NAME}`);
-    await driver.captureScreen('blocked-users-empty');
+    await driver.captureAfterPress('Blocked users', 'blocked-users');
+    await driver.captureAfterPress(`Unblock ${LONG_NAME}`, 'blocked-users-empty');
   },
 
   async ownPosts(driver) {
@@ -135,8 +123,7 @@ export const SCENARIOS: ScenariosByName = {
     await driver.openApp('/profile');
     const { uid: userId } = await driver.signIn();
     await driver.pressControl('My posts');
-    await driver.waitForText('You haven’t posted yet');
-    await driver.captureScreen('my-posts-empty');
+    await driver.captureAfterText('You haven’t posted yet', 'my-posts-empty');
     await addPost(driver, {
       userId,
       ageHours: 2,
@@ -150,8 +137,7 @@ export const SCENARIOS: ScenariosByName = {
       .set({ usageTimesMs: Array(20).fill(Date.now()) });
     await driver.openApp('/profile');
     await driver.pressControl('My posts');
-    await driver.waitForText('Hidden from other travellers');
-    await driver.captureScreen('my-posts');
+    await driver.captureAfterText('Hidden from other travellers', 'my-posts');
     await driver.pressControl('Wharariki Beach');
     await driver.pressControl('Add yours');
     await driver.fillField('Your tip', 'The last stretch of road is gravel.');
@@ -159,16 +145,14 @@ export const SCENARIOS: ScenariosByName = {
     await capturePosts(driver, 'Slow down', 'post-rate-limited');
     await driver.admin.firestore.doc(`users/${userId}`).update({ isSuspended: true });
     await driver.pressControl('Add yours');
-    await driver.waitForText('You can’t post at the moment');
-    await driver.captureScreen('contribute-suspended');
+    await driver.captureAfterText('You can’t post at the moment', 'contribute-suspended');
   },
 
   async photoForm(driver) {
     await driver.openApp(`/places/${PLACE_ID}`);
     await driver.pressControl('Add yours');
     await driver.pressControl('Photo', 'radio');
-    await driver.pressControl(/[Pp]ost$/);
-    await driver.captureScreen('contribute-photo-missing');
+    await driver.captureAfterPress(/[Pp]ost$/, 'contribute-photo-missing');
     await pickGalleryPhotos(driver, ILLUSTRATION_IDS);
     await driver.captureScreen('contribute-photo');
   },
@@ -179,8 +163,7 @@ export const SCENARIOS: ScenariosByName = {
     await driver.pressControl('My posts');
     await driver.waitForText('You haven’t posted yet');
     await driver.page.evaluate(() => window.preview.services.session.signOut());
-    await driver.waitForText('Sign in to see your posts');
-    await driver.captureScreen('my-posts-signed-out');
+    await driver.captureAfterText('Sign in to see your posts', 'my-posts-signed-out');
   },
 
   async unavailable(driver) {

@@ -42,26 +42,20 @@ export const SCENARIOS: ScenariosByName = {
     await driver.captureScreen('trip-loading');
     await driver.setOffline(true);
     await driver.captureScreen('trip-not-downloaded');
-    await driver.pressControl('Start a trip');
-    await driver.captureScreen('trip-start-offline');
+    await driver.captureAfterPress('Start a trip', 'trip-start-offline');
     await driver.page.unrouteAll();
     await driver.setOffline(false);
-    await driver.pressControl('Start trip');
-    await driver.captureScreen('trip-start-invalid');
+    await driver.captureAfterPress('Start trip', 'trip-start-invalid');
     await driver.fillField('Trip name', 'The very long way round Aotearoa with Nana, Koro and the dog');
     await driver.pressControl('Start trip');
-    await driver.waitForText('Your private link');
-    await driver.captureScreen('trip-started');
-    await driver.pressControl('Past trips');
-    await driver.captureScreen('past-trips-empty');
+    await driver.captureAfterText('Your private link', 'trip-started');
+    await driver.captureAfterPress('Past trips', 'past-trips-empty');
     await driver.pressControl('Back');
     await driver.pressControl('Manage trip');
-    await driver.pressControl('Replace link');
-    await driver.captureScreen('trip-replace-link');
+    await driver.captureAfterPress('Replace link', 'trip-replace-link');
     await driver.pressControl('Cancel');
     await driver.pressControl('Manage trip');
-    await driver.pressControl('Rename trip');
-    await driver.captureScreen('trip-rename');
+    await driver.captureAfterPress('Rename trip', 'trip-rename');
   },
 
   async active(driver) {
@@ -69,27 +63,19 @@ export const SCENARIOS: ScenariosByName = {
     await driver.captureScreen('trip');
     await driver.scrollToText('Trip feed', 10);
     await driver.captureScreen('trip-feed');
-    await driver.pressControl(/lupins/);
-    await driver.captureScreen('trip-event-options');
-    await driver.pressControl('Delete from trip');
-    await driver.captureScreen('trip-event-delete');
+    await driver.captureAfterPress(/lupins/, 'trip-event-options');
+    await driver.captureAfterPress('Delete from trip', 'trip-event-delete');
     await driver.pressControl('Cancel');
     await driver.setOffline(true);
     await driver.pressControl('No signal until…');
-    await driver.pressControl('Use this date');
-    await driver.captureScreen('trip-no-signal-unsent');
-    await driver.pressControl('Manage trip');
-    await driver.captureScreen('trip-menu');
-    await driver.pressControl('Stop trip');
-    await driver.captureScreen('trip-stop-offline');
-    await driver.pressControl('Stop sharing');
-    await driver.captureScreen('trip-stop-queued');
-    await driver.pressControl('Past trips');
-    await driver.captureScreen('past-trips');
+    await driver.captureAfterPress('Use this date', 'trip-no-signal-unsent');
+    await driver.captureAfterPress('Manage trip', 'trip-menu');
+    await driver.captureAfterPress('Stop trip', 'trip-stop-offline');
+    await driver.captureAfterPress('Stop sharing', 'trip-stop-queued');
+    await driver.captureAfterPress('Past trips', 'past-trips');
     await driver.pressControl('Summer in the south', 'link');
     await driver.captureScreen('past-trip');
-    await driver.pressControl('Delete trip');
-    await driver.captureScreen('past-trip-delete');
+    await driver.captureAfterPress('Delete trip', 'past-trip-delete');
   },
 
   async update(driver) {
@@ -98,8 +84,7 @@ export const SCENARIOS: ScenariosByName = {
     await driver.waitForText('Bring everyone at home along');
     await seedTrip(driver.admin, uid);
     await driver.pressControl('Share update');
-    await driver.pressControl('Share with followers');
-    await driver.captureScreen('share-update-invalid');
+    await driver.captureAfterPress('Share with followers', 'share-update-invalid');
     await driver.fillField(
       'What’s happening?',
       'Kayaked round to the arch at low tide and had it all to ourselves.',
@@ -157,8 +142,7 @@ export const SCENARIOS: ScenariosByName = {
     await driver.captureScreen('trip-stop-rejected');
     await deletionMarker.delete();
     await driver.openApp(`/t/${trip.shareToken}`);
-    await driver.waitForText('Last heard from');
-    await driver.captureScreen('follow-trip-overdue');
+    await driver.captureAfterText('Last heard from', 'follow-trip-overdue');
     await driver.page.goto(getShareUrl(pagesBaseUrl, trip.shareToken));
     await driver.captureScreen('page-trip-overdue');
   },
@@ -172,8 +156,7 @@ export const SCENARIOS: ScenariosByName = {
     await driver.captureScreen('page-trip-feed');
     await driver.admin.firestore.doc(`trips/${trip.id}`).update({ active: false });
     await driver.page.reload();
-    await driver.waitForText('This trip is no longer shared');
-    await driver.captureScreen('page-trip-stopped');
+    await driver.captureAfterText('This trip is no longer shared', 'page-trip-stopped');
   },
 
   async follow(driver) {
@@ -182,18 +165,15 @@ export const SCENARIOS: ScenariosByName = {
     const trip = await seedTrip(driver.admin, uid, { ...(await createSampleTrip()), noSignalUntilDate });
     await driver.page.route(/getSharedTrip/, (route) => route.abort());
     await driver.openApp(`/t/${trip.shareToken}`);
-    await driver.waitForText('Couldn’t load this trip');
-    await driver.captureScreen('follow-trip-error');
+    await driver.captureAfterText('Couldn’t load this trip', 'follow-trip-error');
     await driver.page.unrouteAll();
     await driver.pressControl('Try again');
-    await driver.waitForText('Last heard from');
-    await driver.captureScreen('follow-trip');
+    await driver.captureAfterText('Last heard from', 'follow-trip');
     await driver.scrollToText('Trip feed', 10);
     await driver.captureScreen('follow-trip-feed');
     await driver.admin.firestore.doc(`trips/${trip.id}`).update({ active: false });
     await driver.setOffline(true);
     await driver.setOffline(false);
-    await driver.waitForText('This trip is no longer shared');
-    await driver.captureScreen('follow-trip-stopped');
+    await driver.captureAfterText('This trip is no longer shared', 'follow-trip-stopped');
   },
 };
