@@ -33,7 +33,13 @@ export function Chip({
       onPress={() => onPress()}
       style={styles.target}
     >
-      <View style={[styles.chip, isSelected && styles.selectedChip]}>
+      <View
+        style={[
+          styles.chip,
+          trailingIconName && styles.chipWithTrailingIcon,
+          isSelected && styles.selectedChip,
+        ]}
+      >
         {iconName && (
           <Icon
             name={iconName}
@@ -72,6 +78,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  chipWithTrailingIcon: { gap: 4, paddingRight: 10 },
   selectedChip: { borderColor: colors.primaryButton, backgroundColor: colors.primaryButton },
   label: { flexShrink: 1 },
 }));

@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: 8,
+    columnGap: 6,
     paddingHorizontal: SPACING.gutter,
     paddingVertical: 10,
   },
