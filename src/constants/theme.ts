@@ -109,6 +109,8 @@ export const RADII = { photo: 24, gradient: 20, card: 18, control: 15, tile: 13,
 
 export const SPACING = { gutter: 16, gap: 12, section: 20 };
 
+export const ROW_LAYOUT = { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap } as const;
+
 export const SIZES = { button: 50, touchTarget: 44 };
 
 export const SHADOWS = {

@@ -1,14 +1,13 @@
-import { Button } from '../components/common/Button';
 import { EmptyState } from '../components/common/EmptyState';
 import { Screen } from '../components/common/Screen';
 import { ScreenHeader } from '../components/common/ScreenHeader';
+import { ExplorePlacesButton } from '../components/places/ExplorePlacesButton';
 import { IllustrationStack } from '../components/places/IllustrationStack';
 import { PostList } from '../components/posts/PostList';
 import { SignInRequired } from '../components/signIn/SignInRequired';
 import { useUid } from '../hooks/common/useSession';
-import type { ScreenProps } from '../navigation/types';
 
-export function MyPostsScreen({ navigation }: ScreenProps<'MyPosts'>) {
+export function MyPostsScreen() {
   const uid = useUid();
   const emptyState = (
     <EmptyState
@@ -16,7 +15,7 @@ export function MyPostsScreen({ navigation }: ScreenProps<'MyPosts'>) {
       title="You haven’t posted yet"
       message="Open any place and tap Add yours to share a tip, a thing to do or your photos."
     >
-      <Button label="Explore places" iconName="compass" onPress={() => navigation.navigate('Search')} />
+      <ExplorePlacesButton />
     </EmptyState>
   );
   return (

@@ -1,6 +1,6 @@
 import { Children, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../constants/theme';
+import { ROW_LAYOUT } from '../../constants/theme';
 
 /** Places its children side by side at equal widths. */
 export function ButtonRow({ children }: PropsWithChildren) {
@@ -12,6 +12,6 @@ export function ButtonRow({ children }: PropsWithChildren) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
+  row: ROW_LAYOUT,
   cell: { flex: 1 },
 });

@@ -1,15 +1,21 @@
-import type { PropsWithChildren } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import type { PropsWithChildren, Ref } from 'react';
+import { ScrollView, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { SPACING } from '../../constants/theme';
 
+interface ChipRowProps extends PropsWithChildren {
+  ref?: Ref<ScrollView>;
+  style?: StyleProp<ViewStyle>;
+}
+
 /** A row of chips that scrolls from edge to edge. */
-export function ChipRow({ children }: PropsWithChildren) {
+export function ChipRow({ ref, style, children }: ChipRowProps) {
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.row}
+      style={[styles.row, style]}
       contentContainerStyle={styles.content}
     >
       {children}

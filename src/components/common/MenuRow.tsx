@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { SPACING, type Tone } from '../../constants/theme';
-import { AppText } from './AppText';
+import { StyleSheet } from 'react-native';
+import { ROW_LAYOUT, type Tone } from '../../constants/theme';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { RowText } from './RowText';
 import { Touchable } from './Touchable';
 
 export interface MenuRowProps {
@@ -20,22 +20,12 @@ export function MenuRow({ title, subtitle, iconName, tone, trailing, onPress }: 
   return (
     <Touchable aria-label={title} accessibilityHint={subtitle} onPress={() => onPress()} style={styles.row}>
       <IconTile iconName={iconName} tone={tone} size={40} />
-      <View style={styles.text}>
-        <AppText variant="item" color={tone === 'error' ? 'error' : 'text'}>
-          {title}
-        </AppText>
-        {subtitle ? (
-          <AppText variant="secondary" color="textSecondary">
-            {subtitle}
-          </AppText>
-        ) : null}
-      </View>
+      <RowText title={title} subtitle={subtitle} titleColor={tone === 'error' ? 'error' : 'text'} />
       {trailing === undefined ? <Icon name="chevron-forward" size={18} color="textSecondary" /> : trailing}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap, paddingVertical: 10 },
-  text: { flex: 1 },
+  row: { ...ROW_LAYOUT, paddingVertical: 10 },
 });

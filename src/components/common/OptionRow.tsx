@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { SPACING } from '../../constants/theme';
+import { ROW_LAYOUT } from '../../constants/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -29,6 +29,6 @@ export function OptionRow({ label, iconName, iconColor, isSelected = false, onPr
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 48, flexDirection: 'row', alignItems: 'center', gap: SPACING.gap, paddingVertical: 8 },
+  row: { ...ROW_LAYOUT, minHeight: 48, paddingVertical: 8 },
   label: { flex: 1 },
 });

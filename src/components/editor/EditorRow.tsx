@@ -4,7 +4,7 @@ import { useUid } from '../../hooks/common/useSession';
 import { useEditorAction } from '../../hooks/editor/useEditorAction';
 import { Pill } from '../common/Pill';
 import { PillButton } from '../common/PillButton';
-import { UserRow } from './UserRow';
+import { UserRow } from '../common/UserRow';
 
 export function EditorRow({ user }: { user: EditorSummary }) {
   const { editor } = useServices();

@@ -2,7 +2,7 @@ import { formatAge, formatCoordinates } from '@fantail/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { RADII, SPACING } from '../../constants/theme';
+import { RADII, ROW_LAYOUT, SPACING } from '../../constants/theme';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import { useCurrentTime } from '../../hooks/common/useCurrentTime';
 import { useCopyCoordinates } from '../../hooks/map/useCopyCoordinates';
@@ -15,6 +15,7 @@ import { Icon } from '../common/Icon';
 import { IconTile } from '../common/IconTile';
 import { PillButton } from '../common/PillButton';
 import { RowGroup } from '../common/RowGroup';
+import { RowText } from '../common/RowText';
 import { Sheet } from '../common/Sheet';
 import { Touchable } from '../common/Touchable';
 import { LocalPhoto } from '../photos/LocalPhoto';
@@ -61,17 +62,15 @@ export function CarSpotCard({ spot }: { spot: CarSpot }) {
           onPress={() => navigation.navigate('CarSpotDetails')}
           style={[styles.row, styles.details]}
         >
-          <View style={styles.text}>
-            <AppText variant="item" color={note ? 'text' : 'primaryText'} maxFontSizeMultiplier={1.5}>
-              {note || placeholder}
-            </AppText>
-            <AppText variant="secondary" color="textSecondary" maxFontSizeMultiplier={1.5}>
-              {joinDetails(
-                `Saved ${formatAge(savedAt, now)}`,
-                accuracyM !== null && `within ${formatAccuracy(accuracyM)}`,
-              )}
-            </AppText>
-          </View>
+          <RowText
+            title={note || placeholder}
+            subtitle={joinDetails(
+              `Saved ${formatAge(savedAt, now)}`,
+              accuracyM !== null && `within ${formatAccuracy(accuracyM)}`,
+            )}
+            titleColor={note ? 'text' : 'primaryText'}
+            maxFontSizeMultiplier={1.5}
+          />
           <Icon name="create-outline" size={18} color="textSecondary" />
         </Touchable>
       </View>
@@ -91,7 +90,7 @@ export function CarSpotCard({ spot }: { spot: CarSpot }) {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
+  row: ROW_LAYOUT,
   detailsRow: { paddingVertical: SPACING.gap },
   details: { flex: 1, minHeight: THUMBNAIL_SIZE, gap: 4 },
   coordinatesRow: { paddingVertical: 4 },

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { RADII, SPACING } from '../../constants/theme';
+import { RADII, ROW_LAYOUT, SPACING } from '../../constants/theme';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { useListItems, useParkProgress } from '../../hooks/list/useListItems';
 import { formatShortParkName } from '../../utils/formatters';
-import { AppText } from '../common/AppText';
 import { GradientCard } from '../common/GradientCard';
 import { Icon } from '../common/Icon';
+import { RowText } from '../common/RowText';
 import { Touchable } from '../common/Touchable';
 
 export function ParksProgressRow() {
@@ -32,14 +32,13 @@ export function ParksProgressRow() {
         <View style={styles.tile}>
           <Icon name="leaf" size={22} color="onAccent" />
         </View>
-        <View style={styles.text}>
-          <AppText variant="item" color="onAccent" maxFontSizeMultiplier={1.5}>
-            {title}
-          </AppText>
-          <AppText variant="secondary" color="onAccent" maxFontSizeMultiplier={1.5}>
-            {subtitle}
-          </AppText>
-        </View>
+        <RowText
+          title={title}
+          subtitle={subtitle}
+          titleColor="onAccent"
+          subtitleColor="onAccent"
+          maxFontSizeMultiplier={1.5}
+        />
         <Icon name="arrow-forward" color="onAccent" />
       </GradientCard>
     </Touchable>
@@ -48,7 +47,6 @@ export function ParksProgressRow() {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   container: { marginHorizontal: SPACING.gutter },
-  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
+  card: ROW_LAYOUT,
   tile: { padding: 11, borderRadius: RADII.tile, backgroundColor: colors.highlight },
-  text: { flex: 1 },
 }));

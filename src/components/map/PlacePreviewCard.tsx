@@ -2,7 +2,7 @@ import { calculateDistanceKm, type Coordinates, type Place } from '@fantail/doma
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { RADII, SHADOWS, SPACING } from '../../constants/theme';
+import { RADII, ROW_LAYOUT, SHADOWS } from '../../constants/theme';
 import { useCategory } from '../../hooks/catalog/useCatalog';
 import { useOpenPlace } from '../../hooks/catalog/useOpenPlace';
 import { useAndroidBack } from '../../hooks/common/useAndroidBack';
@@ -90,14 +90,7 @@ export function PlacePreviewCard({ place, userLocation, onClose }: PlacePreviewC
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: 0, padding: 0, borderRadius: RADII.photo, boxShadow: SHADOWS.floating },
-  link: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.gap,
-    padding: 10,
-    paddingRight: 0,
-  },
+  link: { ...ROW_LAYOUT, flex: 1, padding: 10, paddingRight: 0 },
   badge: { position: 'absolute', left: -4, right: -4, bottom: -2, alignItems: 'center' },
   text: { flex: 1 },
   pill: { marginTop: 6 },

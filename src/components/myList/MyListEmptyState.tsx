@@ -1,5 +1,4 @@
 import { createPlaceTarget } from '@fantail/domain';
-import { useNavigation } from '@react-navigation/native';
 import { useSignInPrompt } from '../../hooks/auth/useSignInPrompt';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { useUid } from '../../hooks/common/useSession';
@@ -7,10 +6,10 @@ import { useListActions } from '../../hooks/list/useListActions';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { ScrollContent } from '../common/ScrollContent';
+import { ExplorePlacesButton } from '../places/ExplorePlacesButton';
 import { IllustrationStack } from '../places/IllustrationStack';
 
 export function MyListEmptyState() {
-  const navigation = useNavigation();
   const { nationalParks } = useCatalog();
   const { addToList } = useListActions();
   const { openSignIn } = useSignInPrompt();
@@ -22,7 +21,7 @@ export function MyListEmptyState() {
         title="Your list is empty — add places from any entry"
         message="Or start from a ready-made list."
       >
-        <Button label="Explore places" iconName="compass" onPress={() => navigation.navigate('Search')} />
+        <ExplorePlacesButton />
         <Button
           label={`Add all ${nationalParks.length} national parks`}
           iconName="leaf"

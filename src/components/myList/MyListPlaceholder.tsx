@@ -1,13 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import { useIsAwaitingServer } from '../../hooks/common/useIsAwaitingServer';
-import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { ScrollContent } from '../common/ScrollContent';
 import { Skeleton } from '../common/Skeleton';
+import { ExplorePlacesButton } from '../places/ExplorePlacesButton';
 
 /** Shown until this device has a copy of the signed-in user's list. */
 export function MyListPlaceholder({ isStorageLoaded }: { isStorageLoaded: boolean }) {
-  const navigation = useNavigation();
   const isLoading = useIsAwaitingServer() || !isStorageLoaded;
   return (
     <ScrollContent>
@@ -19,7 +17,7 @@ export function MyListPlaceholder({ isStorageLoaded }: { isStorageLoaded: boolea
           title="Your list isn’t on this phone yet"
           message="It will appear once there’s signal. You can keep adding places in the meantime."
         >
-          <Button label="Explore places" iconName="compass" onPress={() => navigation.navigate('Search')} />
+          <ExplorePlacesButton />
         </EmptyState>
       )}
     </ScrollContent>

@@ -1,6 +1,6 @@
 import type { CategoryTotal } from '@fantail/domain';
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../constants/theme';
+import { ROW_LAYOUT } from '../../constants/theme';
 import { useTheme } from '../../contexts/ThemeContext';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -43,7 +43,7 @@ export function CategoryTotals({ totals }: { totals: CategoryTotal[] }) {
 
 const styles = StyleSheet.create({
   card: { gap: 16, paddingBottom: 18 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
+  row: ROW_LAYOUT,
   details: { flex: 1, gap: 6 },
   name: { flex: 1 },
 });

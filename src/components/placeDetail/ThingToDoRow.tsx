@@ -1,7 +1,7 @@
 import type { ListTarget } from '@fantail/domain';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SPACING, type Tone } from '../../constants/theme';
+import { ROW_LAYOUT, type Tone } from '../../constants/theme';
 import { AppText } from '../common/AppText';
 import type { IconName } from '../common/Icon';
 import { IconTile } from '../common/IconTile';
@@ -49,7 +49,7 @@ export function ThingToDoRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', marginRight: -8 },
-  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.gap, paddingVertical: 11 },
+  content: { ...ROW_LAYOUT, flex: 1, paddingVertical: 11 },
   text: { flex: 1 },
   controls: { alignItems: 'flex-end' },
 });

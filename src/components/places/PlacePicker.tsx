@@ -6,6 +6,7 @@ import { usePlaceSearch } from '../../hooks/search/useSearch';
 import { Button } from '../common/Button';
 import { CardList } from '../common/CardList';
 import { EmptyState } from '../common/EmptyState';
+import { ListToolbar } from '../common/ListToolbar';
 import { SearchField } from '../common/SearchField';
 import { PlaceRow } from './PlaceRow';
 
@@ -22,9 +23,9 @@ export function PlacePicker({ onSelect, header }: PlacePickerProps) {
 
   return (
     <>
-      <View style={styles.search}>
+      <ListToolbar>
         <SearchField value={query} onChangeText={setQuery} placeholder="Search places" />
-      </View>
+      </ListToolbar>
       <CardList
         data={matchingPlaces}
         keyExtractor={(place) => place.id}
@@ -53,10 +54,5 @@ export function PlacePicker({ onSelect, header }: PlacePickerProps) {
 }
 
 const styles = StyleSheet.create({
-  search: {
-    paddingHorizontal: SPACING.gutter,
-    paddingTop: SPACING.gap,
-    paddingBottom: 4,
-  },
   header: { marginBottom: SPACING.gap },
 });

@@ -1,7 +1,7 @@
 import type { Place } from '@fantail/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { SPACING } from '../../constants/theme';
+import { ROW_LAYOUT } from '../../constants/theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { Touchable, type TouchableProps } from '../common/Touchable';
@@ -53,13 +53,6 @@ export function PlaceRow({ place, title, details, trailing, style, ...touchableP
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 0, paddingRight: 4 },
-  content: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.gap,
-    padding: 10,
-    paddingRight: 0,
-  },
+  content: { ...ROW_LAYOUT, flex: 1, padding: 10, paddingRight: 0 },
   text: { flex: 1 },
 });

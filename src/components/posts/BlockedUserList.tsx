@@ -1,31 +1,25 @@
 import { formatNewZealandDate, type BlockedUser } from '@fantail/domain';
-import { StyleSheet, View } from 'react-native';
 import { useBlockedUsers, useSetUserBlocked } from '../../hooks/posts/useBlockedUsers';
-import { AppText } from '../common/AppText';
-import { Avatar } from '../common/Avatar';
-import { Card } from '../common/Card';
 import { CardList } from '../common/CardList';
 import { EmptyState } from '../common/EmptyState';
 import { PillButton } from '../common/PillButton';
 import { ScrollContent } from '../common/ScrollContent';
+import { UserRow } from '../common/UserRow';
 
-function BlockedUserCard({ user }: { user: BlockedUser }) {
+function BlockedUserRow({ user }: { user: BlockedUser }) {
   const setUserBlocked = useSetUserBlocked();
   return (
-    <Card style={styles.card}>
-      <Avatar name={user.displayName} url={null} />
-      <View style={styles.text}>
-        <AppText variant="item">{user.displayName}</AppText>
-        <AppText variant="secondary" color="textSecondary">
-          Blocked {formatNewZealandDate(user.createdAt)}
-        </AppText>
-      </View>
-      <PillButton
-        label="Unblock"
-        accessibilityLabel={`Unblock ${user.displayName}`}
-        onPress={() => setUserBlocked(user, false)}
-      />
-    </Card>
+    <UserRow
+      user={user}
+      subtitle={`Blocked ${formatNewZealandDate(user.createdAt)}`}
+      trailing={
+        <PillButton
+          label="Unblock"
+          accessibilityLabel={`Unblock ${user.displayName}`}
+          onPress={() => setUserBlocked(user, false)}
+        />
+      }
+    />
   );
 }
 
@@ -49,9 +43,7 @@ export function BlockedUserList() {
     <CardList
       data={blockedUsers}
       keyExtractor={(user) => user.id}
-      renderItem={({ item }) => <BlockedUserCard user={item} />}
+      renderItem={({ item }) => <BlockedUserRow user={item} />}
     />
   );
 }
-
-const styles = StyleSheet.create({ card: { flexDirection: 'row', alignItems: 'center' }, text: { flex: 1 } });

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../constants/theme';
+import { ROW_LAYOUT } from '../../constants/theme';
 import { useOpenContribute } from '../../hooks/posts/useOpenContribute';
-import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
 import { IconTile } from '../common/IconTile';
+import { RowText } from '../common/RowText';
 
 export function NoPostsCard({ placeId }: { placeId: string }) {
   const openContribute = useOpenContribute();
@@ -12,12 +12,7 @@ export function NoPostsCard({ placeId }: { placeId: string }) {
     <Card>
       <View style={styles.row}>
         <IconTile iconName="chatbubbles" tone="violet" />
-        <View style={styles.text}>
-          <AppText variant="item">No posts yet</AppText>
-          <AppText variant="secondary" color="textSecondary">
-            Been here? A tip or a photo helps the next traveller.
-          </AppText>
-        </View>
+        <RowText title="No posts yet" subtitle="Been here? A tip or a photo helps the next traveller." />
       </View>
       <Button
         label="Write the first post"
@@ -30,6 +25,5 @@ export function NoPostsCard({ placeId }: { placeId: string }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
-  text: { flex: 1 },
+  row: ROW_LAYOUT,
 });

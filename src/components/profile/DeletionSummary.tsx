@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../constants/theme';
+import { ROW_LAYOUT } from '../../constants/theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import type { IconName } from '../common/Icon';
@@ -33,6 +33,6 @@ export function DeletionSummary() {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
+  row: ROW_LAYOUT,
   description: { flex: 1 },
 });

@@ -1,9 +1,9 @@
 import { DEFAULT_ROUTE_PLAN_SETTINGS, type RoutePlan } from '@fantail/domain';
-import { useNavigation } from '@react-navigation/native';
 import type { RoutePlanInput } from '../../hooks/routePlan/useRoutePlanOptions';
 import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { Skeleton } from '../common/Skeleton';
+import { ExplorePlacesButton } from '../places/ExplorePlacesButton';
 import { IllustrationStack } from '../places/IllustrationStack';
 import { OmittedStops } from './OmittedStops';
 
@@ -15,8 +15,6 @@ interface PlanPlaceholderProps {
 
 /** The failed, loading and empty states of the route plan. */
 export function PlanPlaceholder({ plan, input, hasFailed }: PlanPlaceholderProps) {
-  const navigation = useNavigation();
-
   if (hasFailed) {
     return (
       <EmptyState
@@ -38,7 +36,7 @@ export function PlanPlaceholder({ plan, input, hasFailed }: PlanPlaceholderProps
         title="No stops to plan yet"
         message="Add places to your To Do list and we’ll put them in the best order, day by day."
       >
-        <Button label="Explore places" iconName="compass" onPress={() => navigation.navigate('Search')} />
+        <ExplorePlacesButton />
       </EmptyState>
       <OmittedStops plan={plan} input={input} />
     </>

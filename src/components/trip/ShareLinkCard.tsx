@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { RADII, SPACING } from '../../constants/theme';
+import { RADII, ROW_LAYOUT, SPACING } from '../../constants/theme';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import type { ShareLink } from '../../hooks/trips/useShareLink';
 import { AppText } from '../common/AppText';
@@ -7,6 +7,7 @@ import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';
+import { RowText } from '../common/RowText';
 
 export function ShareLinkCard({ link: { url, isReplacing, copyLink, shareLink } }: { link: ShareLink }) {
   const styles = useStyles();
@@ -14,12 +15,7 @@ export function ShareLinkCard({ link: { url, isReplacing, copyLink, shareLink } 
     <Card>
       <View style={styles.header}>
         <Icon name="link" />
-        <View style={styles.text}>
-          <AppText variant="item">Your private link</AppText>
-          <AppText variant="secondary" color="textSecondary">
-            Anyone who has it can follow. No app needed.
-          </AppText>
-        </View>
+        <RowText title="Your private link" subtitle="Anyone who has it can follow. No app needed." />
       </View>
       <View style={styles.url}>
         <AppText variant="secondary" numberOfLines={1} ellipsizeMode="middle" maxFontSizeMultiplier={1.4}>
@@ -42,8 +38,7 @@ export function ShareLinkCard({ link: { url, isReplacing, copyLink, shareLink } 
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
-  text: { flex: 1 },
+  header: ROW_LAYOUT,
   url: {
     paddingHorizontal: SPACING.gap,
     paddingVertical: 9,

@@ -13,10 +13,10 @@ import { RADII, SPACING } from '../../constants/theme';
 import { usePlace } from '../../hooks/catalog/useCatalog';
 import { useCurrentTime } from '../../hooks/common/useCurrentTime';
 import { formatCount, joinDetails } from '../../utils/formatters';
-import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { IconTile } from '../common/IconTile';
 import { Notice } from '../common/Notice';
+import { RowText } from '../common/RowText';
 import { SectionHeader } from '../common/SectionHeader';
 import { OutlineMap } from '../map/OutlineMap';
 import { TripHero } from './TripHero';
@@ -38,12 +38,10 @@ export function SharedTripHeader({ trip }: { trip: SharedTrip }) {
       <TripHero title={trip.title} subtitle={subtitle} place={latestPlace} />
       <Card style={styles.status}>
         <IconTile iconName="chatbubbles" tone={notice?.isOverdue ? 'warning' : 'success'} />
-        <View style={styles.statusText}>
-          <AppText variant="item">{`Last heard from ${formatAge(lastHeardAt, now)}`}</AppText>
-          <AppText variant="secondary" color="textSecondary">
-            {`${formatEventTime(lastHeardAt, now)} in New Zealand`}
-          </AppText>
-        </View>
+        <RowText
+          title={`Last heard from ${formatAge(lastHeardAt, now)}`}
+          subtitle={`${formatEventTime(lastHeardAt, now)} in New Zealand`}
+        />
       </Card>
       {notice && (
         <Notice
@@ -70,6 +68,5 @@ export function SharedTripHeader({ trip }: { trip: SharedTrip }) {
 const styles = StyleSheet.create({
   header: { gap: SPACING.gap, marginBottom: 4 },
   status: { flexDirection: 'row', alignItems: 'center' },
-  statusText: { flex: 1 },
   map: { height: 240, borderRadius: RADII.photo },
 });

@@ -1,10 +1,11 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { SPACING } from '../../constants/theme';
+import { ROW_LAYOUT } from '../../constants/theme';
 import { useTheme } from '../../contexts/ThemeContext';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
+import { RowText } from '../common/RowText';
 
 interface WeatherPlaceholderProps {
   isLoading: boolean;
@@ -30,14 +31,12 @@ export function WeatherPlaceholder({ isLoading, onRetry }: WeatherPlaceholderPro
   return (
     <View style={styles.row}>
       <Icon name="cloud-offline" size={30} color="onAccent" />
-      <View style={styles.text}>
-        <AppText variant="item" color="onAccent">
-          Weather unavailable
-        </AppText>
-        <AppText variant="secondary" color="onAccent">
-          {isOnline ? 'Try again in a moment.' : 'It will load when you have signal.'}
-        </AppText>
-      </View>
+      <RowText
+        title="Weather unavailable"
+        subtitle={isOnline ? 'Try again in a moment.' : 'It will load when you have signal.'}
+        titleColor="onAccent"
+        subtitleColor="onAccent"
+      />
       {isOnline && (
         <IconButton
           iconName="refresh"
@@ -51,6 +50,6 @@ export function WeatherPlaceholder({ isLoading, onRetry }: WeatherPlaceholderPro
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 62, flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
+  row: { ...ROW_LAYOUT, minHeight: 62 },
   text: { flex: 1 },
 });

@@ -1,11 +1,12 @@
 import { normalizeSearchText } from '@fantail/domain';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ILLUSTRATIONS } from '../../assets/illustrations';
 import { BottomBar } from '../../components/common/BottomBar';
 import { Button } from '../../components/common/Button';
 import { CardList } from '../../components/common/CardList';
 import { EmptyState } from '../../components/common/EmptyState';
+import { ListToolbar } from '../../components/common/ListToolbar';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { SearchField } from '../../components/common/SearchField';
@@ -27,9 +28,9 @@ export function EditorIllustrationScreen({ navigation, route }: ScreenProps<'Edi
   return (
     <Screen>
       <ScreenHeader title="Illustration" subtitle="Choose the closest match" backKind="close" />
-      <View style={styles.search}>
+      <ListToolbar>
         <SearchField value={query} onChangeText={setQuery} placeholder="Search illustrations" />
-      </View>
+      </ListToolbar>
       <CardList
         data={illustrationIds}
         numColumns={2}
@@ -64,7 +65,6 @@ export function EditorIllustrationScreen({ navigation, route }: ScreenProps<'Edi
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.gap, paddingBottom: 4 },
   grid: { paddingHorizontal: SPACING.gutter - SPACING.gap / 2 },
   tile: { height: 140, marginHorizontal: SPACING.gap / 2, borderRadius: RADII.card, overflow: 'hidden' },
 });

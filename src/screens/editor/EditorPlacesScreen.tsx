@@ -1,7 +1,8 @@
 import { createSearchIndex, searchPlaces } from '@fantail/domain';
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { CardList } from '../../components/common/CardList';
+import { ListToolbar } from '../../components/common/ListToolbar';
 import { Screen } from '../../components/common/Screen';
 import { ScreenHeader } from '../../components/common/ScreenHeader';
 import { SearchField } from '../../components/common/SearchField';
@@ -42,14 +43,14 @@ export function EditorPlacesScreen({ navigation, route }: ScreenProps<'EditorPla
   return (
     <Screen>
       <ScreenHeader title="Places" subtitle={formatCount(matchingPlaces.length, 'place')} />
-      <View style={styles.filters}>
+      <ListToolbar>
         <SearchField value={query} onChangeText={setQuery} placeholder="Search places" />
         <SegmentedControl
           options={STATUS_OPTIONS}
           selectedValue={status}
           onSelect={(value) => navigation.setParams({ status: value })}
         />
-      </View>
+      </ListToolbar>
       <CardList
         // A new key returns the list to its first row.
         key={`${status} ${query}`}
@@ -74,6 +75,5 @@ export function EditorPlacesScreen({ navigation, route }: ScreenProps<'EditorPla
 }
 
 const styles = StyleSheet.create({
-  filters: { gap: 8, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.gap, paddingBottom: 4 },
   notice: { marginBottom: SPACING.gap },
 });

@@ -1,11 +1,11 @@
 import type { Category } from '@fantail/domain';
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../../constants/theme';
+import { StyleSheet } from 'react-native';
+import { ROW_LAYOUT } from '../../../constants/theme';
 import { formatCount } from '../../../utils/formatters';
-import { AppText } from '../../common/AppText';
 import { Card } from '../../common/Card';
+import { RowText } from '../../common/RowText';
 import { Touchable } from '../../common/Touchable';
 import { CategoryTile } from './CategoryTile';
 
@@ -24,14 +24,11 @@ export function EditorCategoryRow({ category, placeCount, children }: EditorCate
         style={styles.content}
       >
         <CategoryTile category={category} />
-        <View style={styles.text}>
-          <AppText variant="item" maxFontSizeMultiplier={1.5}>
-            {category.name}
-          </AppText>
-          <AppText variant="secondary" color="textSecondary" maxFontSizeMultiplier={1.5}>
-            {formatCount(placeCount, 'place')}
-          </AppText>
-        </View>
+        <RowText
+          title={category.name}
+          subtitle={formatCount(placeCount, 'place')}
+          maxFontSizeMultiplier={1.5}
+        />
       </Touchable>
       {children}
     </Card>
@@ -40,6 +37,5 @@ export function EditorCategoryRow({ category, placeCount, children }: EditorCate
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 10 },
-  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
-  text: { flex: 1 },
+  content: { ...ROW_LAYOUT, flex: 1 },
 });

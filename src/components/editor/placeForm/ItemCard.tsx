@@ -2,7 +2,7 @@ import type { PlaceFormValues } from '@fantail/domain';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useFormContext, useFormState, useWatch, type FieldPathByValue } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { SIZES, SPACING } from '../../../constants/theme';
+import { ROW_LAYOUT, SIZES } from '../../../constants/theme';
 import { useFeedback } from '../../../contexts/FeedbackContext';
 import { AppText } from '../../common/AppText';
 import { Card } from '../../common/Card';
@@ -105,7 +105,7 @@ export function ItemCard({
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: SIZES.touchTarget, flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
+  header: { ...ROW_LAYOUT, minHeight: SIZES.touchTarget },
   actions: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1 },
 });

@@ -1,15 +1,15 @@
 import type { PlaceFormValues } from '@fantail/domain';
 import { useEffect, useRef, useState } from 'react';
 import { useFormState } from 'react-hook-form';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import {
   PLACE_SECTION_ICONS,
   PLACE_SECTION_NAMES,
   type PlaceSectionName,
 } from '../../../constants/placeFields';
-import { SPACING } from '../../../constants/theme';
 import { useTheme } from '../../../contexts/ThemeContext';
 import { Chip } from '../../common/Chip';
+import { ChipRow } from '../../common/ChipRow';
 import { listFormProblems } from './listFormProblems';
 
 /** The width of the previous chip that stays in view. */
@@ -33,14 +33,7 @@ export function SectionChips({ selectedName, onSelect }: SectionChipsProps) {
   }, [scrollOffset]);
 
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.row}
-      contentContainerStyle={styles.content}
-    >
+    <ChipRow ref={scrollViewRef} style={styles.row}>
       {PLACE_SECTION_NAMES.map((name) => {
         const hasError = problems.some((problem) => problem.sectionName === name);
         return (
@@ -61,11 +54,8 @@ export function SectionChips({ selectedName, onSelect }: SectionChipsProps) {
           </View>
         );
       })}
-    </ScrollView>
+    </ChipRow>
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexGrow: 0, flexShrink: 0 },
-  content: { gap: 8, paddingHorizontal: SPACING.gutter, paddingTop: 8, paddingBottom: 4 },
-});
+const styles = StyleSheet.create({ row: { marginTop: 8, marginBottom: 4 } });

@@ -1,11 +1,10 @@
 import { isAwaitingReview, type ModerationQueue } from '@fantail/domain';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../../constants/theme';
 import type { FetchedValue } from '../../../hooks/common/useFetchedValue';
 import { formatCount } from '../../../utils/formatters';
 import { Button } from '../../common/Button';
 import { EmptyState } from '../../common/EmptyState';
+import { ListToolbar } from '../../common/ListToolbar';
 import { SegmentedControl } from '../../common/SegmentedControl';
 import { RefreshNotice } from '../RefreshNotice';
 import { ReportedPostList } from './ReportedPostList';
@@ -42,10 +41,10 @@ export function ModerationTabs({
 
   return (
     <>
-      <View style={styles.header}>
+      <ListToolbar>
         <SegmentedControl options={TAB_OPTIONS} selectedValue={tab} onSelect={setTab} />
         <RefreshNotice requests={[request]} />
-      </View>
+      </ListToolbar>
       {tab === 'waiting' && (
         <ReportedPostList
           reportedPosts={reportedPosts.filter(isAwaitingReview)}
@@ -70,7 +69,3 @@ export function ModerationTabs({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { gap: 8, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.gap, paddingBottom: 4 },
-});

@@ -1,7 +1,7 @@
 import type { UserSummary } from '@fantail/domain';
 import { CardList } from '../../common/CardList';
 import { EmptyState } from '../../common/EmptyState';
-import { UserRow } from '../UserRow';
+import { UserRow } from '../../common/UserRow';
 import { SuspensionButton } from './SuspensionButton';
 
 export function SuspendedUserList({ users }: { users: UserSummary[] }) {

@@ -1,10 +1,10 @@
 import type { PlaceFormValues } from '@fantail/domain';
 import { useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { PLACE_FIELDS } from '../../../../constants/placeFields';
-import { SPACING } from '../../../../constants/theme';
-import { AppText } from '../../../common/AppText';
+import { ROW_LAYOUT, SPACING } from '../../../../constants/theme';
 import { Icon } from '../../../common/Icon';
+import { RowText } from '../../../common/RowText';
 import { Touchable } from '../../../common/Touchable';
 
 interface CheckboxFieldProps {
@@ -24,12 +24,7 @@ export function CheckboxField({ name, hint }: CheckboxFieldProps) {
       onPress={() => onChange(!isChecked)}
       style={styles.row}
     >
-      <View style={styles.text}>
-        <AppText variant="item">{label}</AppText>
-        <AppText variant="secondary" color="textSecondary">
-          {hint}
-        </AppText>
-      </View>
+      <RowText title={label} subtitle={hint} />
       <Icon
         name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
         size={28}
@@ -40,6 +35,5 @@ export function CheckboxField({ name, hint }: CheckboxFieldProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap, paddingVertical: SPACING.gap },
-  text: { flex: 1 },
+  row: { ...ROW_LAYOUT, paddingVertical: SPACING.gap },
 });

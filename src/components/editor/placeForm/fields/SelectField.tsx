@@ -2,7 +2,7 @@ import type { PlaceFormValues } from '@fantail/domain';
 import { useState } from 'react';
 import { useController, type FieldPathByValue } from 'react-hook-form';
 import { View } from 'react-native';
-import { RADII, SIZES, SPACING } from '../../../../constants/theme';
+import { RADII, ROW_LAYOUT, SIZES } from '../../../../constants/theme';
 import { createThemedStyles } from '../../../../contexts/ThemeContext';
 import { AppText } from '../../../common/AppText';
 import { FieldError } from '../../../common/FieldError';
@@ -61,10 +61,8 @@ export function SelectField({ name, label, options }: SelectFieldProps) {
 const useStyles = createThemedStyles(({ colors }) => ({
   field: { gap: 6 },
   control: {
+    ...ROW_LAYOUT,
     minHeight: SIZES.button,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.gap,
     paddingHorizontal: 14,
     borderRadius: RADII.control,
     borderWidth: 1.5,
