@@ -48,7 +48,11 @@ export async function serveCatalogPhotos({ page }: PreviewDriver): Promise<Photo
     );
     const status = url === cardUrl ? 200 : (host.nextStatuses.shift() ?? 200);
     if (status !== 'stall')
-      await route.fulfill({ status, path: getIllustrationPath(place?.illustrationId ?? 'milford-sound') });
+      await route.fulfill({
+        status,
+        headers: status === 429 ? { 'Retry-After': '600' } : {},
+        path: getIllustrationPath(place?.illustrationId ?? 'milford-sound'),
+      });
   });
   await page.evaluate(() => {
     const { device } = window.preview.services;

@@ -45,4 +45,15 @@ export const SCENARIOS: ScenariosByName = {
     await driver.pressControl('Resume Northland');
     await driver.captureScreen('downloads-offline');
   },
+
+  async rateLimit(driver) {
+    await driver.openApp('/downloads');
+    const host = await serveCatalogPhotos(driver);
+    host.nextStatuses = [200, 200, 429];
+    await driver.pressControl('Download Northland');
+    await driver.scrollToText('The photo library is busy', 200);
+    await driver.captureScreen('downloads-rate-limited');
+    await driver.page.evaluate(() => window.preview.services.photoCache.store.setState({ isLoaded: false }));
+    await driver.captureScreen('downloads-loading');
+  },
 };
