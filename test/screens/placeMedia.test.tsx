@@ -99,6 +99,17 @@ describe('viewer', () => {
     expect(await screen.findByLabelText('Photo 2 of 7')).toBeOnTheScreen();
   });
 
+  test('loads the current photo again after a failure', async () => {
+    await renderViewer();
+    const slideProps = { url: FIRST_PHOTO_URL, isZoomable: true };
+    fireEvent(await waitFor(() => screen.UNSAFE_getByProps(slideProps)), 'error');
+
+    await pressControl('Try again');
+
+    expect(screen.UNSAFE_queryAllByProps(slideProps)).toHaveLength(1);
+    expect(screen.queryByText('Couldn’t load this photo')).not.toBeOnTheScreen();
+  });
+
   test('decodes the photo at its full size, for zooming', async () => {
     await renderViewer();
 

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Gallery, type GalleryRefType } from 'react-native-zoom-toolkit';
 import { SPACING } from '../../constants/theme';
+import { useFailedPhotoUrls } from '../../hooks/photos/useFailedPhotoUrls';
 import type { ViewerPhoto } from '../../navigation/routes/guideRoutes';
 import { ViewerControls } from './ViewerControls';
 import { ViewerSlide } from './ViewerSlide';
@@ -22,15 +23,17 @@ export function PhotoGallery({ initialPhotos, initialIndex, onDismiss }: PhotoGa
   const [photos, setPhotos] = useState(initialPhotos);
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
   const [areControlsVisible, setAreControlsVisible] = useState(true);
+  const { failedUrls, markFailed, clearFailures } = useFailedPhotoUrls();
+  const hasCurrentPhotoFailed = failedUrls.some((url) => url === photos[currentIndex]?.url);
 
   function selectIndex(index: number): void {
     setCurrentIndex(index);
     galleryRef.current?.setIndex(index);
   }
 
-  /** The current photo stays, because its slide explains the failure. */
-  function omitFailedPhoto(photo: ViewerPhoto, index: number): void {
-    if (index === currentIndex) return;
+  /** The current photo stays so that it can be retried. Any other photo is omitted. */
+  function handlePhotoError(photo: ViewerPhoto, index: number): void {
+    if (index === currentIndex) return markFailed(photo.url);
     setPhotos((previousPhotos) => previousPhotos.filter((candidate) => candidate !== photo));
     if (index < currentIndex) selectIndex(currentIndex - 1);
   }
@@ -47,7 +50,11 @@ export function PhotoGallery({ initialPhotos, initialIndex, onDismiss }: PhotoGa
         data={photos}
         keyExtractor={({ url }) => url}
         renderItem={(photo, index) => (
-          <ViewerSlide url={photo.url} onError={() => omitFailedPhoto(photo, index)} />
+          <ViewerSlide
+            url={photo.url}
+            hasFailed={failedUrls.includes(photo.url)}
+            onError={() => handlePhotoError(photo, index)}
+          />
         )}
         initialIndex={initialIndex}
         windowSize={3}
@@ -58,8 +65,13 @@ export function PhotoGallery({ initialPhotos, initialIndex, onDismiss }: PhotoGa
         onTap={() => setAreControlsVisible((areVisible) => !areVisible)}
         onVerticalPull={handleVerticalPull}
       />
-      {areControlsVisible && (
-        <ViewerControls photos={photos} currentIndex={currentIndex} onSelectIndex={selectIndex} />
+      {(areControlsVisible || hasCurrentPhotoFailed) && (
+        <ViewerControls
+          photos={photos}
+          currentIndex={currentIndex}
+          onSelectIndex={selectIndex}
+          onRetry={hasCurrentPhotoFailed ? clearFailures : undefined}
+        />
       )}
     </View>
   );

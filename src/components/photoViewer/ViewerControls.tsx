@@ -5,6 +5,7 @@ import { createThemedStyles } from '../../contexts/ThemeContext';
 import type { ViewerPhoto } from '../../navigation/routes/guideRoutes';
 import { AppText } from '../common/AppText';
 import { BackButton } from '../common/BackButton';
+import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
 import { ViewerCaption } from './ViewerCaption';
 
@@ -12,10 +13,12 @@ interface ViewerControlsProps {
   photos: ViewerPhoto[];
   currentIndex: number;
   onSelectIndex: (index: number) => void;
+  /** Set while the current photo has failed. A slide cannot hold the button, because the gesture layer covers it. */
+  onRetry?: () => void;
 }
 
 /** The bars over the gallery. The arrow buttons replace the swipe for screen reader and switch users. */
-export function ViewerControls({ photos, currentIndex, onSelectIndex }: ViewerControlsProps) {
+export function ViewerControls({ photos, currentIndex, onSelectIndex, onRetry }: ViewerControlsProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const photo = photos[currentIndex];
@@ -50,9 +53,13 @@ export function ViewerControls({ photos, currentIndex, onSelectIndex }: ViewerCo
           </View>
         )}
       </View>
-      {photo?.credit || photo?.caption ? (
+      {photo && (onRetry || photo.credit || photo.caption) ? (
         <View style={[styles.bottomBar, { paddingBottom: Math.max(insets.bottom, SPACING.gap) }]}>
-          <ViewerCaption photo={photo} />
+          {onRetry ? (
+            <Button label="Try again" iconName="refresh" onPress={onRetry} />
+          ) : (
+            <ViewerCaption photo={photo} />
+          )}
         </View>
       ) : null}
     </>

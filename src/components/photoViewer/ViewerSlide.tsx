@@ -3,24 +3,23 @@ import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-
 import { fitContainer } from 'react-native-zoom-toolkit';
 import { SPACING } from '../../constants/theme';
 import { useTheme } from '../../contexts/ThemeContext';
-import { useFailedPhotoUrls } from '../../hooks/photos/useFailedPhotoUrls';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { RemotePhoto } from '../common/RemotePhoto';
 
+interface ViewerSlideProps {
+  url: string;
+  hasFailed: boolean;
+  onError: () => void;
+}
+
 /** Takes the fitted size of its photo, from which the gallery derives its pan limits. */
-export function ViewerSlide({ url, onError }: { url: string; onError: () => void }) {
+export function ViewerSlide({ url, hasFailed, onError }: ViewerSlideProps) {
   const { colors } = useTheme();
   const { width, height } = useWindowDimensions();
-  const { failedUrls, markFailed } = useFailedPhotoUrls();
   const [aspectRatio, setAspectRatio] = useState<number | null>(null);
 
-  function handleError(): void {
-    markFailed(url);
-    onError();
-  }
-
-  if (failedUrls.includes(url)) {
+  if (hasFailed) {
     return (
       <View style={[styles.slide, styles.message, { width }]}>
         <Icon name="image-outline" size={44} color="textSecondary" />
@@ -28,7 +27,7 @@ export function ViewerSlide({ url, onError }: { url: string; onError: () => void
           Couldn’t load this photo
         </AppText>
         <AppText variant="secondary" color="textSecondary" isCentered>
-          Check your signal and open it again.
+          Check your signal and try again.
         </AppText>
       </View>
     );
@@ -43,7 +42,7 @@ export function ViewerSlide({ url, onError }: { url: string; onError: () => void
         contentFit="contain"
         isZoomable
         onLoad={({ source }) => setAspectRatio(source.width / source.height)}
-        onError={handleError}
+        onError={onError}
       />
     </View>
   );

@@ -5,6 +5,7 @@ import { useForegroundEffect } from '../common/useForegroundEffect';
 interface FailedPhotoUrls {
   failedUrls: string[];
   markFailed: (url: string) => void;
+  clearFailures: () => void;
 }
 
 /** Tracks the photos that failed to load, until the next reconnect or return to the foreground. */
@@ -21,5 +22,9 @@ export function useFailedPhotoUrls(): FailedPhotoUrls {
     [connectivity],
   );
 
-  return { failedUrls, markFailed: (url) => setFailedUrls((urls) => [...urls, url]) };
+  return {
+    failedUrls,
+    markFailed: (url) => setFailedUrls((urls) => [...urls, url]),
+    clearFailures: () => setFailedUrls([]),
+  };
 }
