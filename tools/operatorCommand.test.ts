@@ -8,14 +8,14 @@ import { startCommonsServer } from '../test/support/startCommonsServer';
 
 /** Runs an npm script against the emulators. */
 function runScript(name, parameters, variables = {}) {
-  const env = {
+  const environment = {
     ...process.env,
     ...EMULATOR_VARIABLES,
     FIREBASE_PROJECT_ID: '',
     npm_config_update_notifier: 'false',
     ...variables,
   };
-  return promisify(execFile)('npm', ['run', '--silent', name, '--', ...parameters], { env });
+  return promisify(execFile)('npm', ['run', '--silent', name, '--', ...parameters], { env: environment });
 }
 
 describe('catalog:import', () => {
@@ -37,7 +37,7 @@ describe('catalog:import', () => {
       ['--project', projectId, '--dry-run', '--copy-photos', '--commons-api-url', apiUrl],
       {
         CONTACT_EMAIL: 'ops@fantail.example',
-        MEDIA_BASE_URL: `${origin}/bucket`,
+        MEDIA_BASE_URL: 'https://media.example.com',
         MEDIA_BUCKET_URL: `${origin}/bucket`,
         MEDIA_REGION: 'test',
         MEDIA_ACCESS_KEY_ID: 'test',
@@ -53,6 +53,7 @@ describe('catalog:import', () => {
   test.each([
     ['Name the Firebase project', []],
     ['--copy-photos requires --commons-api-url', ['--copy-photos']],
+    ['received "pīwakawaka app"', ['--project', 'Pīwakawaka App']],
     ["Unknown option '--dryrun'", ['--dryrun']],
   ])('fails with %j', async (expectedMessage, parameters) => {
     await expect(runScript('catalog:import', parameters)).rejects.toMatchObject({
@@ -66,19 +67,28 @@ describe('editor:grant', () => {
   test('gives the role to an existing account', async () => {
     const { uid, email } = await createTestUser();
 
-    await runScript('editor:grant', [email.toUpperCase()], { FIREBASE_PROJECT_ID: DEV_PROJECT_ID });
+    await runScript('editor:grant', [email], { FIREBASE_PROJECT_ID: DEV_PROJECT_ID });
 
     expect((await admin.auth.getUser(uid)).customClaims).toEqual({ role: 'editor' });
     expect(await readDocument(`users/${uid}`)).toMatchObject({ displayName: 'Aroha', role: 'editor' });
   });
 
-  test('creates the account when the address has none', async () => {
+  test('ignores the case of the address and the project ID, and spaces around them', async () => {
+    const { uid, email } = await createTestUser();
+
+    await runScript('editor:grant', [` ${email.toUpperCase()} `, '--project', ' Demo-Fantail ']);
+
+    expect((await readDocument(`users/${uid}`)).role).toBe('editor');
+  });
+
+  test('creates an account, and says so, when the address has none', async () => {
     const email = `${randomUUID()}@fantail.example`;
 
-    await runScript('editor:grant', [email, '--project', DEV_PROJECT_ID]);
+    const { stdout } = await runScript('editor:grant', [email, '--project', DEV_PROJECT_ID]);
 
     const { uid } = await admin.auth.getUserByEmail(email);
     expect((await readDocument(`users/${uid}`)).role).toBe('editor');
+    expect(stdout).toContain(`No account has the address ${email}`);
   });
 
   test('fails for an invalid address', async () => {

@@ -78,19 +78,34 @@ test('advances the place’s updatedAt in the manifest', async () => {
   expect((await project.readDocument('catalog/manifest')).places[place.id]).toBe(updatedAt);
 });
 
-test('identifies itself and paces one request at a time for an allowed width', async () => {
+test('sends the contact address in the User-Agent header', async () => {
+  const { copyPhotos, server } = await createFixture(0);
+
+  await copyPhotos();
+
+  expect(server.requests.map(({ headers }) => headers['user-agent'])).toEqual([
+    'FantailCatalogImport/1.0 (ops@fantail.example)',
+    'FantailCatalogImport/1.0 (ops@fantail.example)',
+  ]);
+});
+
+test('requests a thumbnail of the decoded file name at a width that Commons serves', async () => {
+  const { copyPhotos, server } = await createFixture(0);
+
+  await copyPhotos();
+
+  expect(server.requests[0].query).toMatchObject({
+    iiurlwidth: '1280',
+    titles: expect.stringContaining('File:Kāpiti '),
+  });
+});
+
+test('sends one request at a time, with a delay for each', async () => {
   const { copyPhotos, server, waitForDelay } = await createFixture();
 
   await copyPhotos();
 
   expect(server.requests.map(({ path }) => path.split('/')[1])).toEqual(['api', 'images', 'api', 'images']);
-  expect(new Set(server.requests.map(({ headers }) => headers['user-agent']))).toEqual(
-    new Set(['FantailCatalogImport/1.0 (ops@fantail.example)']),
-  );
-  expect(server.requests[0].query).toMatchObject({
-    iiurlwidth: '1280',
-    titles: expect.stringContaining('File:Kāpiti '),
-  });
   expect(waitForDelay.mock.calls).toEqual([[350], [1], [350], [1]]);
 });
 
@@ -125,7 +140,7 @@ test('does not download from an unexpected origin', async () => {
   expect(otherServer.requests).toEqual([]);
 });
 
-test('leaves updatedAt alone when no file is copied', async () => {
+test('does not change updatedAt when no file is copied', async () => {
   const { copyPhotos, place, readPlace, server } = await createFixture(0);
   server.queuedResponses.push({ status: 403 });
 

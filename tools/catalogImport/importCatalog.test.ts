@@ -82,7 +82,7 @@ test.each([
   expect(await project.readDocument('catalog/manifest')).toEqual(manifest);
 });
 
-test('does not bring back a deleted place', async () => {
+test('does not recreate a deleted place', async () => {
   const project = await createCatalogProject();
   const draft = await updatePlace(project.context, PIHA, {}, 'draft');
   await deleteDraftPlace(project.context, { placeId: PIHA.id, baseUpdatedAt: draft.updatedAt });
@@ -91,7 +91,7 @@ test('does not bring back a deleted place', async () => {
   expect(await project.readDocument(PIHA_PATH)).toBeUndefined();
 });
 
-test('does not bring back a deleted category or add a place to it', async () => {
+test('does not recreate a deleted category or add a place to it', async () => {
   const project = await createCatalogProject(createContent());
   await deleteCategory(project.context, { categoryId: PIHA.categoryId });
 

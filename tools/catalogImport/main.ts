@@ -1,14 +1,14 @@
 import { parseArgs } from 'node:util';
-import { categorySchema, placeSchema } from '@fantail/domain';
 import { getFirestore } from 'firebase-admin/firestore';
-import { array, object, string } from 'yup';
 import { BUNDLED_CONTENT } from '../../content';
 import { createS3MediaBucket } from '../../functions/src/media/createS3MediaBucket';
 import { initializeProject, runOperatorCommand } from '../operatorCommand';
 import { createCommonsClient } from './commons/createCommonsClient';
 import { copyCommonsPhotos, listCommonsFileNames, type PhotoCopyAdapters } from './copyCommonsPhotos';
+import { findContentErrors } from './findContentErrors';
 import { importCatalog } from './importCatalog';
 import type { ImportOutcome } from './importRecords';
+import { parsePhotoCopyVariables } from './parsePhotoCopyVariables';
 import type { ImportResult } from './planImport';
 
 const USAGE = `Usage: npm run catalog:import -- [--project ID] [--dry-run] [--copy-photos --commons-api-url URL]
@@ -31,21 +31,12 @@ const OUTCOME_LABELS: Record<ImportOutcome, string> = {
   categoryDeleted: 'skipped (category deleted by an editor)',
 };
 
-const contentSchema = object({ categories: array(categorySchema), places: array(placeSchema) });
-const variableField = string().required('The environment variable ${path} is not set');
-const photoCopyVariablesSchema = object({
-  CONTACT_EMAIL: variableField,
-  MEDIA_BUCKET_URL: variableField,
-  MEDIA_BASE_URL: variableField,
-  MEDIA_REGION: variableField,
-  MEDIA_ACCESS_KEY_ID: variableField,
-  MEDIA_SECRET_ACCESS_KEY: variableField,
-});
-
-function createPhotoCopyAdapters(apiUrl: string | undefined): PhotoCopyAdapters {
-  if (!apiUrl || !URL.canParse(apiUrl))
-    throw new Error(`--copy-photos requires --commons-api-url URL\n\n${USAGE}`);
-  const variables = photoCopyVariablesSchema.validateSync({ ...process.env });
+function createPhotoCopyAdapters(apiUrlOption = ''): PhotoCopyAdapters {
+  const apiUrl = apiUrlOption.trim();
+  if (!apiUrl) throw new Error(`--copy-photos requires --commons-api-url URL\n\n${USAGE}`);
+  if (!URL.canParse(apiUrl))
+    throw new Error(`--commons-api-url must be a complete URL, received "${apiUrl}"\n\n${USAGE}`);
+  const variables = parsePhotoCopyVariables(process.env);
   return {
     commonsClient: createCommonsClient({ apiUrl, contactEmail: variables.CONTACT_EMAIL }),
     mediaBucket: createS3MediaBucket({
@@ -82,10 +73,11 @@ async function runImport(): Promise<void> {
     },
   });
   if (options.help) return console.log(USAGE);
+  const contentErrors = findContentErrors(BUNDLED_CONTENT);
+  if (contentErrors.length > 0) throw new Error(`content/ is invalid:\n${contentErrors.join('\n')}`);
   const photoCopyAdapters = options['copy-photos'] && createPhotoCopyAdapters(options['commons-api-url']);
   const firestore = getFirestore(initializeProject(options.project));
   const { categories, places } = BUNDLED_CONTENT;
-  contentSchema.validateSync(BUNDLED_CONTENT, { strict: true });
 
   console.log(`Importing ${categories.length} categories and ${places.length} places`);
   printResults(await importCatalog(firestore, BUNDLED_CONTENT, { isDryRun: options['dry-run'] }));

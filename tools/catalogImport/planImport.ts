@@ -51,6 +51,10 @@ function getImportedUpdatedAt({ updatedAt }: Place | Category, storedUpdatedAt =
     : getNextUpdatedAt({ updatedAt: storedUpdatedAt }, new Date());
 }
 
+function requiresWrite(outcome: ImportOutcome): boolean {
+  return outcome === 'created' || outcome === 'updated';
+}
+
 /** Compares `content` with the project and returns the documents to write. */
 export async function planImport(
   firestore: Firestore,
@@ -60,22 +64,20 @@ export async function planImport(
   const { updatedAtById, recordsById } = await readProjectState(firestore, transaction);
   const plan: ImportPlan = { results: [], places: [], categories: [], recordsById: new Map() };
 
+  function getOutcome(entry: Place | Category): ImportOutcome {
+    const outcome = getImportOutcome(entry, updatedAtById.get(entry.id), recordsById.get(entry.id));
+    if (!requiresWrite(outcome) || !('categoryId' in entry)) return outcome;
+    const hasCategory = updatedAtById.has(entry.categoryId) || plan.recordsById.has(entry.categoryId);
+    return hasCategory ? outcome : 'categoryDeleted';
+  }
+
   /** Adds the outcome to the plan. Returns the `updatedAt` to write, or null when the entry is not written. */
   function planEntry(entry: Place | Category): string | null {
-    const storedUpdatedAt = updatedAtById.get(entry.id);
-    const outcome = getImportOutcome(entry, storedUpdatedAt, recordsById.get(entry.id));
-    const isChanged = outcome === 'created' || outcome === 'updated';
-    const isCategoryDeleted =
-      'categoryId' in entry &&
-      !updatedAtById.has(entry.categoryId) &&
-      !plan.recordsById.has(entry.categoryId);
-    plan.results.push({
-      name: entry.name,
-      outcome: isChanged && isCategoryDeleted ? 'categoryDeleted' : outcome,
-    });
-    if (!isChanged || isCategoryDeleted) return null;
+    const outcome = getOutcome(entry);
+    plan.results.push({ name: entry.name, outcome });
+    if (!requiresWrite(outcome)) return null;
 
-    const updatedAt = getImportedUpdatedAt(entry, storedUpdatedAt);
+    const updatedAt = getImportedUpdatedAt(entry, updatedAtById.get(entry.id));
     plan.recordsById.set(entry.id, createImportRecord(entry, updatedAt));
     return updatedAt;
   }

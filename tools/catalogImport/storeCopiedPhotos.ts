@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { MAX_PLACE_ITEM_COUNT, type PhotoCredit, type Place } from '@fantail/domain';
 import type { Firestore } from 'firebase-admin/firestore';
 import {
@@ -6,7 +7,7 @@ import {
   writeCatalogChanges,
 } from '../../functions/src/editor/catalogDocuments';
 import { getCommonsFileName } from './commons/commonsUrls';
-import { getImportRecords, hashValue, type PhotoFields } from './importRecords';
+import { getImportRecords, type PhotoFields } from './importRecords';
 
 export interface CopiedPhoto {
   url: string;
@@ -46,7 +47,7 @@ export function storeCopiedPhotos(
     const record = await transaction.get(getImportRecords(firestore).doc(placeId));
     const isEdited = record.get('storedUpdatedAt') !== previousPlace.updatedAt;
     const photoFields = applyCopies(previousPlace, copies, isEdited);
-    if (hashValue(photoFields.photoUrls) === hashValue(previousPlace.photoUrls)) return;
+    if (isDeepStrictEqual(photoFields.photoUrls, previousPlace.photoUrls)) return;
 
     const place = {
       ...previousPlace,

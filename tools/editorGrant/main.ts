@@ -1,6 +1,6 @@
 import { parseArgs } from 'node:util';
-import { SET_USER_ROLE } from '@fantail/domain';
-import { getAuth } from 'firebase-admin/auth';
+import { emailField } from '@fantail/domain';
+import { getAuth, type Auth, type UserRecord } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { findAuthUser, writeUserRole } from '../../functions/src/editor/userRoles';
 import { initializeProject, runOperatorCommand } from '../operatorCommand';
@@ -11,22 +11,28 @@ Gives the editor role to the account with the address EMAIL, and creates the acc
 
   --project ID  The Firebase project. Default: FIREBASE_PROJECT_ID`;
 
+async function ensureAuthUser(auth: Auth, email: string): Promise<UserRecord> {
+  const existingUser = await findAuthUser(auth.getUserByEmail(email));
+  if (existingUser) return existingUser;
+  console.log(`No account has the address ${email}. Creating one.`);
+  // The new account has no credential, so only the owner of the address can sign in to it.
+  return auth.createUser({ email, emailVerified: true });
+}
+
 async function grantEditorRole(): Promise<void> {
   const { values: options, positionals } = parseArgs({
     allowPositionals: true,
     options: { project: { type: 'string' }, help: { type: 'boolean' } },
   });
   if (options.help) return console.log(USAGE);
-  if (positionals.length !== 1) throw new Error(USAGE);
-  const { email, role } = SET_USER_ROLE.requestSchema.validateSync({ email: positionals[0], role: 'editor' });
+  if (positionals.length !== 1)
+    throw new Error(`Expected one address, received ${JSON.stringify(positionals)}\n\n${USAGE}`);
+  const email = emailField.validateSync(positionals[0]);
 
   const app = initializeProject(options.project);
   const auth = getAuth(app);
-  // The new account has no credential, so only the owner of the address can sign in to it.
-  const authUser =
-    (await findAuthUser(auth.getUserByEmail(email))) ??
-    (await auth.createUser({ email, emailVerified: true }));
-  await writeUserRole({ auth, firestore: getFirestore(app), getNow: () => new Date() }, authUser, role);
+  const authUser = await ensureAuthUser(auth, email);
+  await writeUserRole({ auth, firestore: getFirestore(app), getNow: () => new Date() }, authUser, 'editor');
   console.log(`${email} is an editor. Editor mode is on the Profile tab.`);
 }
 
