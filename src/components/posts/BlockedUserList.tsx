@@ -1,5 +1,6 @@
 import { formatNewZealandDate, type BlockedUser } from '@fantail/domain';
-import { useBlockedUsers, useSetUserBlocked } from '../../hooks/posts/useBlockedUsers';
+import { useBlockedUsers } from '../../hooks/posts/useBlockedUsers';
+import { useSetUserBlocked } from '../../hooks/posts/useSetUserBlocked';
 import { CardList } from '../common/CardList';
 import { EmptyState } from '../common/EmptyState';
 import { PillButton } from '../common/PillButton';

@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useSignInPrompt } from '../../hooks/auth/useSignInPrompt';
 import { useCurrentTime } from '../../hooks/common/useCurrentTime';
 import { useUid } from '../../hooks/common/useSession';
-import { useSetUserBlocked } from '../../hooks/posts/useBlockedUsers';
 import { useDeletePost } from '../../hooks/posts/useDeletePost';
+import { useSetUserBlocked } from '../../hooks/posts/useSetUserBlocked';
 import { ActionSheet } from '../common/ActionSheet';
 import { AppText } from '../common/AppText';
 
