@@ -1,13 +1,13 @@
 import { REPORT_REASONS, reportReasonField, type Post, type ReportReason } from '@fantail/domain';
 import { yupResolver } from '@hookform/resolvers/yup';
-import { useNavigation } from '@react-navigation/native';
 import { useController, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { object } from 'yup';
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useServices } from '../../contexts/ServicesContext';
+import { useCloseScreen } from '../../hooks/common/useCloseScreen';
 import { useErrorToast } from '../../hooks/common/useErrorToast';
-import { useSetUserBlocked } from '../../hooks/posts/useBlockedUsers';
+import { useSetUserBlocked } from '../../hooks/posts/useSetUserBlocked';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';
@@ -21,7 +21,7 @@ const reportFormSchema = object({ reason: reportReasonField });
 
 export function ReportForm({ post }: { post: Post }) {
   const { posts } = useServices();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { showToast } = useFeedback();
   const showError = useErrorToast();
   const setUserBlocked = useSetUserBlocked();
@@ -30,13 +30,13 @@ export function ReportForm({ post }: { post: Post }) {
 
   async function sendReport({ reason }: { reason: ReportReason }): Promise<void> {
     await posts.reportPost({ postId: post.id, reason });
-    navigation.goBack();
+    closeScreen();
     showToast({ message: 'Thanks for telling us. You won’t see that post again.' });
   }
 
   function blockAuthor(): void {
     setUserBlocked({ id: post.userId, displayName: post.authorName }, true);
-    navigation.goBack();
+    closeScreen();
   }
 
   return (

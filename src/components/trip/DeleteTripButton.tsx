@@ -1,24 +1,23 @@
 import type { Trip } from '@fantail/domain';
-import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { ActivityIndicator } from 'react-native';
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useTheme } from '../../contexts/ThemeContext';
+import { useCloseScreen } from '../../hooks/common/useCloseScreen';
 import { useErrorToast } from '../../hooks/common/useErrorToast';
 import { IconButton } from '../common/IconButton';
 
 /** Deletes a past trip after confirmation, and then closes its screen. */
 export function DeleteTripButton({ trip }: { trip: Trip }) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { colors } = useTheme();
   const { trips } = useServices();
   const { showToast, requestConfirmation } = useFeedback();
-  const deletion = useMutation({
+  const deleteMutation = useMutation({
     mutationFn: () => trips.deleteTrip(trip.id),
     onSuccess() {
       showToast({ message: `Deleted ${trip.title}` });
-      if (navigation.isFocused()) navigation.goBack();
+      closeScreen();
     },
     onError: useErrorToast(),
   });
@@ -30,10 +29,18 @@ export function DeleteTripButton({ trip }: { trip: Trip }) {
       confirmLabel: 'Delete',
       isDestructive: true,
     });
-    if (isConfirmed) deletion.mutate();
+    if (isConfirmed) deleteMutation.mutate();
   }
 
-  if (deletion.isPending) return <ActivityIndicator aria-label="Deleting the trip" color={colors.primary} />;
+  if (deleteMutation.isPending)
+    return (
+      <ActivityIndicator
+        accessible
+        role="progressbar"
+        aria-label="Deleting the trip"
+        color={colors.primary}
+      />
+    );
   return (
     <IconButton
       iconName="trash-outline"

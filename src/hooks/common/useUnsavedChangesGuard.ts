@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
 import { useFeedback, type ConfirmationOptions } from '../../contexts/FeedbackContext';
+import { useCloseScreen } from './useCloseScreen';
 
 const DISCARD_CONFIRMATION: ConfirmationOptions = {
   title: 'Discard your changes?',
@@ -17,14 +18,15 @@ export function useUnsavedChangesGuard(
 ): () => void {
   const navigation = useNavigation();
   const { requestConfirmation } = useFeedback();
+  const closeScreen = useCloseScreen();
   const isCloseAllowed = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
     if (isCloseAllowed.current || (await requestConfirmation(confirmation))) navigation.dispatch(data.action);
   });
 
-  return function closeScreen(): void {
+  return function closeWithoutConfirmation(): void {
     isCloseAllowed.current = true;
-    navigation.goBack();
+    closeScreen();
   };
 }
