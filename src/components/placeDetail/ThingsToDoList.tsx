@@ -4,6 +4,7 @@ import {
   type DisplayedPost,
   type Place,
 } from '@fantail/domain';
+import { useUid } from '../../hooks/common/useSession';
 import { AppText } from '../common/AppText';
 import { ACTIVITY_APPEARANCES, formatActivityDetails } from '../places/activityAppearance';
 import { PostByline } from '../posts/PostByline';
@@ -20,6 +21,7 @@ interface ThingsToDoListProps {
 }
 
 export function ThingsToDoList({ place, posts, isPreview, onOpenActivity }: ThingsToDoListProps) {
+  const uid = useUid();
   const guideRows = place.activities.map((activity) => (
     <ThingToDoRow
       key={activity.id}
@@ -40,7 +42,7 @@ export function ThingsToDoList({ place, posts, isPreview, onOpenActivity }: Thin
     <ThingToDoRow
       key={post.id}
       title={createCommunityActivityTarget(post).title}
-      accessibilityHint={`Suggested by ${post.authorName}`}
+      accessibilityHint={`Suggested by ${post.userId === uid ? 'you' : post.authorName}`}
       iconName="people"
       tone="primary"
       listTarget={isPreview ? null : createCommunityActivityTarget(post)}

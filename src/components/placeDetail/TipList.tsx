@@ -2,9 +2,9 @@ import type { DisplayedPost, Place } from '@fantail/domain';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { AppText } from '../common/AppText';
-import { Avatar } from '../common/Avatar';
 import { ExpandableText } from '../common/ExpandableText';
 import { IconTile } from '../common/IconTile';
+import { PostAvatar } from '../posts/PostAvatar';
 import { PostByline } from '../posts/PostByline';
 import { PostMenuButton } from '../posts/PostMenuButton';
 import { MixedRowGroup } from './MixedRowGroup';
@@ -28,7 +28,7 @@ export function TipList({ place, posts, isPreview }: TipListProps) {
 
   const communityRows = posts.map((post) => (
     <View key={post.id} style={styles.row}>
-      <Avatar name={post.authorName} url={post.authorAvatarUrl} size={ICON_SIZE} />
+      <PostAvatar post={post} size={ICON_SIZE} />
       <View style={styles.text}>
         <ExpandableText text={post.text} maxCollapsedLength={MAX_COLLAPSED_TIP_LENGTH} />
         <View style={styles.footer}>

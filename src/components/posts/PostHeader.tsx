@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePostAuthor } from '../../hooks/posts/usePostAuthor';
 import { AppText } from '../common/AppText';
-import { Avatar } from '../common/Avatar';
 import { Pill } from '../common/Pill';
+import { PostAvatar } from './PostAvatar';
 import { PostDetails } from './PostDetails';
 
 export interface PostHeaderProps {
@@ -16,7 +16,7 @@ export function PostHeader({ post, trailing }: PostHeaderProps) {
   const author = usePostAuthor(post);
   return (
     <View style={styles.header}>
-      <Avatar name={author.name} url={author.avatarUrl} />
+      <PostAvatar post={post} />
       <View style={styles.summary}>
         <View style={styles.author}>
           <AppText variant="item" numberOfLines={1}>
