@@ -6,12 +6,15 @@ import { Touchable } from './Touchable';
 export interface PillButtonProps extends PillProps {
   onPress: () => void;
   accessibilityLabel?: string;
+  isLoading?: boolean;
 }
 
-export function PillButton({ onPress, accessibilityLabel, style, ...pillProps }: PillButtonProps) {
+export function PillButton({ onPress, accessibilityLabel, isLoading, style, ...pillProps }: PillButtonProps) {
   return (
     <Touchable
       aria-label={accessibilityLabel ?? pillProps.label}
+      aria-busy={isLoading}
+      disabled={isLoading}
       onPress={() => onPress()}
       style={[styles.target, style]}
     >

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { SIZES } from '../../constants/theme';
+import { useErrorAnnouncement } from '../../hooks/common/useErrorAnnouncement';
 import { useHaptics } from '../../hooks/common/useHaptics';
 import { formatCount } from '../../utils/formatters';
 import { AppText } from '../common/AppText';
@@ -24,6 +25,7 @@ interface RatingFieldProps {
 export function RatingField({ value, onChange, errorMessage }: RatingFieldProps) {
   const playHaptic = useHaptics();
   const starCount = value ?? 0;
+  useErrorAnnouncement(errorMessage);
 
   function selectRating(rating: number): void {
     playHaptic('selection');

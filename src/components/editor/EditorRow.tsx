@@ -24,6 +24,7 @@ export function EditorRow({ user }: { user: EditorSummary }) {
       label={isPending ? 'Removing…' : 'Remove'}
       accessibilityLabel={`Remove ${user.displayName}`}
       tone="error"
+      isLoading={isPending}
       onPress={runAction}
     />
   );

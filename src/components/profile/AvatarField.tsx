@@ -1,5 +1,5 @@
 import type { Profile } from '@fantail/domain';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 import { RADII } from '../../constants/theme';
 import { createThemedStyles, useTheme } from '../../contexts/ThemeContext';
 import { usePhotoInput } from '../../hooks/photos/usePhotoInput';
@@ -30,7 +30,13 @@ export function AvatarField({ profile, onChange }: AvatarFieldProps) {
       <View style={styles.avatar}>
         <Avatar name={displayName} url={avatarUrl} localPath={pendingAvatarPath} size={120} />
         {photoInput.isProcessing && (
-          <ActivityIndicator aria-label="Adding photo" color={colors.onAccent} style={styles.progress} />
+          <ActivityIndicator
+            accessible
+            role="progressbar"
+            aria-label="Adding photo"
+            color={colors.onAccent}
+            style={styles.progress}
+          />
         )}
         {(avatarUrl !== null || pendingAvatarPath !== null) && (
           <IconButton

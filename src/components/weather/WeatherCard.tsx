@@ -38,6 +38,7 @@ export function WeatherCard({ place }: { place: Place }) {
             iconName="time"
             trailingIconName={isLoading ? 'ellipsis-horizontal' : 'refresh'}
             label={`Last updated ${formatElapsedTime(snapshot.fetchedAt, now)}`}
+            isLoading={isLoading}
             onPress={refreshWeather}
             style={styles.age}
           />

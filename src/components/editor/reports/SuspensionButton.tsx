@@ -25,6 +25,7 @@ export function SuspensionButton({ user, isSuspended }: { user: UserSummary; isS
       accessibilityLabel={`${verb} ${displayName}`}
       iconName={isSuspended ? 'person-add' : 'person-remove'}
       tone={isSuspended ? 'success' : 'neutral'}
+      isLoading={isPending}
       onPress={runAction}
     />
   );
