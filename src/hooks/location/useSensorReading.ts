@@ -20,29 +20,29 @@ const startHeadingWatch: WatchStarter<Heading> = (location, setHeading) =>
  * Runs a sensor only while the screen is focused. The system pauses it in the background, so it is restarted on
  * return to the foreground, which also discards a reading that can be hours old.
  */
-function useSensorReading<Reading>(startWatch: WatchStarter<Reading>): Reading | null {
+function useSensorReading<Reading>(startWatch: WatchStarter<Reading>, isEnabled = true): Reading | null {
   const { location } = useServices().device;
   const { isGranted } = useLocationAccess();
-  const isFocused = useIsFocused();
+  const isActive = useIsFocused() && isGranted && isEnabled;
   const [reading, setReading] = useState<Reading | null>(null);
   const [foregroundCount, setForegroundCount] = useState(0);
 
   useForegroundEffect(() => setForegroundCount((count) => count + 1));
 
   useEffect(() => {
-    if (!isGranted || !isFocused) return;
+    if (!isActive) return;
     const stopWatch = startWatch(location, setReading);
     return () => {
       stopWatch();
       setReading(null);
     };
-  }, [location, startWatch, isGranted, isFocused, foregroundCount]);
+  }, [location, startWatch, isActive, foregroundCount]);
 
   return reading;
 }
 
-export function useLivePosition(): Position | null {
-  return useSensorReading(startPositionWatch);
+export function useLivePosition(isEnabled = true): Position | null {
+  return useSensorReading(startPositionWatch, isEnabled);
 }
 
 /** Returns null on a device without a compass. */
