@@ -25,11 +25,11 @@ test.each([
   ['light', LIGHT_THEME],
   ['dark', DARK_THEME],
 ])('text in the %s theme has a contrast of at least 4.5:1', (_name, { colors }) => {
-  const weakPairs = TEXT_COLOR_PAIRS.filter(
+  const lowContrastPairs = TEXT_COLOR_PAIRS.filter(
     ([foreground, background]) => calculateContrast(colors[foreground], colors[background]) < 4.5,
   );
 
-  expect(weakPairs).toEqual([]);
+  expect(lowContrastPairs).toEqual([]);
 });
 
 test('white text on every gradient has a contrast of at least 4.5:1', () => {

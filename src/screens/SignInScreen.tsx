@@ -1,7 +1,7 @@
 import { SignInLayout } from '../components/signIn/SignInLayout';
 import { SignInOptions } from '../components/signIn/SignInOptions';
 import { TermsNote } from '../components/signIn/TermsNote';
-import { useCatalog } from '../hooks/catalog/useCatalog';
+import { usePlace } from '../hooks/catalog/useCatalog';
 import { useIllustrationId } from '../hooks/catalog/useIllustrationId';
 import type { ScreenProps, SignInPrompt } from '../navigation/types';
 
@@ -12,8 +12,7 @@ const DEFAULT_PROMPT: SignInPrompt = {
 
 export function SignInScreen({ route }: ScreenProps<'SignIn'>) {
   const { title, message, placeId } = { ...DEFAULT_PROMPT, ...route.params };
-  const { placesById } = useCatalog();
-  const place = placeId ? placesById.get(placeId) : undefined;
+  const place = usePlace(placeId);
   const placeIllustrationId = useIllustrationId(place);
   const illustrationId = place && placeIllustrationId;
   return (

@@ -1,8 +1,9 @@
 import { isHttpsUrl } from '@fantail/domain';
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { Platform } from 'react-native';
 import { WebView } from 'react-native-webview';
+import { useAndroidBack } from '../../hooks/common/useAndroidBack';
 
 /** The rate of an ordinary iOS scroll view. A web view defaults to a faster one. */
 const NORMAL_DECELERATION_RATE = 0.998;
@@ -29,16 +30,7 @@ export function NativeArticleView({
   const [sourceUrl, setSourceUrl] = useState(url);
   const [canGoBack, setCanGoBack] = useState(false);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!canGoBack || Platform.OS !== 'android') return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        webViewRef.current?.goBack();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [canGoBack]),
-  );
+  useAndroidBack(useIsFocused() && canGoBack, () => webViewRef.current?.goBack());
 
   function checkNavigation(request: { url: string; isTopFrame: boolean }): boolean {
     const isAllowed = isHttpsUrl(request.url);

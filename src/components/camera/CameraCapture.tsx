@@ -33,13 +33,13 @@ export function CameraCapture({ settings, onSettingsChange, onCapture, onFailure
   const isFocused = useIsFocused();
   const viewfinderRef = useRef<CameraViewfinderHandle>(null);
   const [isReady, setIsReady] = useState(false);
-  const capture = useMutation({
+  const captureMutation = useMutation({
     mutationFn: (viewfinder: CameraViewfinderHandle) => viewfinder.takePhoto(),
     onSuccess: (uri) => onCapture(uri),
   });
   const { facing, flash } = settings;
   const flashMode = FLASH_MODES[flash];
-  const isShutterDisabled = !isReady || capture.isPending;
+  const isShutterDisabled = !isReady || captureMutation.isPending;
 
   const controls = (
     <View style={styles.controls}>
@@ -58,7 +58,7 @@ export function CameraCapture({ settings, onSettingsChange, onCapture, onFailure
       <Touchable
         aria-label="Take photo"
         disabled={isShutterDisabled}
-        onPress={() => viewfinderRef.current && capture.mutate(viewfinderRef.current)}
+        onPress={() => viewfinderRef.current && captureMutation.mutate(viewfinderRef.current)}
         style={[styles.shutterRing, isShutterDisabled && styles.disabled]}
       >
         <View style={styles.shutter} />
@@ -69,7 +69,7 @@ export function CameraCapture({ settings, onSettingsChange, onCapture, onFailure
           accessibilityLabel={facing === 'back' ? 'Use front camera' : 'Use back camera'}
           color="text"
           size={48}
-          isDisabled={capture.isPending}
+          isDisabled={captureMutation.isPending}
           onPress={() => onSettingsChange({ facing: facing === 'back' ? 'front' : 'back', flash })}
         />
         <AppText aria-hidden variant="pill" color="textSecondary" maxFontSizeMultiplier={1.3}>
@@ -89,7 +89,7 @@ export function CameraCapture({ settings, onSettingsChange, onCapture, onFailure
           onFailure={onFailure}
         />
       )}
-      {capture.isError && (
+      {captureMutation.isError && (
         <View style={styles.notice}>
           <Notice
             tone="error"

@@ -19,7 +19,7 @@ import { CompassDial } from './CompassDial';
 
 const MAX_DIAL_SIZE = 224;
 const SLOW_FIX_THRESHOLD_MS = 15_000;
-/** Android reports no error for a missing compass, so silence for this long counts as one. */
+/** Android reports no error for a missing compass, so it is detected by the absence of a heading for this long. */
 const HEADING_TIMEOUT_MS = 1500;
 
 export function CarCompass({ spot }: { spot: CarSpot }) {

@@ -10,7 +10,7 @@ import { formatShortParkName } from '../../utils/formatters';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { ButtonRow } from '../common/ButtonRow';
-import { LandingStamp } from './LandingStamp';
+import { AnimatedStamp } from './AnimatedStamp';
 
 interface ParkStampDetailsProps {
   park: Place;
@@ -39,7 +39,7 @@ export function ParkStampDetails({ park, item, onChangeDate, onClose }: ParkStam
 
   return (
     <>
-      {item.doneAt ? <LandingStamp park={park} visitedAt={item.doneAt} /> : null}
+      {item.doneAt ? <AnimatedStamp park={park} visitedAt={item.doneAt} /> : null}
       <View style={styles.text}>
         <AppText variant="secondary" color="textSecondary" isCentered>
           {`Park ${doneCount} of ${totalCount}`}

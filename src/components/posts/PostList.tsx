@@ -25,18 +25,18 @@ export function PostList({ filter, emptyState }: PostListProps) {
   const services = useServices();
   const { colors } = useTheme();
   const feed = usePostFeed(filter);
-  const olderPage = useMutation({ mutationFn: () => fetchOlderPosts(services, filter) });
+  const olderPageMutation = useMutation({ mutationFn: () => fetchOlderPosts(services, filter) });
   // An automatic refresh must not show the spinner, which shifts the list on iOS.
-  const [isPulled, setIsPulled] = useState(false);
+  const [isManualRefresh, setIsManualRefresh] = useState(false);
 
   async function refreshPosts(): Promise<void> {
-    setIsPulled(true);
+    setIsManualRefresh(true);
     await feed.refreshPosts();
-    setIsPulled(false);
+    setIsManualRefresh(false);
   }
 
   function loadOlderPosts(): void {
-    if (feed.hasOlderPosts && !olderPage.isPending) olderPage.mutate();
+    if (feed.hasOlderPosts && !olderPageMutation.isPending) olderPageMutation.mutate();
   }
 
   if (feed.posts.length === 0 && !feed.hasOlderPosts) {
@@ -58,13 +58,13 @@ export function PostList({ filter, emptyState }: PostListProps) {
   );
   const footer = (
     <View style={styles.footer}>
-      {olderPage.isError ? (
+      {olderPageMutation.isError ? (
         <RetryNotice title="Couldn’t load older posts" onRetry={loadOlderPosts} />
       ) : (
         <Button
           label="Older posts"
           variant="tinted"
-          isLoading={olderPage.isPending}
+          isLoading={olderPageMutation.isPending}
           onPress={loadOlderPosts}
         />
       )}
@@ -76,10 +76,10 @@ export function PostList({ filter, emptyState }: PostListProps) {
       data={feed.posts}
       keyExtractor={(post) => post.id}
       renderItem={({ item }) => <PostCard post={item} hasPlaceLink={filter.placeId === undefined} />}
-      onEndReached={olderPage.isError ? undefined : loadOlderPosts}
+      onEndReached={olderPageMutation.isError ? undefined : loadOlderPosts}
       refreshControl={
         <RefreshControl
-          refreshing={isPulled}
+          refreshing={isManualRefresh}
           onRefresh={refreshPosts}
           tintColor={colors.primary}
           colors={[colors.primaryButton]}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { RADII } from '../../constants/theme';
 import { createThemedStyles } from '../../contexts/ThemeContext';
 import { useProfile } from '../../hooks/accounts/useProfile';
-import { useCatalog } from '../../hooks/catalog/useCatalog';
+import { usePlace } from '../../hooks/catalog/useCatalog';
 import { useIllustrationId } from '../../hooks/catalog/useIllustrationId';
 import { useListItems } from '../../hooks/list/useListItems';
 import { AppText } from '../common/AppText';
@@ -22,8 +22,7 @@ export function ProfileCard() {
   const navigation = useNavigation();
   const profile = useProfile();
   const [lastDoneItem] = useListItems().doneItems;
-  const { placesById } = useCatalog();
-  const illustrationId = useIllustrationId(lastDoneItem && placesById.get(lastDoneItem.placeId));
+  const illustrationId = useIllustrationId(usePlace(lastDoneItem?.placeId));
   if (!profile) return <ProfilePlaceholder />;
 
   return (

@@ -33,11 +33,11 @@ export function TripTitleForm({
     resolver: yupResolver(titleFormSchema),
     defaultValues: { title: initialTitle },
   });
-  const saving = useMutation({ mutationFn: onSave, onError: useErrorToast() });
+  const saveMutation = useMutation({ mutationFn: onSave, onError: useErrorToast() });
   const closeScreen = useUnsavedChangesGuard(formState.isDirty);
   const submitTitle = handleSubmit(({ title }) => {
-    if (isDisabled || saving.isPending) return;
-    saving.mutate(title, { onSuccess: shouldCloseOnSave ? closeScreen : undefined });
+    if (isDisabled || saveMutation.isPending) return;
+    saveMutation.mutate(title, { onSuccess: shouldCloseOnSave ? closeScreen : undefined });
   });
 
   return (
@@ -45,7 +45,7 @@ export function TripTitleForm({
       footer={
         <Button
           label={submitLabel}
-          isLoading={saving.isPending}
+          isLoading={saveMutation.isPending}
           isDisabled={isDisabled}
           onPress={() => void submitTitle()}
         />

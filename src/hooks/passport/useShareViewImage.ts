@@ -16,9 +16,9 @@ export function useShareViewImage(viewRef: RefObject<View | null>): ViewImageSha
   const showError = useErrorToast();
   const { mutate, isPending } = useMutation({
     async mutationFn() {
-      const location = await captureRef(viewRef, { format: 'png' });
+      const pathOrUri = await captureRef(viewRef, { format: 'png' });
       // The iOS module returns a file path, and the Android module a URI.
-      const uri = location.startsWith('/') ? `file://${location}` : location;
+      const uri = pathOrUri.startsWith('/') ? `file://${pathOrUri}` : pathOrUri;
       await system.shareFile({ uri, mimeType: 'image/png' });
     },
     onError: showError,

@@ -1,5 +1,6 @@
-import { applyPostWrites, type DisplayedPost, type PostFilter, type PostKind } from '@fantail/domain';
+import type { DisplayedPost, PostFilter, PostKind } from '@fantail/domain';
 import type { ViewerPhoto } from '../../navigation/routes/guideRoutes';
+import { mergePosts } from './mergePosts';
 import { usePostFeed } from './usePostFeed';
 import { usePostPhotos } from './usePostPhotos';
 
@@ -27,10 +28,7 @@ export function useCommunityItems(placeId: string): CommunityItems {
     usePostFeed(getKindFilter('photo')),
     placeFeed,
   ];
-  const posts = applyPostWrites(
-    feeds.flatMap((feed) => feed.posts),
-    [],
-  );
+  const posts = mergePosts(feeds.map((feed) => feed.posts));
   return {
     tips: posts.filter(({ kind }) => kind === 'tip').slice(0, MAX_ITEM_COUNT),
     thingsToDo: posts.filter(({ kind }) => kind === 'thing_to_do').slice(0, MAX_ITEM_COUNT),

@@ -1,5 +1,5 @@
-import { applyPostWrites } from '@fantail/domain';
 import { useUid } from '../common/useSession';
+import { mergePosts } from './mergePosts';
 import { usePostFeed, type PostFeedState } from './usePostFeed';
 
 /** Returns a place's visible posts, and the user's own hidden ones so that they learn why those are hidden. */
@@ -8,5 +8,5 @@ export function usePlacePosts(placeId: string): PostFeedState {
   const feed = usePostFeed({ status: 'visible', placeId });
   const hiddenFeed = usePostFeed(uid === null ? null : { userId: uid, status: 'hidden' });
   const hiddenPosts = hiddenFeed.posts.filter((post) => post.placeId === placeId);
-  return { ...feed, posts: applyPostWrites([...feed.posts, ...hiddenPosts], []) };
+  return { ...feed, posts: mergePosts([feed.posts, hiddenPosts]) };
 }

@@ -18,7 +18,7 @@ export function useShareLink(trip: Trip): ShareLink {
   const { showToast, requestConfirmation } = useFeedback();
   const showError = useErrorToast();
   const url = getShareUrl(config.pagesBaseUrl, trip.shareToken);
-  const rotation = useMutation({
+  const rotateMutation = useMutation({
     mutationFn: () => trips.rotateShareToken(trip),
     onSuccess: () => showToast({ message: 'Your new link is ready. The old one no longer works.' }),
     onError: showError,
@@ -26,7 +26,7 @@ export function useShareLink(trip: Trip): ShareLink {
 
   return {
     url,
-    isReplacing: rotation.isPending,
+    isReplacing: rotateMutation.isPending,
     copyLink: () =>
       void device.system.copyText(url).then(() => showToast({ message: 'Link copied' }), showError),
     shareLink: () => void device.system.shareText(`Follow my trip, “${trip.title}”: ${url}`).catch(showError),
@@ -37,7 +37,7 @@ export function useShareLink(trip: Trip): ShareLink {
           'The current link stops working for everyone. You’ll need to send the new one to your followers.',
         confirmLabel: 'Make a new link',
       });
-      if (isConfirmed) rotation.mutate();
+      if (isConfirmed) rotateMutation.mutate();
     },
   };
 }

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { BottomBar } from '../../components/common/BottomBar';
 import { Button } from '../../components/common/Button';
 import { ButtonRow } from '../../components/common/ButtonRow';
@@ -9,32 +8,21 @@ import { EditorCategoryRow } from '../../components/editor/categories/EditorCate
 import { MoveButtons } from '../../components/editor/MoveButtons';
 import { useServices } from '../../contexts/ServicesContext';
 import { useUnsavedChangesGuard } from '../../hooks/common/useUnsavedChangesGuard';
+import { useCategoryOrder } from '../../hooks/editor/useCategoryOrder';
 import { useEditorAction } from '../../hooks/editor/useEditorAction';
-import { useEditorCategories, useEditorPlaces } from '../../hooks/editor/useEditorCatalog';
+import { useEditorPlaces } from '../../hooks/editor/useEditorCatalog';
 import type { ScreenProps } from '../../navigation/types';
 
 export function EditorCategoriesScreen({ navigation }: ScreenProps<'EditorCategories'>) {
   const { editor } = useServices();
   const { places } = useEditorPlaces();
-  const storedCategories = useEditorCategories();
-  const [reorderedIds, setReorderedIds] = useState<string[]>([]);
-  const orderedIds = new Set([...reorderedIds, ...storedCategories.map(({ id }) => id)]);
-  const categories = [...orderedIds].flatMap(
-    (id) => storedCategories.find((category) => category.id === id) ?? [],
-  );
-  const isReordered = categories.some((category, index) => category !== storedCategories[index]);
+  const { categories, isReordered, moveCategory, resetOrder } = useCategoryOrder();
   const saveAction = useEditorAction({
-    sendRequest: () => editor.reorderCategories(reorderedIds),
+    sendRequest: () => editor.reorderCategories(categories.map(({ id }) => id)),
     successMessage: 'Order saved',
-    onSuccess: () => setReorderedIds([]),
+    onSuccess: resetOrder,
   });
   useUnsavedChangesGuard(isReordered);
-
-  function moveCategory(index: number, targetIndex: number): void {
-    const ids = categories.map(({ id }) => id);
-    ids.splice(targetIndex, 0, ...ids.splice(index, 1));
-    setReorderedIds(ids);
-  }
 
   return (
     <Screen>
@@ -58,7 +46,7 @@ export function EditorCategoriesScreen({ navigation }: ScreenProps<'EditorCatego
       <BottomBar>
         {isReordered ? (
           <ButtonRow>
-            <Button label="Reset" variant="tinted" onPress={() => setReorderedIds([])} />
+            <Button label="Reset" variant="tinted" onPress={resetOrder} />
             <Button label="Save order" isLoading={saveAction.isPending} onPress={saveAction.runAction} />
           </ButtonRow>
         ) : (

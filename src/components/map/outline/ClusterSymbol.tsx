@@ -39,9 +39,10 @@ function createRingSegments(pins: MapPin[]): RingSegment[] {
 
 /** The number of `pins`, inside a ring that shows the share of each category colour. */
 export function ClusterSymbol({ pins }: { pins: MapPin[] }) {
+  const styles = useStyles();
   const theme = useTheme();
   return (
-    <View style={useStyles().cluster}>
+    <View style={styles.cluster}>
       <Svg width={DIAMETER} height={DIAMETER} style={StyleSheet.absoluteFill}>
         {createRingSegments(pins).map((segment) => (
           <Circle
@@ -57,7 +58,7 @@ export function ClusterSymbol({ pins }: { pins: MapPin[] }) {
           />
         ))}
       </Svg>
-      <AppText variant="pill" allowFontScaling={false} style={useStyles().count}>
+      <AppText variant="pill" allowFontScaling={false} style={styles.count}>
         {pins.length}
       </AppText>
     </View>

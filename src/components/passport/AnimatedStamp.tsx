@@ -6,7 +6,7 @@ import { DURATIONS_MS } from '../../constants/theme';
 import { useHaptics } from '../../hooks/common/useHaptics';
 import { ParkStamp } from './ParkStamp';
 
-const LANDING_ANIMATION: CSSAnimationProperties = {
+const ENTRY_ANIMATION: CSSAnimationProperties = {
   animationName: {
     from: { opacity: 0, transform: [{ scale: 1.5 }, { rotate: '-16deg' }] },
     '75%': { opacity: 1, transform: [{ scale: 0.95 }, { rotate: '2deg' }] },
@@ -17,15 +17,15 @@ const LANDING_ANIMATION: CSSAnimationProperties = {
   animationFillMode: 'backwards',
   animationTimingFunction: 'ease-in',
 };
-const IMPACT_DELAY_MS = DURATIONS_MS.fast + DURATIONS_MS.normal * 0.75;
+const HAPTIC_DELAY_MS = DURATIONS_MS.fast + DURATIONS_MS.normal * 0.75;
 
-/** A stamp that lands with a haptic when it mounts. */
-export function LandingStamp({ park, visitedAt }: { park: Place; visitedAt: string }) {
+/** Plays an entry animation and a haptic on mount. */
+export function AnimatedStamp({ park, visitedAt }: { park: Place; visitedAt: string }) {
   const isMotionReduced = useReducedMotion();
   const playHaptic = useHaptics();
 
   useEffect(() => {
-    const timer = setTimeout(() => playHaptic('success'), isMotionReduced ? 0 : IMPACT_DELAY_MS);
+    const timer = setTimeout(() => playHaptic('success'), isMotionReduced ? 0 : HAPTIC_DELAY_MS);
     return () => clearTimeout(timer);
   }, [isMotionReduced, playHaptic]);
 
@@ -34,7 +34,7 @@ export function LandingStamp({ park, visitedAt }: { park: Place; visitedAt: stri
       accessible
       role="img"
       aria-label={`Stamp dated ${formatNewZealandDate(visitedAt)}`}
-      style={[styles.stamp, !isMotionReduced && LANDING_ANIMATION]}
+      style={[styles.stamp, !isMotionReduced && ENTRY_ANIMATION]}
     >
       <ParkStamp park={park} visitedAt={visitedAt} />
     </Animated.View>
