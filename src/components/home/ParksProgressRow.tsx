@@ -18,7 +18,7 @@ export function ParksProgressRow() {
   const nextPark = useListItems().todoItems.find((item) => placesById.get(item.id)?.isNationalPark);
 
   const title = `${doneCount} of ${totalCount} national parks`;
-  const prompt = doneCount === totalCount ? 'Ka rawe! You’ve seen them all' : 'Collect a stamp at every one';
+  const prompt = doneCount === totalCount ? 'Ka rawe! You’ve seen them all' : 'Collect a stamp at each';
   const subtitle = nextPark ? `Next on your list: ${formatShortParkName(nextPark.title)}` : prompt;
 
   return (
