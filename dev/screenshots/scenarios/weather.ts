@@ -22,6 +22,7 @@ export const SCENARIOS: ScenariosByName = {
   async states(driver) {
     await driver.page.route(WEATHER_URL_PATTERN, () => undefined);
     await driver.openApp(`/places/${PLACE.id}`);
+    await driver.scrollToText('Checking the forecast', 240);
     await driver.captureScreen('weather-loading');
 
     await driver.page.route(WEATHER_URL_PATTERN, (route) => route.abort());

@@ -75,6 +75,6 @@ export function PackCard({ pack }: { pack: DownloadPack }) {
 const styles = StyleSheet.create({
   card: { gap: 10, padding: 10 },
   row: { flexDirection: 'row', alignItems: 'center' },
-  text: { flex: 1, marginLeft: SPACING.gap },
+  text: { flex: 1, marginLeft: SPACING.gap, marginRight: 4 },
   status: { flexDirection: 'row', alignItems: 'center', gap: 4, marginTop: 2 },
 });

@@ -38,7 +38,7 @@ export function CollapsingHeader({ title, isCollapsed, onShare }: CollapsingHead
       <Animated.View style={[styles.surface, fadeStyle]} />
       <BackButton variant={buttonVariant} />
       <Animated.View aria-hidden style={[styles.title, fadeStyle]}>
-        <AppText variant="item" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.titleText}>
+        <AppText variant="item" numberOfLines={2} maxFontSizeMultiplier={1.2} style={styles.titleText}>
           {title}
         </AppText>
       </Animated.View>
@@ -75,5 +75,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     pointerEvents: 'none',
   },
   title: { flex: 1, pointerEvents: 'none' },
-  titleText: { fontSize: 17, lineHeight: 23 },
+  titleText: { fontSize: 16 },
 }));

@@ -5,8 +5,8 @@ import type { PackProgress } from './downloadPacks';
 /** Formats as "0.4 MB" or, from 10 MB, "42 MB". A non-empty size is at least "0.1 MB". */
 export function formatMegabytes(byteCount: number): string {
   const megabytes = byteCount / 1_000_000;
-  if (byteCount === 0 || megabytes >= 9.95) return `${Math.round(megabytes)} MB`;
-  return `${Math.max(0.1, megabytes).toFixed(1)} MB`;
+  if (byteCount === 0 || megabytes >= 9.95) return `${Math.round(megabytes)}\u00a0MB`;
+  return `${Math.max(0.1, megabytes).toFixed(1)}\u00a0MB`;
 }
 
 export function describePackProgress(progress: PackProgress): string {
@@ -16,7 +16,7 @@ export function describePackProgress(progress: PackProgress): string {
   if (storedCount === 0)
     return joinDetails(
       totalLabel,
-      estimatedRemainingByteCount > 0 && `about ${formatMegabytes(estimatedRemainingByteCount)}`,
+      estimatedRemainingByteCount > 0 && `about\u00a0${formatMegabytes(estimatedRemainingByteCount)}`,
     );
   const countLabel = storedCount === totalCount ? totalLabel : `${storedCount} of ${totalLabel}`;
   return joinDetails(countLabel, formatMegabytes(storedByteCount));
