@@ -1,5 +1,5 @@
 import type { Profile } from '@fantail/domain';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { RADII } from '../../constants/theme';
 import { createThemedStyles, useTheme } from '../../contexts/ThemeContext';
 import { usePhotoInput } from '../../hooks/photos/usePhotoInput';

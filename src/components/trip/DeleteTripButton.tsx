@@ -1,5 +1,6 @@
 import type { Trip } from '@fantail/domain';
 import { useMutation } from '@tanstack/react-query';
+import { ActivityIndicator } from 'react-native';
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useServices } from '../../contexts/ServicesContext';
 import { useTheme } from '../../contexts/ThemeContext';
