@@ -10,11 +10,17 @@ const ANIMATION_WAIT_MS = 450;
 
 type Role = Parameters<Page['getByRole']>[0];
 
+/** The screenshots of one state. */
+export interface Capture {
+  lightPath: string;
+  darkPath: string;
+}
+
 export interface PreviewDriver {
   page: Page;
   admin: EmulatorAdmin;
-  /** The paths of the screenshots captured so far. */
-  screenshotPaths: string[];
+  /** The states captured so far. */
+  captures: Capture[];
   openApp(urlPath?: string): Promise<void>;
   /** Creates a user and signs in as them. The app must be open. */
   signIn(fields?: Partial<TestLogin>): Promise<TestLogin>;
@@ -37,7 +43,7 @@ export interface PreviewDriver {
 
 export function createPreviewDriver(page: Page, baseUrl: string, outputDirectory: string): PreviewDriver {
   const admin = getEmulatorAdmin();
-  const screenshotPaths: string[] = [];
+  const captures: Capture[] = [];
 
   function findControl(name: string | RegExp, role: Role = 'button'): Locator {
     return page.getByRole(role, { name, exact: true }).last();
@@ -51,22 +57,26 @@ export function createPreviewDriver(page: Page, baseUrl: string, outputDirectory
       .first();
   }
 
+  async function takeScreenshot(name: string, colorScheme: 'light' | 'dark'): Promise<string> {
+    const screenshotPath = path.join(outputDirectory, `${name}.${colorScheme}.png`);
+    await page.emulateMedia({ colorScheme });
+    // The page receives the colour scheme with its next frame, which is late on a busy machine.
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+    await page.waitForTimeout(ANIMATION_WAIT_MS);
+    await page.screenshot({ path: screenshotPath });
+    return screenshotPath;
+  }
+
   async function captureScreen(name: string): Promise<void> {
-    for (const colorScheme of ['light', 'dark'] as const) {
-      const screenshotPath = path.join(outputDirectory, `${name}.${colorScheme}.png`);
-      await page.emulateMedia({ colorScheme });
-      // The page receives the colour scheme with its next frame, which is late on a busy machine.
-      await page.evaluate(() => new Promise(requestAnimationFrame));
-      await page.waitForTimeout(ANIMATION_WAIT_MS);
-      await page.screenshot({ path: screenshotPath });
-      screenshotPaths.push(screenshotPath);
-    }
+    const lightPath = await takeScreenshot(name, 'light');
+    const darkPath = await takeScreenshot(name, 'dark');
+    captures.push({ lightPath, darkPath });
   }
 
   return {
     page,
     admin,
-    screenshotPaths,
+    captures,
     findControl,
     async openApp(urlPath = '/') {
       await page.goto(baseUrl + urlPath, { timeout: FIRST_BUNDLE_TIMEOUT_MS });

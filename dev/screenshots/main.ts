@@ -1,4 +1,4 @@
-import { mkdirSync, readdirSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { runScript } from '../scripts/runScript';
@@ -44,7 +44,6 @@ runScript(async (onExit) => {
   onExit(() => browser.close());
   await Promise.all([ensureBackend(onExit), ensurePreview(onExit)]);
   const outputDirectory = path.join('screenshots', values.phone);
-  mkdirSync(path.join(outputDirectory, 'sheets'), { recursive: true });
 
   let failureCount = 0;
   for (const [name, scenario] of scenarios) {

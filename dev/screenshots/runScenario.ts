@@ -5,7 +5,7 @@ import { createPreviewDriver } from './createPreviewDriver';
 import { openPhonePage } from './openPhonePage';
 import type { PhoneProfile } from './phoneProfiles';
 import type { Scenario } from './Scenario';
-import { writeContactSheets } from './writeContactSheets';
+import { writeScenarioSheets } from './writeScenarioSheets';
 
 interface ScenarioRun {
   browser: Browser;
@@ -41,6 +41,6 @@ export async function runScenario({
     await page.screenshot({ path: screenshotPath, scale: 'css' });
   }
   await page.close();
-  await writeContactSheets(driver.screenshotPaths, profile, path.join(outputDirectory, 'sheets', name));
+  await writeScenarioSheets(driver.captures, profile, path.join(outputDirectory, 'sheets', name));
   return errorMessages;
 }

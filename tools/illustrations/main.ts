@@ -10,7 +10,7 @@ import {
 } from './assetFiles';
 import { loadScenes, type Scene } from './loadScenes';
 import { renderScene } from './renderScene';
-import { writeContactSheets } from './writeContactSheets';
+import { writeSceneSheets } from './writeSceneSheets';
 
 function selectScenes(scenes: Scene[], sceneIds: string[]): Scene[] {
   if (sceneIds.length === 0) return scenes;
@@ -38,11 +38,8 @@ async function main(): Promise<void> {
   writeImageIndex(renderedIds);
 
   const sheetDirectory = values['contact-sheets'];
-  if (sheetDirectory)
-    await writeContactSheets(
-      selectedScenes.map(({ id }) => id),
-      sheetDirectory,
-    );
+  const selectedIds = selectedScenes.map(({ id }) => id);
+  if (sheetDirectory) await writeSceneSheets(selectedIds, sheetDirectory);
 
   console.log(
     `${renderedIds.length} images use ${getTotalImageBytes(renderedIds)} of ${MAX_TOTAL_IMAGE_BYTES} bytes`,
