@@ -14,6 +14,11 @@ export const DEV_PORTS = {
   preview: 8082,
 };
 
+/** `host` is the address at which the client reaches this machine. */
+export function getDevOrigin(serverName: keyof typeof DEV_PORTS, host = LOOPBACK_HOST): string {
+  return `http://${host}:${DEV_PORTS[serverName]}`;
+}
+
 /** Direct the Admin SDK to the emulators and disable its lookup of cloud credentials. */
 export const EMULATOR_VARIABLES = {
   FIREBASE_AUTH_EMULATOR_HOST: `${LOOPBACK_HOST}:${DEV_PORTS.auth}`,

@@ -1,7 +1,7 @@
 import { connect, createServer, type Socket } from 'node:net';
 import { LOOPBACK_HOST } from '../../dev/environment';
+import { listenOnFreePort } from '../../dev/listenOnFreePort';
 import { recordListenSession } from './listenSessions';
-import { listenOnFreePort } from './loopbackServer';
 
 /** "reset" destroys every connection. "stall" discards all bytes, and "dropResponses" only the server's. */
 export type ProxyMode = 'forward' | 'reset' | 'stall' | 'dropResponses';
@@ -34,7 +34,7 @@ export async function startTcpProxy(targetPort: number) {
       upstream.on('data', (response) => recordListenSession(port, String(request), String(response))),
     );
   });
-  const port = await listenOnFreePort(server);
+  const { port } = await listenOnFreePort(server);
 
   return {
     port,
