@@ -41,7 +41,7 @@ export function createInMemoryFileStore(fetchUrl: LoopbackFetch): InMemoryFileSt
     },
     deleteFile: async (path) => void bytesByPath.delete(path),
     async deleteDirectory(directory) {
-      const files = await fileStore.listFiles(directory.replace(/\/$/, ''));
+      const files = await fileStore.listFiles(directory);
       await Promise.all(files.map(({ path }) => fileStore.deleteFile(path)));
     },
     async uploadFile(path, { url, headers }) {

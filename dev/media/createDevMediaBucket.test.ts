@@ -1,5 +1,5 @@
 import { defineBucketContractTests } from '../../test/support/defineBucketContractTests';
-import { DEV_PORTS, LOOPBACK_HOST } from '../environment';
+import { getDevOrigin } from '../environment';
 import { createDevMediaBucket } from './createDevMediaBucket';
 
-defineBucketContractTests(createDevMediaBucket(`http://${LOOPBACK_HOST}:${DEV_PORTS.media}`));
+defineBucketContractTests(createDevMediaBucket(getDevOrigin('media')));

@@ -1,12 +1,15 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { ArticleViewProps } from '../../src/components/article/NativeArticleView';
 
+/** An iframe reports no progress. */
+const SIMULATED_PROGRESS = 0.4;
+
 /** Shows the page in an iframe. An iframe has no error event, so a request checks reachability first. */
 export function PreviewArticleView({ url, onProgress, onLoad, onError }: ArticleViewProps) {
   const [isReachable, setIsReachable] = useState(false);
 
   const checkReachability = useEffectEvent((pageUrl: string) => {
-    onProgress(0.4);
+    onProgress(SIMULATED_PROGRESS);
     fetch(pageUrl, { method: 'HEAD', mode: 'no-cors' }).then(() => setIsReachable(true), onError);
   });
   useEffect(() => checkReachability(url), [url]);

@@ -1,6 +1,8 @@
 // Runs in the page. React Native for Web ignores the system text size, `maxFontSizeMultiplier` and
 // `adjustsFontSizeToFit`, so this script applies them from each text element's React props.
 const TEXT_COMPONENT_NAMES = ['Text', 'TextInput'];
+/** Below 1, because `clientWidth` and `scrollWidth` are rounded to whole pixels. */
+const FITTED_WIDTH_FRACTION = 0.97;
 const processedElements = new WeakSet();
 
 function findTextProps(element) {
@@ -16,16 +18,12 @@ function scaleText(element, scale) {
 }
 
 function emulateNativeText(element) {
-  const {
-    allowFontScaling = true,
-    maxFontSizeMultiplier = Infinity,
-    adjustsFontSizeToFit,
-  } = findTextProps(element);
-  const scale = allowFontScaling ? Math.min(window.fontScale, maxFontSizeMultiplier) : 1;
-  const isSizeInherited = element.matches('[dir=auto] *') && !findTextProps(element).maxFontSizeMultiplier;
+  const { allowFontScaling = true, maxFontSizeMultiplier, adjustsFontSizeToFit } = findTextProps(element);
+  const scale = allowFontScaling ? Math.min(window.fontScale, maxFontSizeMultiplier ?? Infinity) : 1;
+  const isSizeInherited = element.matches('[dir=auto] *') && !maxFontSizeMultiplier;
   if (scale !== 1 && !isSizeInherited) scaleText(element, scale);
   if (adjustsFontSizeToFit && element.scrollWidth > element.clientWidth) {
-    scaleText(element, (element.clientWidth / element.scrollWidth) * 0.97);
+    scaleText(element, (element.clientWidth / element.scrollWidth) * FITTED_WIDTH_FRACTION);
   }
 }
 

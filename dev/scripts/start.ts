@@ -1,6 +1,6 @@
 import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
-import { DEV_PORTS, LOOPBACK_HOST } from '../environment';
+import { DEV_PORTS, getDevOrigin, LOOPBACK_HOST } from '../environment';
 import { getEmulatorAdmin } from '../seed/emulatorAdmin';
 import { seedSamplePosts } from '../seed/seedSamplePosts';
 import { TEST_LOGINS } from '../testLogins';
@@ -16,7 +16,10 @@ function findLanAddress(): string {
   const address =
     process.env.FANTAIL_DEV_HOST ??
     addresses.find(({ family, internal }) => family === 'IPv4' && !internal)?.address;
-  if (!address) throw new Error('--lan needs a network interface with an IPv4 address, and none was found.');
+  if (!address)
+    throw new Error(
+      '--lan needs a network interface with an IPv4 address. Connect to a network or set FANTAIL_DEV_HOST.',
+    );
   return address;
 }
 
@@ -31,10 +34,10 @@ Fantail is running. Ctrl+C stops everything.
 
   Phone (Metro)     exp://${host}:${DEV_PORTS.metro}
   Browser preview   ${PREVIEW_URL}/phone.html
-  Auth emulator     http://${host}:${DEV_PORTS.auth}
-  Firestore         http://${host}:${DEV_PORTS.firestore}
-  Functions         http://${host}:${DEV_PORTS.functions}
-  Media server      http://${host}:${DEV_PORTS.media}
+  Auth emulator     ${getDevOrigin('auth', host)}
+  Firestore         ${getDevOrigin('firestore', host)}
+  Functions         ${getDevOrigin('functions', host)}
+  Media server      ${getDevOrigin('media', host)}
   Logs              .cache/logs
   Test logins       ${TEST_LOGINS.map(({ displayName, role }) => `${displayName} (${role})`).join(', ')}
 `);

@@ -6,6 +6,7 @@ import { DEV_PORTS, DEV_PROJECT_ID, LOOPBACK_HOST } from '../environment';
 import { startMediaServer } from '../media/startMediaServer';
 import { seedEmulators } from '../seed/seedEmulators';
 import { startBackgroundProcess } from './childProcesses';
+import { isServerRunning } from './isServerRunning';
 import { assertEmulatorToolsInstalled, assertPortsAvailable } from './prerequisites';
 import type { CleanupRegistrar } from './runScript';
 
@@ -23,12 +24,15 @@ interface BackendOptions {
 
 function getBackendPorts(): Record<string, number> {
   const { auth, firestore, functions, hub, logging, eventarc, tasks } = firebaseConfig.emulators;
-  const emulatorPorts = Object.entries({ auth, firestore, functions, hub, logging, eventarc, tasks }).map(
-    ([name, { port }]) => [`${name} emulator`, port],
-  );
   return {
-    ...Object.fromEntries(emulatorPorts),
-    'firestore websocket': firestore.websocketPort,
+    'Auth emulator': auth.port,
+    'Firestore emulator': firestore.port,
+    'Functions emulator': functions.port,
+    'emulator hub': hub.port,
+    'Logging emulator': logging.port,
+    'Eventarc emulator': eventarc.port,
+    'Tasks emulator': tasks.port,
+    'Firestore WebSocket': firestore.websocketPort,
     'media server': DEV_PORTS.media,
   };
 }
@@ -90,10 +94,6 @@ export async function startBackend(onExit: CleanupRegistrar, options: BackendOpt
 /** Uses the backend of a running `npm run dev`, or starts one. */
 export async function ensureBackend(onExit: CleanupRegistrar): Promise<void> {
   const hubUrl = `http://${LOOPBACK_HOST}:${firebaseConfig.emulators.hub.port}/emulators`;
-  const isRunning = await fetch(hubUrl).then(
-    (response) => response.ok,
-    () => false,
-  );
-  if (isRunning) console.log('Using the running Firebase emulators.');
+  if (await isServerRunning(hubUrl)) console.log('Using the running Firebase emulators.');
   else await startBackend(onExit);
 }

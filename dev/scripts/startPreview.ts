@@ -1,9 +1,10 @@
-import { DEV_PORTS, LOOPBACK_HOST } from '../environment';
+import { DEV_PORTS, getDevOrigin } from '../environment';
 import { startBackgroundProcess } from './childProcesses';
 import { EXPO_CLI_PATH, EXPO_VARIABLES } from './expoCli';
+import { isServerRunning } from './isServerRunning';
 import type { CleanupRegistrar } from './runScript';
 
-export const PREVIEW_URL = `http://${LOOPBACK_HOST}:${DEV_PORTS.preview}`;
+export const PREVIEW_URL = getDevOrigin('preview');
 
 /** Starts Metro for the browser preview. */
 export function startPreview(onExit: CleanupRegistrar): Promise<void> {
@@ -21,9 +22,6 @@ export function startPreview(onExit: CleanupRegistrar): Promise<void> {
 
 /** Uses the preview of a running `npm run dev`, or starts one. */
 export async function ensurePreview(onExit: CleanupRegistrar): Promise<void> {
-  const isRunning = await fetch(`${PREVIEW_URL}/status`).then(
-    (response) => response.ok,
-    () => false,
-  );
+  const isRunning = await isServerRunning(`${PREVIEW_URL}/status`);
   if (!isRunning) await startPreview(onExit);
 }

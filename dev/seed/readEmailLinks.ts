@@ -1,7 +1,7 @@
 import { array, object, string } from 'yup';
-import { DEV_PORTS, DEV_PROJECT_ID, LOOPBACK_HOST } from '../environment';
+import { DEV_PROJECT_ID, getDevOrigin } from '../environment';
 
-const OOB_CODES_URL = `http://${LOOPBACK_HOST}:${DEV_PORTS.auth}/emulator/v1/projects/${DEV_PROJECT_ID}/oobCodes`;
+const OOB_CODES_URL = `${getDevOrigin('auth')}/emulator/v1/projects/${DEV_PROJECT_ID}/oobCodes`;
 
 const responseSchema = object({
   oobCodes: array(

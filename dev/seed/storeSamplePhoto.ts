@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 import sharp from 'sharp';
-import { DEV_PORTS, LOOPBACK_HOST } from '../environment';
+import { getDevOrigin } from '../environment';
 import { createDevMediaBucket } from '../media/createDevMediaBucket';
 
 export function getIllustrationPath(illustrationId: string): string {
@@ -12,7 +12,7 @@ export function getIllustrationPath(illustrationId: string): string {
 export async function storeSamplePhoto(illustrationId: string): Promise<string> {
   const key = `${randomUUID()}.jpg`;
   const bytes = await sharp(getIllustrationPath(illustrationId)).jpeg().toBuffer();
-  const mediaBucket = createDevMediaBucket(`http://${LOOPBACK_HOST}:${DEV_PORTS.media}`);
+  const mediaBucket = createDevMediaBucket(getDevOrigin('media'));
   await mediaBucket.putObject(key, new Uint8Array(bytes), 'image/jpeg');
   return key;
 }
