@@ -56,9 +56,10 @@ export const SCENARIOS: ScenariosByName = {
     await driver.openApp('/map');
     await driver.pressControl('Show my location');
     await driver.captureScreen('map-user-and-car');
-    await page.mouse.move(100, 300);
+    // The pan starts clear of every marker, because a browser clicks the element that a drag starts and ends on.
+    await page.mouse.move(10, 170);
     await page.mouse.down();
-    await page.mouse.move(160, 470, { steps: 6 });
+    await page.mouse.move(70, 270, { steps: 6 });
     await driver.captureScreen('map-during-pan');
     await page.mouse.up();
     await driver.pressControl('Show my location');

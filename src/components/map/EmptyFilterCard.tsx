@@ -13,7 +13,7 @@ export function EmptyFilterCard({ filter, onClear }: { filter: MapFilter; onClea
         {isListFilter ? 'Nothing on your list yet' : 'No places here yet'}
       </AppText>
       <AppText variant="secondary" color="textSecondary" maxFontSizeMultiplier={1.3}>
-        {isListFilter ? 'Add places from any entry to see them on the map.' : 'Try another category.'}
+        {isListFilter ? 'Places you add to My List show up here.' : 'Try another category.'}
       </AppText>
       <PillButton label="Show all places" onPress={onClear} />
     </Card>

@@ -52,7 +52,7 @@ export function PlacePreviewCard({ place, userLocation, onClose }: PlacePreviewC
           <View style={styles.badge}>{isCheckedOff && <DoneBadge title={place.name} />}</View>
         </View>
         <View style={styles.text}>
-          <AppText variant="item" numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <AppText variant="item" numberOfLines={3} maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {place.name}
           </AppText>
           {detailLines.map((line) => (
@@ -60,7 +60,7 @@ export function PlacePreviewCard({ place, userLocation, onClose }: PlacePreviewC
               key={line}
               variant="secondary"
               color="textSecondary"
-              numberOfLines={1}
+              numberOfLines={2}
               maxFontSizeMultiplier={MAX_FONT_SCALE}
             >
               {line}
