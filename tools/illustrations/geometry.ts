@@ -2,6 +2,10 @@ import type { Random } from './random';
 
 export const CANVAS_WIDTH = 1200;
 export const CANVAS_HEIGHT = 1000;
+/** Closes a polygon whose top edge must not be visible. */
+export const ABOVE_CANVAS_Y = -50;
+
+const MIN_ROUGHENED_SEGMENT_LENGTH = 22;
 
 export interface Point {
   x: number;
@@ -82,7 +86,7 @@ export function resamplePolyline(points: Point[], spacing: number): Point[] {
 export function roughenPolyline(points: Point[], roughness: number, random: Random): Point[] {
   const subdivideSegment = (start: Point, end: Point): Point[] => {
     const [deltaX, deltaY] = [end.x - start.x, end.y - start.y];
-    if (Math.hypot(deltaX, deltaY) < 22) return [end];
+    if (Math.hypot(deltaX, deltaY) < MIN_ROUGHENED_SEGMENT_LENGTH) return [end];
     const offset = random(-roughness, roughness);
     const middle = translatePoint(
       interpolatePoints(start, end, random(0.4, 0.6)),

@@ -1,18 +1,12 @@
-import { existsSync, readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
+import { existsSync, readFileSync } from 'node:fs';
 
+import { BUNDLED_CONTENT } from '../../content';
 import { getImagePath, getTotalImageBytes } from './assetFiles';
 import { getLayerRenderer } from './layers';
 import { loadScenes, parseScene } from './loadScenes';
 import { renderScene } from './renderScene';
 
-const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
-const readProjectFile = (filePath) => readFileSync(path.join(ROOT_DIRECTORY, filePath), 'utf8');
-
-const places = readdirSync(path.join(ROOT_DIRECTORY, 'content/places')).flatMap((fileName) =>
-  JSON.parse(readProjectFile(`content/places/${fileName}`)),
-);
-const categories = JSON.parse(readProjectFile('content/categories.json'));
+const { places, categories } = BUNDLED_CONTENT;
 const requiredIds = [
   ...places.map(({ illustrationId }) => illustrationId),
   ...categories.map(({ slug }) => `category-${slug}`),
@@ -29,7 +23,7 @@ test('every scene has an image file', () => {
 });
 
 test('the generated index lists every scene once', () => {
-  const indexSource = readProjectFile('src/assets/illustrations/index.ts');
+  const indexSource = readFileSync('src/assets/illustrations/index.ts', 'utf8');
 
   const indexedIds = [...indexSource.matchAll(/require\('\.\/(.+)\.webp'\)/g)].map((match) => match[1]);
 

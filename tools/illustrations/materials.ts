@@ -1,5 +1,5 @@
 /** Surface colours under neutral light. A scene's palette tints them. */
-export const MATERIAL_COLORS: Record<string, string> = {
+export const MATERIAL_COLORS = {
   rock: '#7c80a8',
   basalt: '#565268',
   scoria: '#a8604f',
@@ -33,3 +33,11 @@ export const MATERIAL_COLORS: Record<string, string> = {
   jade: '#2c8577',
   silt: '#9ccfcf',
 };
+
+const COLORS_BY_MATERIAL = new Map(Object.entries(MATERIAL_COLORS));
+
+export function getMaterialColor(material: string): string {
+  const color = COLORS_BY_MATERIAL.get(material);
+  if (!color) throw new Error(`unknown material: ${material}`);
+  return color;
+}

@@ -1,7 +1,7 @@
 import { boolean, type InferType, number, object } from 'yup';
 
 import { createPoint, type Point } from './geometry';
-import { MATERIAL_COLORS } from './materials';
+import { getMaterialColor } from './materials';
 
 /** Scene files use a 120×100 grid; the renderer works in a 1200×1000 canvas. */
 export const GRID_SCALE = 10;
@@ -34,12 +34,6 @@ export interface Layer extends InferType<typeof optionsSchema> {
   color?: string;
   accentColor?: string;
   points: Point[];
-}
-
-function getMaterialColor(material: string): string {
-  const color = MATERIAL_COLORS[material];
-  if (!color) throw new Error(`unknown material: ${material}`);
-  return color;
 }
 
 export function parsePoint(token: string): Point {

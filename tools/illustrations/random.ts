@@ -1,5 +1,8 @@
 import { createHash } from 'node:crypto';
 
+const MULTIPLIER = 1_664_525;
+const INCREMENT = 1_013_904_223;
+
 /** Returns a number from `min` inclusive to `max` exclusive. */
 export type Random = (min?: number, max?: number) => number;
 
@@ -7,7 +10,7 @@ export type Random = (min?: number, max?: number) => number;
 export function createRandom(seed: string): Random {
   let state = createHash('sha256').update(seed).digest().readUInt32BE();
   return (min = 0, max = 1) => {
-    state = (Math.imul(state, 1664525) + 1013904223) >>> 0;
+    state = (Math.imul(state, MULTIPLIER) + INCREMENT) >>> 0;
     return min + (state / 2 ** 32) * (max - min);
   };
 }

@@ -3,6 +3,10 @@ import { createHash } from 'node:crypto';
 import { addAlpha } from './color';
 import { createFractions, type Point } from './geometry';
 
+/** A length on level ground appears this many times shorter along the y axis than along the x axis. */
+const GROUND_FORESHORTENING = 2.5;
+const REFLECTION_HEIGHT_SCALE = 0.75;
+
 /** IDs are content hashes, so two definitions that share an ID are identical. */
 function createElementId(definition: string): string {
   return `id${createHash('sha256').update(definition).digest('hex').slice(0, 12)}`;
@@ -54,8 +58,11 @@ export function strokePolyline(points: Point[], color: string, width: number): s
 
 /** Strokes a line that lies on level ground: perspective makes its horizontal runs thinner. */
 export function strokeGroundLine(points: Point[], color: string, width: number): string {
-  const stretchedPoints = points.map((point) => ({ ...point, y: point.y * 2.5 }));
-  return applyTransform(strokePolyline(stretchedPoints, color, width), 'scale(1 0.4)');
+  const stretchedPoints = points.map((point) => ({ ...point, y: point.y * GROUND_FORESHORTENING }));
+  return applyTransform(
+    strokePolyline(stretchedPoints, color, width),
+    `scale(1 ${1 / GROUND_FORESHORTENING})`,
+  );
 }
 
 export function drawRectangle(x: number, y: number, width: number, height: number, fill?: string): string {
@@ -105,5 +112,6 @@ export function applyTransform(markup: string, transform: string): string {
 
 /** Mirrors `markup` below `axisY`, foreshortened as on water. */
 export function drawReflection(markup: string, axisY: number, opacity = 0.26): string {
-  return applyOpacity(applyTransform(markup, `translate(0 ${axisY * 1.75}) scale(1 -0.75)`), opacity);
+  const transform = `translate(0 ${axisY * (1 + REFLECTION_HEIGHT_SCALE)}) scale(1 ${-REFLECTION_HEIGHT_SCALE})`;
+  return applyOpacity(applyTransform(markup, transform), opacity);
 }

@@ -47,15 +47,25 @@ function getGlyph(iconName: string): string {
   return String.fromCodePoint(codePoint);
 }
 
+function drawDisc(radius: number, color: string): string {
+  const circles = [
+    { inset: 0.25, fill: HAIRLINE_COLOR },
+    { inset: 0.75, fill: MARKER_COLORS.outline },
+    { inset: 2.75, fill: color },
+  ];
+  return circles.map(({ inset, fill }) => `<circle r="${radius - inset}" fill="${fill}"/>`).join('');
+}
+
 export async function drawPinImage({ size, color, iconName, text }: PinImage): Promise<Buffer> {
   const radius = size / 2;
-  const disc = color
-    ? `<circle r="${radius - 0.25}" fill="${HAIRLINE_COLOR}"/><circle r="${radius - 0.75}" fill="${MARKER_COLORS.outline}"/><circle r="${radius - 2.75}" fill="${color}"/>`
-    : '';
+  const disc = color ? drawDisc(radius, color) : '';
   const pixelSize = size * DRAWING_SCALE;
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${pixelSize}" height="${pixelSize}" viewBox="${-radius} ${-radius} ${size} ${size}">${disc}</svg>`;
   const overlays: OverlayOptions[] = [];
   if (iconName) overlays.push(await drawText(getGlyph(iconName), ICON_FONT, size / 2));
-  if (text) overlays.push(await drawText(text, TEXT_FONT, text.length === 1 ? 15 : 12));
+  if (text) {
+    const fontSize = text.length === 1 ? 15 : 12;
+    overlays.push(await drawText(text, TEXT_FONT, fontSize));
+  }
   return sharp(Buffer.from(svg)).composite(overlays).png().toBuffer();
 }

@@ -51,13 +51,9 @@ test.each([
   ['Southland', 'Lumsden'],
 ])('the path of %s contains %s', async (region, townName) => {
   const shapes = REGION_PATHS.filter((shape) => shape.region === region);
+  const town = towns.find(({ name }) => name === townName);
 
-  expect(
-    await containsCoordinates(
-      shapes,
-      towns.find((town) => town.name === townName),
-    ),
-  ).toBe(true);
+  expect(await containsCoordinates(shapes, town)).toBe(true);
 });
 
 test('every colour and icon that an editor can choose has a pin image', () => {

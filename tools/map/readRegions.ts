@@ -1,11 +1,28 @@
-import { getPointBounds, REGIONS, type MapBounds, type MapPoint } from '@fantail/domain';
+import { getPointBounds, type MapBounds, type MapPoint } from '@fantail/domain';
 import { readFile } from 'node:fs/promises';
 import { getRingArea, type Polyline } from './polylines';
 
 const SOURCE_PATH = require.resolve('@svg-maps/new-zealand/new-zealand.svg');
 
-/** The source's path ids (ISO 3166-2:NZ codes) in the order of `REGIONS`. */
-const REGION_IDS = 'ntl auk wko bop gis hkb tki mwt wgn tas nsn mbh wtc can ota stl'.split(' ');
+/** The source's path ids are ISO 3166-2:NZ codes. */
+const REGIONS_BY_PATH_ID = {
+  ntl: 'Northland',
+  auk: 'Auckland',
+  wko: 'Waikato',
+  bop: 'Bay of Plenty',
+  gis: 'Gisborne',
+  hkb: "Hawke's Bay",
+  tki: 'Taranaki',
+  mwt: 'Manawatū-Whanganui',
+  wgn: 'Wellington',
+  tas: 'Tasman',
+  nsn: 'Nelson',
+  mbh: 'Marlborough',
+  wtc: 'West Coast',
+  can: 'Canterbury',
+  ota: 'Otago',
+  stl: 'Southland',
+};
 
 /** The source rounds each path separately, so the copies of a shared vertex differ by a few map units. */
 const SHARED_VERTEX_TOLERANCE = 12;
@@ -43,9 +60,9 @@ function transformPoint({ x, y }: MapPoint, source: MapBounds, target: MapBounds
 /** The source is a Mercator drawing with no coordinates. It is aligned with the two largest of `islands`. */
 export async function readRegions(islands: Polyline[]): Promise<RegionShape[]> {
   const svg = await readFile(SOURCE_PATH, 'utf8');
-  const shapes = REGIONS.map((region, index) => {
-    const path = new RegExp(`id="${REGION_IDS[index]}"[^>]*?\\sd="([^"]+)"`).exec(svg)?.[1];
-    if (!path) throw new Error(`${SOURCE_PATH} has no path with id "${REGION_IDS[index]}"`);
+  const shapes = Object.entries(REGIONS_BY_PATH_ID).map(([pathId, region]) => {
+    const path = new RegExp(`id="${pathId}"[^>]*?\\sd="([^"]+)"`).exec(svg)?.[1];
+    if (!path) throw new Error(`${SOURCE_PATH} has no path with id "${pathId}"`);
     return { region, rings: parseRings(path) };
   });
   const sourceBounds = getPointBounds(shapes.flatMap(({ rings }) => selectLargestRings(rings, 1).flat()));

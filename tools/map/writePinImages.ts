@@ -15,7 +15,11 @@ import { drawPinImage, type PinImage } from './drawPinImage';
 
 const OUTPUT_DIRECTORY = 'src/assets/pins';
 const PIN_SIZE = 32;
-const DENSITY_SUFFIXES = ['', '@2x', '@3x'];
+const DENSITIES = [
+  { scale: 1, suffix: '' },
+  { scale: 2, suffix: '@2x' },
+  { scale: 3, suffix: '@3x' },
+];
 
 const PIN_IMAGES: PinImage[] = [
   ...categories.map(({ color, iconName }) => ({
@@ -38,9 +42,9 @@ const PIN_IMAGES: PinImage[] = [
 
 async function writeDensities(image: PinImage): Promise<void> {
   const drawing = await drawPinImage(image);
-  for (const [index, suffix] of DENSITY_SUFFIXES.entries()) {
+  for (const { scale, suffix } of DENSITIES) {
     await sharp(drawing)
-      .resize(image.size * (index + 1))
+      .resize(image.size * scale)
       .png({ palette: true, colours: 16, dither: 0, compressionLevel: 9 })
       .toFile(`${OUTPUT_DIRECTORY}/${image.name}${suffix}.png`);
   }

@@ -1,9 +1,13 @@
 import { createPoint, getBounds, getPoint, samplePolyline } from '../geometry';
 import type { LayerContext } from '../layerContext';
+import { MATERIAL_COLORS } from '../materials';
 import { pickItem } from '../random';
 import { applyTransform, drawEach, drawPath, drawRectangle, drawRepeated } from '../svg';
 import { drawCrown } from './foliage';
 
+const FLOOR_HEIGHT = 22;
+/** The width of a shopfront's paths before they are scaled. */
+const SHOP_WIDTH = 80;
 const WALL_COLORS = ['#fffaf0', '#fdeed2', '#ffffff', '#f8dcc8', '#dcecf2'] as const;
 const ROOF_COLORS = ['#d1503f', '#4c5c7a', '#c9683f', '#3d7f7c', '#a83a48'] as const;
 const TOWER_COLORS = ['#dfe6f0', '#8fb2d4', '#f0dfcb', '#6f8fbd', '#b7c4dc'] as const;
@@ -30,7 +34,7 @@ export function drawHouse(context: LayerContext): string {
     drawPath('M-45-48h26v26h-26zM22-40h22v20h-22z', getWindowColor(context));
   const shrub = drawCrown(
     createPoint(pickItem([-92, 104], random), -36, random(48, 72)),
-    getTones(context.color ?? '#2f8058'),
+    getTones(context.color ?? MATERIAL_COLORS.bush),
     context,
   );
   return shrub + applyTransform(house, `scale(${shadowDirection} 1)`);
@@ -43,11 +47,11 @@ export function drawSkyline(context: LayerContext): string {
     const { x, y, size } = samplePolyline(points, fraction);
     const [width, height] = [random(44, 68), size * random(0.5, 1)];
     const tones = getTones(pickItem(TOWER_COLORS, random));
-    const floors = drawRepeated(Math.floor(height / 22) - 1, (_, index) => {
+    const floors = drawRepeated(Math.floor(height / FLOOR_HEIGHT) - 1, (_fraction, index) => {
       const isLit = palette.hasLitWindows && random() < 0.6;
       return drawRectangle(
         6 - width / 2,
-        13 - height + index * 22,
+        13 - height + index * FLOOR_HEIGHT,
         (width * 0.7 - 12) * (isLit ? random(0.4, 1) : 1),
         7,
         isLit ? getWindowColor(context) : tones.shade,
@@ -69,22 +73,22 @@ export function drawStreet(context: LayerContext): string {
   const { points, color, random, getTones } = context;
   const { left, width, bottom } = getBounds(points);
   const shopCount = Math.round(width / (getPoint(points, 0).size * 0.8));
-  const scale = width / shopCount / 80;
+  const scale = width / shopCount / SHOP_WIDTH;
 
-  return drawRepeated(shopCount, (_, index) => {
+  return drawRepeated(shopCount, (_fraction, index) => {
     const wall = getTones(color ?? pickItem(FACADE_COLORS, random));
     const windows = drawEach([-29, -7, 15], (x) =>
       drawPath(`M${x}-44v-17a6 6 0 0 1 12 0v17zM${x - 2}-4v-20h16v20z`, getWindowColor(context)),
     );
     const facade =
-      drawRectangle(-40, -78, 80, 78, wall.lit) +
+      drawRectangle(-SHOP_WIDTH / 2, -78, SHOP_WIDTH, 78, wall.lit) +
       drawPath(pickItem(PARAPET_PATHS, random), wall.lit) +
       drawPath('M-40-76h80V0h-4V-73h-76z', wall.shade) +
       windows +
       drawPath('M-37-37h72l5 10h-80z', getTones(pickItem(ROOF_COLORS, random)).lit);
     return applyTransform(
       facade,
-      `translate(${left + (index + 0.5) * scale * 80} ${bottom}) scale(${scale} ${scale * random(0.9, 1.15)})`,
+      `translate(${left + (index + 0.5) * scale * SHOP_WIDTH} ${bottom}) scale(${scale} ${scale * random(0.9, 1.15)})`,
     );
   });
 }

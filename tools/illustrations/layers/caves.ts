@@ -10,6 +10,7 @@ import {
   translatePoint,
 } from '../geometry';
 import type { LayerContext } from '../layerContext';
+import { MATERIAL_COLORS } from '../materials';
 import {
   applyGradient,
   drawCircle,
@@ -45,7 +46,7 @@ export function drawCave({ points, color = '#eaa86c', palette, random, getTones 
   });
 }
 
-export function drawStalactites({ points, color = '#565268', getTones }: LayerContext): string {
+export function drawStalactites({ points, color = MATERIAL_COLORS.basalt, getTones }: LayerContext): string {
   const { lit, shade } = getTones(color);
   return drawEach(points, ({ x, y, size }) => {
     const outline = `M${x - size * 0.2} ${y}Q${x - size * 0.04} ${y + size * 0.3} ${x} ${y + size}Q${x + size * 0.05} ${y + size * 0.3} ${x + size * 0.2} ${y}`;

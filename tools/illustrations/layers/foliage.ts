@@ -1,5 +1,6 @@
 import { getPoint, type Point, resamplePolyline } from '../geometry';
 import type { LayerContext, Tones } from '../layerContext';
+import { MATERIAL_COLORS } from '../materials';
 import type { Random } from '../random';
 import { applyGradient, drawCircle, drawEach, drawEllipse, drawRepeated } from '../svg';
 
@@ -37,7 +38,7 @@ export function drawCrown(
 
 /** Draws crowns from back to front, with flowers or fruit when the layer has an accent colour. */
 export function drawCrowns(crowns: Point[], context: LayerContext): string {
-  const { color = '#2f8058', accentColor, random, getTones } = context;
+  const { color = MATERIAL_COLORS.bush, accentColor, random, getTones } = context;
   const backToFront = [...crowns].sort((first, second) => first.y - second.y);
 
   return drawEach(backToFront, (crown) => {

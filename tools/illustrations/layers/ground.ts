@@ -7,28 +7,28 @@ import {
   createPoint,
   getBounds,
   getPoint,
-  interpolatePoints,
   type Point,
   resamplePolyline,
   smoothPolyline,
   translatePoint,
 } from '../geometry';
 import type { LayerContext, Tones } from '../layerContext';
+import { MATERIAL_COLORS } from '../materials';
 import {
   applyClip,
   applyGradient,
-  drawCircle,
   drawEach,
-  drawEllipse,
   drawPath,
   drawPolygon,
   drawRepeated,
   strokeGroundLine,
   strokePolyline,
 } from '../svg';
+import { getFoamColor } from './water';
 
 /** Level ground darkens with this tint, because the palette's blue shadow turns sand and tussock grey. */
 const WARM_SHADE = '#c8b098';
+const SHALLOWS_COLOR = '#c8fbe2';
 
 function drawAreaBelow(edge: Point[]): string {
   return drawPolygon([
@@ -59,7 +59,7 @@ function drawLevelSurface(
 }
 
 export function drawGround(context: LayerContext): string {
-  const { points, color = '#86bf58', random, getTones } = context;
+  const { points, color = MATERIAL_COLORS.grass, random, getTones } = context;
   const tones = getTones(color);
   const { top } = getBounds(points);
   const shape = drawAreaBelow(smoothPolyline(points));
@@ -82,7 +82,7 @@ export function drawGround(context: LayerContext): string {
 
 /** Draws sand below a shoreline, with shallows and foam on the seaward side. */
 export function drawBeach(context: LayerContext): string {
-  const { points, color = '#f7dda6', palette, random, getTones } = context;
+  const { points, color = MATERIAL_COLORS.sand, palette, random, getTones } = context;
   const tones = getTones(color);
   const shoreline = smoothPolyline(points);
   const createWaveLine = (amplitude: number) =>
@@ -91,8 +91,8 @@ export function drawBeach(context: LayerContext): string {
         translatePoint(point, random(-amplitude, amplitude), random(-amplitude, amplitude)),
       ),
     );
-  const shallowColor = addAlpha(mixColors(getTones('#c8fbe2').lit, palette.water[0], 0.25), 0.24);
-  const foamColor = mixColors(getTones(WHITE).lit, palette.sun, 0.4);
+  const shallowColor = addAlpha(mixColors(getTones(SHALLOWS_COLOR).lit, palette.water[0], 0.25), 0.24);
+  const foamColor = getFoamColor(context);
   const shallows = drawEach([230, 140, 70], (width) =>
     strokeGroundLine(createWaveLine(5), shallowColor, width),
   );
@@ -119,78 +119,20 @@ export function drawBeach(context: LayerContext): string {
 }
 
 /** Draws a rounded, level area such as a sandbar or a field. */
-export function drawPatch({ points, color = '#f7dda6', foam, random, getTones }: LayerContext): string {
+export function drawPatch({
+  points,
+  color = MATERIAL_COLORS.sand,
+  foam,
+  random,
+  getTones,
+}: LayerContext): string {
   const outline = createIrregularOutline(points, random);
   const { top, bottom } = getBounds(outline);
   const { lit, midtone } = getTones(color);
   const shallows = foam
     ? drawEach([130, 60], (width) =>
-        strokeGroundLine(outline, addAlpha(getTones('#c8fbe2').lit, 0.25), width),
+        strokeGroundLine(outline, addAlpha(getTones(SHALLOWS_COLOR).lit, 0.25), width),
       ) + strokePolyline(outline, getTones(WHITE).lit, 8)
     : '';
   return shallows + applyGradient(drawPolygon(outline), top, bottom, [lit, lit, midtone]);
-}
-
-/** The point is the centre and radius of the rim. */
-export function drawCrater({
-  points,
-  color = '#86bf58',
-  accentColor = color,
-  random,
-  getTones,
-  shadowDirection,
-}: LayerContext): string {
-  const { x, y, size } = getPoint(points, 0);
-  const { lit, shade } = getTones(color);
-  const rim = createFractions(9)
-    .slice(1)
-    .map((turn) =>
-      createPoint(
-        x + size * 1.08 * Math.cos(turn * Math.PI * 2),
-        y + size * 0.32 * Math.sin(turn * Math.PI * 2),
-      ),
-    );
-  const outline = createIrregularOutline(rim, random);
-  const terraces = drawRepeated(6, (fraction) =>
-    drawEllipse(
-      x,
-      y + size * 0.24 * fraction,
-      size * (1.1 - fraction * 0.9),
-      size * (0.36 - fraction * 0.26),
-      mixColors(lit, shade, 0.2 + fraction * 0.95),
-    ),
-  );
-  const wallShadow = drawEllipse(
-    x - shadowDirection * size * 0.75,
-    y + size * 0.1,
-    size * 0.75,
-    size * 0.5,
-    addAlpha(shade, 0.6),
-  );
-  return (
-    applyClip(terraces + wallShadow, drawPolygon(outline)) +
-    strokeGroundLine(outline, getTones(accentColor).highlight, 12)
-  );
-}
-
-/** Draws crop rows that converge on the point; `size` is their spacing at the bottom of the image. */
-export function drawVineyard({ points, color = '#58a850', random, getTones }: LayerContext): string {
-  const origin = getPoint(points, 0);
-  const tones = getTones(color);
-  const rowOffsets = [7.5, 6.5, 5.5, 4.5, 3.5, 2.5, 1.5, 0.5].flatMap((offset) => [-offset, offset]);
-
-  return drawEach(rowOffsets, (offset) => {
-    const farEnd = createPoint(origin.x + offset * origin.size * 0.24, origin.y, origin.size * 0.05);
-    const nearEnd = createPoint(origin.x + offset * origin.size * 1.3, CANVAS_HEIGHT + 40, origin.size * 0.3);
-    const vines = Array.from({ length: 30 }, (_, index) =>
-      interpolatePoints(farEnd, nearEnd, (index / 29) ** 1.7),
-    );
-    const drawTone = (tone: string, lift: number, scale: number) =>
-      drawEach(vines, ({ x, y, size }) =>
-        drawCircle(x + size * random(-0.15, 0.15), y - size * lift, size * scale * random(0.85, 1.15), tone),
-      );
-    return (
-      drawTone(tones.shade, 0, 1) + drawTone(tones.lit, 0.5, 0.68) + drawTone(tones.highlight, 0.85, 0.34)
-    );
-  });
 }

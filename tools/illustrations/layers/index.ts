@@ -1,17 +1,18 @@
 import type { LayerRenderer } from '../layerContext';
 import { drawHouse, drawSkyline, drawStreet } from './buildings';
 import { drawCave, drawGlowworms, drawStalactites } from './caves';
-import { drawCirrus, drawClouds, drawCumulus, drawGeyser, drawMist, drawSteam } from './clouds';
+import { drawCirrus, drawClouds, drawCumulus, drawMist } from './clouds';
 import { drawDune } from './dunes';
 import { drawFern, drawNikau, drawTreeFern } from './ferns';
 import { drawBush } from './foliage';
-import { drawBeach, drawCrater, drawGround, drawPatch, drawVineyard } from './ground';
+import { drawBeach, drawGround, drawPatch } from './ground';
 import { createInstanceRenderer } from './placement';
 import { drawFlax, drawLupin, drawToetoe, drawTussock } from './plants';
 import { drawGlacier, drawRiver, drawRoad, drawTrack } from './ribbons';
-import { drawCliff, drawLayeredStacks, drawRock, drawStone } from './rock';
+import { drawCliff, drawRock } from './rock';
 import { drawAurora, drawBirds, drawGalaxy, drawRainbow, drawRays } from './sky';
 import { loadSpriteRenderer } from './sprites';
+import { drawLayeredStacks, drawStone } from './stones';
 import { drawCable, drawJetty, drawSwingBridge, drawWharf } from './structures';
 import { drawForest, drawHill, drawMountain, drawVolcano } from './terrain';
 import {
@@ -24,7 +25,10 @@ import {
   drawTree,
   drawWillow,
 } from './trees';
-import { drawPool, drawSpring, drawSurf, drawWater, drawWaterfall } from './water';
+import { drawVineyard } from './vineyard';
+import { drawCrater, drawGeyser, drawSteam } from './volcanic';
+import { drawPool, drawSpring, drawSurf, drawWater } from './water';
+import { drawWaterfall } from './waterfall';
 
 const LAYER_RENDERERS: Record<string, LayerRenderer> = {
   aurora: drawAurora,

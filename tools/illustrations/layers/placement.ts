@@ -2,6 +2,8 @@ import { createFractions, type Point, samplePolyline } from '../geometry';
 import type { LayerContext, LayerRenderer } from '../layerContext';
 import { applyTransform, drawEach, drawReflection } from '../svg';
 
+const SHAPE_HEIGHT = 100;
+
 function getPositions({ points, count, spread, random }: LayerContext): Point[] {
   if (!count) return points;
   return createFractions(count)
@@ -12,11 +14,11 @@ function getPositions({ points, count, spread, random }: LayerContext): Point[] 
     .sort((first, second) => first.y - second.y);
 }
 
-/** Creates a renderer that draws a 100-unit shape, whose origin is its base, at each position of a layer. */
+/** Creates a renderer that draws a shape of `SHAPE_HEIGHT`, with its base at the origin, at each position. */
 export function createInstanceRenderer(drawShape: LayerRenderer): LayerRenderer {
   return (context) =>
     drawEach(getPositions(context), ({ x, y, size }) => {
-      const scale = size / 100;
+      const scale = size / SHAPE_HEIGHT;
       const markup = applyTransform(
         drawShape(context),
         `translate(${x} ${y}) scale(${context.flip ? -scale : scale} ${scale})`,

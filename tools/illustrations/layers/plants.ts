@@ -3,6 +3,7 @@ import { pickItem } from '../random';
 import { applyTransform, drawEach, drawEllipse, drawPath, drawRepeated, strokePath } from '../svg';
 
 const LUPIN_COLORS = ['#e0457f', '#8f62d6', '#f79cc4', '#6656c8'] as const;
+const LUPIN_LEAF_COLOR = '#2f7a55';
 
 function drawBlades(
   { random, getTones }: LayerContext,
@@ -70,8 +71,9 @@ export function drawLupin(context: LayerContext): string {
       drawEllipse(-radius * 0.5, y - 1, radius * 1.1, 5, lit)
     );
   });
-  const stem = strokePath('M0 0V-40', getTones('#2f7a55').shade, 2.5);
+  const stem = strokePath('M0 0V-40', getTones(LUPIN_LEAF_COLOR).shade, 2.5);
   return (
-    applyTransform(stem + florets, `rotate(${random(-7, 7)})`) + drawBlades(context, '#2f7a55', 9, 6, 34)
+    applyTransform(stem + florets, `rotate(${random(-7, 7)})`) +
+    drawBlades(context, LUPIN_LEAF_COLOR, 9, 6, 34)
   );
 }

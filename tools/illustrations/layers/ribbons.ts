@@ -9,6 +9,7 @@ import {
   translatePoint,
 } from '../geometry';
 import type { LayerContext } from '../layerContext';
+import { MATERIAL_COLORS } from '../materials';
 import { applyClip, applyGradient, drawPath, drawPolygon, drawRepeated } from '../svg';
 import { drawRipples, getWaterColors } from './water';
 
@@ -35,7 +36,7 @@ export function drawRiver(context: LayerContext): string {
   );
 }
 
-export function drawTrack({ points, color = '#f3d9a8', getTones }: LayerContext): string {
+export function drawTrack({ points, color = MATERIAL_COLORS.sandstone, getTones }: LayerContext): string {
   const { top, bottom } = getBounds(points);
   const { lit, midtone } = getTones(color);
   return applyGradient(drawPolygon(createRibbon(smoothPolyline(points))), top, bottom, [lit, midtone]);

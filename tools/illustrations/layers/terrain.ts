@@ -1,27 +1,18 @@
 import { addAlpha, WHITE } from '../color';
 import {
+  ABOVE_CANVAS_Y,
   createFractions,
   createPoint,
   getBounds,
   getPoint,
   type Point,
-  resamplePolyline,
   roughenPolyline,
-  samplePolyline,
   smoothPolyline,
 } from '../geometry';
 import type { LayerContext, Tones } from '../layerContext';
-import {
-  applyClip,
-  applyGradient,
-  applyOpacity,
-  drawCircle,
-  drawEach,
-  drawEllipse,
-  drawPolygon,
-  drawRectangle,
-  drawRepeated,
-} from '../svg';
+import { MATERIAL_COLORS } from '../materials';
+import { applyClip, applyGradient, applyOpacity, drawEllipse, drawPolygon, drawRectangle } from '../svg';
+import { drawCanopy } from './canopy';
 import { getFogColor } from './sky';
 import { drawFacets, drawGullies, drawShadedFaces, type TerrainShape } from './terrainShading';
 import { addWaterline } from './waterline';
@@ -45,36 +36,10 @@ function drawSnowCap({ points, snow, random }: LayerContext, baseY: number): str
     ),
   );
   return drawPolygon([
-    createPoint(left, -50),
+    createPoint(left, ABOVE_CANVAS_Y),
     ...roughenPolyline(snowLine, 0.18, random),
-    createPoint(right, -50),
+    createPoint(right, ABOVE_CANVAS_Y),
   ]);
-}
-
-function drawCanopyTexture(
-  context: LayerContext,
-  outline: Point[],
-  baseY: number,
-  radius: number,
-  tones: Tones,
-): string {
-  const { random } = context;
-  const { width, top } = getBounds(outline);
-  return drawRepeated(Math.min(70, (width * (baseY - top)) / (radius * radius * 26)), () => {
-    const edge = samplePolyline(outline, random());
-    const y = edge.y + radius + (baseY - edge.y) * random() ** 1.5;
-    const crowns = drawEach([-1.2, 0, 1.2], (offset) =>
-      drawCircle(
-        edge.x + offset * radius,
-        y + Math.abs(offset) * radius * random(0.2, 0.6),
-        radius * random(0.85, 1.2),
-      ),
-    );
-    return applyGradient(crowns, y - radius, y + radius, [
-      addAlpha(tones.highlight, 0.55),
-      addAlpha(tones.lit, 0),
-    ]);
-  });
 }
 
 /** Distant terrain fades into haze at its base; near terrain darkens instead. */
@@ -93,52 +58,54 @@ function drawBaseFade(
   ]);
 }
 
+/** Fills `area` with the lit and shaded faces of the terrain, and their snow. */
+function drawFaces(
+  context: LayerContext,
+  shape: TerrainShape,
+  area: string,
+  tones: Tones,
+  shadeOpacity: number,
+): string {
+  const snowCap = drawSnowCap(context, shape.baseY);
+  const snowTones = context.getTones(WHITE);
+  const outcrops = snowCap && shape.isCraggy ? drawFacets(context, shape, [0.12, 0.4]) : '';
+  const drawInTone = (tone: keyof Tones) =>
+    `<g fill="${tones[tone]}">${area}<g fill="${snowTones[tone]}">${snowCap}</g>${outcrops}</g>`;
+  const faces =
+    drawInTone('lit') +
+    applyOpacity(applyClip(drawInTone('shade'), drawShadedFaces(context, shape)), shadeOpacity);
+
+  if (shape.isCraggy) {
+    const facets = drawFacets(context, shape, [0, 0.03]) + drawFacets(context, shape, [0.3, 0.6]);
+    return faces + applyClip(drawInTone('midtone'), facets);
+  }
+  const { top } = getBounds(context.points);
+  const gullies = applyGradient(drawGullies(context, shape), top, shape.baseY, [tones.shade, tones.midtone]);
+  return faces + applyOpacity(gullies, 0.3);
+}
+
 function drawTerrain(context: LayerContext, style: TerrainStyle): string {
-  const { points, horizonY, random, getTones, accentColor } = context;
+  const { points, horizonY, getTones, accentColor } = context;
+  const { defaultColor, refineEdge, shadeOpacity, isCraggy = false, hasCanopy } = style;
   const { left, width, top, bottom } = getBounds(points);
   const baseY = context.base ?? Math.max(horizonY, bottom);
-  const shape = { baseY, isCraggy: style.isCraggy ?? false, refineEdge: style.refineEdge };
-  const tones = getTones(context.color ?? style.defaultColor);
-  const outline = style.refineEdge(points);
+  const tones = getTones(context.color ?? defaultColor);
+  const outline = refineEdge(points);
+  // The margins cover the parts of a roughened outline that lie outside the bounds of its control points.
   const area = drawRectangle(left - 40, top - 80, width + 80, baseY - top + 81);
-  const snowCap = drawSnowCap(context, baseY);
-  const outcrops = snowCap && style.isCraggy ? drawFacets(context, shape, [0.12, 0.4]) : '';
-  const drawSurface = (tone: keyof Tones) =>
-    `<g fill="${tones[tone]}">${area}<g fill="${getTones(WHITE)[tone]}">${snowCap}</g>${outcrops}</g>`;
+  const faces = drawFaces(context, { baseY, isCraggy, refineEdge }, area, tones, shadeOpacity);
+  const canopy = hasCanopy ? drawCanopy(context, outline, baseY, tones) : { edge: '', texture: '' };
 
-  let silhouette = drawPolygon([
+  const silhouette = drawPolygon([
     ...outline,
     createPoint(getPoint(points, -1).x, baseY + 1),
     createPoint(getPoint(points, 0).x, baseY + 1),
   ]);
-  let surface =
-    drawSurface('lit') +
-    applyOpacity(applyClip(drawSurface('shade'), drawShadedFaces(context, shape)), style.shadeOpacity);
-  if (style.isCraggy)
-    surface += applyClip(
-      drawSurface('midtone'),
-      drawFacets(context, shape, [0, 0.03]) + drawFacets(context, shape, [0.3, 0.6]),
-    );
-  else
-    surface += applyOpacity(
-      applyGradient(drawGullies(context, shape), top, baseY, [tones.shade, tones.midtone]),
-      0.3,
-    );
-  if (style.hasCanopy) {
-    const crownRadius = 9 + Math.max(0, baseY - horizonY) * 0.03 - context.haze * 7;
-    silhouette += drawEach(resamplePolyline(outline, crownRadius * 1.5), ({ x, y }) =>
-      drawCircle(x, y + crownRadius * random(0, 0.6), crownRadius * random(0.7, 1.35)),
-    );
-    surface += drawCanopyTexture(context, outline, baseY, crownRadius * 1.2, tones);
-  }
-
+  const surface = faces + canopy.texture + drawBaseFade(context, area, baseY, tones);
   const shore = accentColor
     ? drawEllipse(left + width / 2, baseY, width * 0.52, 5, getTones(accentColor).lit)
     : '';
-  return (
-    addWaterline(applyClip(surface + drawBaseFade(context, area, baseY, tones), silhouette), baseY, context) +
-    shore
-  );
+  return addWaterline(applyClip(surface, silhouette + canopy.edge), baseY, context) + shore;
 }
 
 export function drawMountain(context: LayerContext): string {
@@ -152,10 +119,19 @@ export function drawVolcano(context: LayerContext): string {
 }
 
 export function drawHill(context: LayerContext): string {
-  return drawTerrain(context, { defaultColor: '#86bf58', refineEdge: smoothPolyline, shadeOpacity: 0.42 });
+  return drawTerrain(context, {
+    defaultColor: MATERIAL_COLORS.grass,
+    refineEdge: smoothPolyline,
+    shadeOpacity: 0.42,
+  });
 }
 
 export function drawForest(context: LayerContext): string {
   const refineEdge = (points: Point[]) => smoothPolyline(points, 2);
-  return drawTerrain(context, { defaultColor: '#2f8058', refineEdge, shadeOpacity: 0.42, hasCanopy: true });
+  return drawTerrain(context, {
+    defaultColor: MATERIAL_COLORS.bush,
+    refineEdge,
+    shadeOpacity: 0.42,
+    hasCanopy: true,
+  });
 }

@@ -1,4 +1,5 @@
 import {
+  ABOVE_CANVAS_Y,
   createPoint,
   getBounds,
   getPoint,
@@ -74,10 +75,10 @@ export function drawShadedFaces(
     ];
 
     return drawPolygon([
-      createPoint(summit.x, -50),
+      createPoint(summit.x, ABOVE_CANVAS_Y),
       ...refineEdge(spur),
       ...refineEdge(gully).reverse(),
-      createPoint(saddle.x, -50),
+      createPoint(saddle.x, ABOVE_CANVAS_Y),
     ]);
   });
 }

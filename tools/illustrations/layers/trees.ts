@@ -1,6 +1,7 @@
 import { addAlpha } from '../color';
 import { createFractions, createPoint, type Point, translatePoint } from '../geometry';
 import type { LayerContext } from '../layerContext';
+import { MATERIAL_COLORS } from '../materials';
 import {
   applyTransform,
   drawEach,
@@ -83,7 +84,11 @@ export function drawCabbageTree({ color = '#5da350', random, getTones }: LayerCo
   return drawBranches(CABBAGE_TREE_HEADS, getTones('#8a7462').shade, 3) + heads;
 }
 
-export function drawPoplar({ color = '#f7bd32', getTones, shadowDirection }: LayerContext): string {
+export function drawPoplar({
+  color = MATERIAL_COLORS.gold,
+  getTones,
+  shadowDirection,
+}: LayerContext): string {
   const { lit, midtone } = getTones(color);
   const crown =
     drawPath('M0-6C-20-10-14-70 0-100C14-70 20-10 0-6', lit) +
@@ -94,7 +99,11 @@ export function drawPoplar({ color = '#f7bd32', getTones, shadowDirection }: Lay
   );
 }
 
-export function drawConifer({ color = '#27655a', getTones, shadowDirection }: LayerContext): string {
+export function drawConifer({
+  color = MATERIAL_COLORS.beech,
+  getTones,
+  shadowDirection,
+}: LayerContext): string {
   const { lit, shade } = getTones(color);
   const half = 'M-.5-100L13-70H7L20-42H12L27-10H3V0H-.5Z';
   return (
@@ -116,7 +125,7 @@ export function drawNorfolkPine({ color = '#2a7355', getTones }: LayerContext): 
 }
 
 /** Draws a lone willow with a leaning trunk and a long, low limb. */
-export function drawWillow({ color = '#f7bd32', random, getTones }: LayerContext): string {
+export function drawWillow({ color = MATERIAL_COLORS.gold, random, getTones }: LayerContext): string {
   const barkColor = getTones('#3d2c33').shade;
   const { lit, highlight, midtone } = getTones(color);
   const drawTwig = (start: Point, angle: number, depth: number): string => {

@@ -14,11 +14,9 @@ import type { LayerContext } from '../layerContext';
 import {
   applyClip,
   applyGradient,
-  drawCircle,
   drawEach,
   drawEllipse,
   drawGlow,
-  drawPath,
   drawPolygon,
   drawRectangle,
   drawReflection,
@@ -38,6 +36,10 @@ export function getWaterColors({
   if (!color) return palette.water;
   const { lit, shade } = getTones(color);
   return [mixColors(lit, palette.water[0], 0.55), lit, mixColors(shade, palette.water[2], 0.3)];
+}
+
+export function getFoamColor({ palette, getTones }: LayerContext): string {
+  return mixColors(getTones(WHITE).lit, palette.sun, 0.4);
 }
 
 export function drawRipples({ random, palette }: LayerContext, topY: number, bottomY: number): string {
@@ -102,7 +104,8 @@ export function drawPool(context: LayerContext): string {
 }
 
 /** Draws a breaking wave along the points; `size` is its height. */
-export function drawSurf({ points, palette, random, getTones }: LayerContext): string {
+export function drawSurf(context: LayerContext): string {
+  const { points, palette, random } = context;
   const line = resamplePolyline(smoothPolyline(points, 2), 13);
   const crest = line.map((point, index) => ({
     ...point,
@@ -115,7 +118,7 @@ export function drawSurf({ points, palette, random, getTones }: LayerContext): s
     [...crest, ...crest.map((point) => translatePoint(point, 0, point.size * 1.1)).reverse()],
     addAlpha(palette.water[2], 0.3),
   );
-  const foamColor = mixColors(getTones(WHITE).lit, palette.sun, 0.4);
+  const foamColor = getFoamColor(context);
   const drawFoam = (offset: number, color: string) =>
     drawEach(crest, ({ x, y, size }) =>
       drawEllipse(
@@ -127,47 +130,6 @@ export function drawSurf({ points, palette, random, getTones }: LayerContext): s
       ),
     );
   return face + drawFoam(0.22, mixColors(foamColor, palette.water[1], 0.35)) + drawFoam(-0.1, foamColor);
-}
-
-/** The two points are the centre and width of the lip and of the base. */
-export function drawWaterfall({
-  points,
-  color = '#b5e4f2',
-  palette,
-  random,
-  getTones,
-}: LayerContext): string {
-  const [lip, base] = [getPoint(points, 0), getPoint(points, 1)];
-  const height = base.y - lip.y;
-  const foamColor = mixColors(getTones(WHITE).lit, WHITE, 0.6);
-  const sheet = drawPath(
-    `M${lip.x - lip.size / 2} ${lip.y}q${lip.size / 2} ${-lip.size * 0.05} ${lip.size} 0Q${base.x + base.size * 0.46} ${lip.y + height * 0.12} ${base.x + base.size / 2} ${base.y}h${-base.size}Q${base.x - base.size * 0.46} ${lip.y + height * 0.12} ${lip.x - lip.size / 2} ${lip.y}`,
-  );
-  const streaks = drawRepeated(3 + base.size / 9, (fraction, index) =>
-    drawEllipse(
-      base.x + base.size * (fraction - 0.5),
-      lip.y + height * random(0.1, 0.8),
-      random(2, 6),
-      height * random(0.25, 0.55),
-      index % 3 ? foamColor : addAlpha(palette.water[2], 0.3),
-    ),
-  );
-  const sprayRadius = Math.min(22, 5 + base.size * 0.12, height * 0.14);
-  const spray = drawRepeated(4 + base.size / sprayRadius, (fraction) =>
-    drawCircle(
-      base.x + (base.size + sprayRadius * 2) * (fraction - 0.5),
-      base.y - random(0, 6),
-      sprayRadius * random(0.5, 1) * (0.6 + 0.6 * Math.sin(fraction * Math.PI)),
-      foamColor,
-    ),
-  );
-  const mist = drawGlow({ ...base, size: base.size * 0.8 + 50 }, foamColor, 0.85, 3.5);
-  return (
-    applyGradient(sheet, lip.y, base.y, [getTones(color).lit, foamColor]) +
-    applyClip(streaks, sheet) +
-    spray +
-    mist
-  );
 }
 
 /** Draws concentric ripples; `size` is the radius of the outermost. */
