@@ -4,6 +4,7 @@ export { createRoadGraph } from './createRoadGraph';
 export { estimateRoute } from './estimateRoute';
 export { findRoadAccess } from './findRoadAccess';
 export * from './getHighwayLines';
+export { optimizeStopOrder } from './optimizeStopOrder';
 export * from './planQueries';
 export * from './planRoute';
 export * from './RoutePlan';

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { optimizeStopOrder } from './optimizeStopOrder';
+import { optimizeStopOrder } from '../index';
 
 function createCostMatrix(points) {
   return points.map(([x1, y1]) => points.map(([x2, y2]) => Math.hypot(x1 - x2, y1 - y2)));
