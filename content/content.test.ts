@@ -1,4 +1,4 @@
-import { categorySchema, placeSchema, REGIONS } from '@fantail/domain';
+import { categorySchema, createSearchIndex, placeSchema, REGIONS, searchPlaces } from '@fantail/domain';
 import { BUNDLED_CONTENT } from '.';
 
 const { places, categories } = BUNDLED_CONTENT;
@@ -56,4 +56,25 @@ test.each([
   ['a photo without a credit', (place) => place.photoUrls.length !== place.photoCredits.length],
 ])('no place has %s', (_description, isInvalid) => {
   expect(findSlugs(isInvalid)).toEqual([]);
+});
+
+// Search does not read summaries, so the description must name what a place is known for.
+test.each([
+  ['art deco', 'napier'],
+  ['coromandel', 'cathedral-cove'],
+  ['fiordland', 'te-anau'],
+  ['geothermal', 'rotorua'],
+  ['glow worm', 'waitomo-caves'],
+  ['hawkes bay', 'napier'],
+  ['hot pools', 'hanmer-springs'],
+  ['kauri', 'waipoua-forest'],
+  ['lord of the rings', 'matamata'],
+  ['punakaiki', 'pancake-rocks'],
+  ['stargazing', 'lake-tekapo'],
+  ['stewart island', 'oban'],
+  ['wai-o-tapu', 'waiotapu'],
+])('a search for "%s" finds %s', (query, expectedSlug) => {
+  const matches = searchPlaces(createSearchIndex(places), { query });
+
+  expect(matches.map((place) => place.slug)).toContain(expectedSlug);
 });
