@@ -1,5 +1,6 @@
 import type { ExpoConfig } from 'expo/config';
 import { version } from '../../package.json';
+import { PRIVACY_MANIFEST } from './privacyManifest';
 
 const BRAND_DIRECTORY = './src/assets/brand';
 const BRAND_COLOR = '#d03f74';
@@ -23,6 +24,7 @@ export const BASE_EXPO_CONFIG = {
       // The share sheet's Save Image action runs with the app's permissions.
       NSPhotoLibraryAddUsageDescription: 'Fantail saves your passport picture to Photos when you ask it to.',
     },
+    privacyManifests: PRIVACY_MANIFEST,
   },
   android: {
     adaptiveIcon: {
@@ -33,6 +35,7 @@ export const BASE_EXPO_CONFIG = {
     // A restored backup would give a new install another install's session and write queue.
     allowBackup: false,
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.RECORD_AUDIO',

@@ -64,3 +64,24 @@ test('has the purpose text for Save Image in the share sheet', () => {
     'NSPhotoLibraryAddUsageDescription',
   );
 });
+
+test.each(['development', 'preview', 'production'])(
+  'adopts the iOS scene lifecycle in a %s build',
+  (variant) => {
+    expect(createExpoConfig({ ...EXAMPLE_ENVIRONMENT, APP_VARIANT: variant }).plugins).toContainEqual([
+      'expo-build-properties',
+      { ios: expect.objectContaining({ enableSceneSupport: true }) },
+    ]);
+  },
+);
+
+test('declares the e-mail address as linked to the user in the privacy manifest', () => {
+  const { privacyManifests } = createExpoConfig(EXAMPLE_ENVIRONMENT).ios;
+
+  expect(privacyManifests.NSPrivacyCollectedDataTypes).toContainEqual({
+    NSPrivacyCollectedDataType: 'NSPrivacyCollectedDataTypeEmailAddress',
+    NSPrivacyCollectedDataTypeLinked: true,
+    NSPrivacyCollectedDataTypeTracking: false,
+    NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+  });
+});

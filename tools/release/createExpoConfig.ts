@@ -18,6 +18,11 @@ function createMapsPlugin(variables: Environment): [string, object] {
   ];
 }
 
+function createBuildPropertiesPlugin(iosProperties: object = {}): [string, object] {
+  // An app that is built with Xcode 27 and lacks the scene lifecycle crashes at launch.
+  return ['expo-build-properties', { ios: { enableSceneSupport: true, ...iosProperties } }];
+}
+
 /** A development build loads dev/index.tsx from Metro, so it needs no Firebase project. */
 function createDevelopmentConfig(environment: Environment): ExpoConfig {
   return {
@@ -25,7 +30,7 @@ function createDevelopmentConfig(environment: Environment): ExpoConfig {
     name: 'Fantail Dev',
     ios: { ...BASE_EXPO_CONFIG.ios, bundleIdentifier: DEVELOPMENT_IDENTIFIER },
     android: { ...BASE_EXPO_CONFIG.android, package: DEVELOPMENT_IDENTIFIER },
-    plugins: [...BASE_EXPO_CONFIG.plugins, createMapsPlugin(environment)],
+    plugins: [...BASE_EXPO_CONFIG.plugins, createMapsPlugin(environment), createBuildPropertiesPlugin()],
   };
 }
 
@@ -63,10 +68,12 @@ function createReleaseConfig(name: string, variables: ReleaseVariables): ExpoCon
       // Google Maps for iOS does not install with dynamic frameworks, so Crashlytics is linked statically.
       ['@react-native-firebase/app', { ios: { disableSPM: true } }],
       '@react-native-firebase/crashlytics',
-      [
-        'expo-build-properties',
-        { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } },
-      ],
+      createBuildPropertiesPlugin({
+        useFrameworks: 'static',
+        forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'],
+      }),
+      // By default a release build also claims the development client's exp+fantail scheme.
+      ['expo-dev-client', { addGeneratedScheme: false }],
     ],
     extra: variables,
   };

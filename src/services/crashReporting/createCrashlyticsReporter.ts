@@ -1,7 +1,10 @@
 import { getCrashlytics, recordError } from '@react-native-firebase/crashlytics';
 import type { CrashReporter } from './CrashReporter';
 
-/** Creating the Crashlytics instance also installs its handlers for uncaught errors and rejections. */
+/**
+ * Creating the Crashlytics instance also installs its handler for uncaught errors. It does not see
+ * an unhandled rejection on Hermes, so each promise must be caught.
+ */
 export function createCrashlyticsReporter(): CrashReporter {
   const crashlytics = getCrashlytics();
   return {
