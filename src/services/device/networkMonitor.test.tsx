@@ -1,5 +1,5 @@
 import { waitFor } from '@testing-library/react-native';
-import { AppState, DeviceEventEmitter, NativeModules } from 'react-native';
+import { AppState, DeviceEventEmitter, NativeModules, type AppStateStatus } from 'react-native';
 import { createNetworkMonitor } from './networkMonitor';
 
 // The test setup replaces the whole library. These tests replace only its native module.
@@ -23,16 +23,30 @@ function emitNetworkState(type: string, isConnected: boolean | null) {
   DeviceEventEmitter.emit('netInfo.networkStatusDidChange', { type, isConnected, details: null });
 }
 
+function emitAppState(state: AppStateStatus) {
+  jest.mocked(AppState.addEventListener).mock.lastCall?.[1](state);
+}
+
 test.each([
   ['none', false, false],
   ['wifi', true, true],
   ['unknown', null, true],
+  ['unknown', false, true],
 ])('reports the network type %s with isConnected %s as %s', async (type, isConnected, expected) => {
   const { listener } = await startMonitor();
 
   emitNetworkState(type, isConnected);
 
   expect(listener).toHaveBeenLastCalledWith(expected);
+});
+
+test('reports a connection that returned without an event while the app was in the background', async () => {
+  const { listener } = await startMonitor();
+  emitNetworkState('none', false);
+
+  emitAppState('active');
+
+  await waitFor(() => expect(listener).toHaveBeenLastCalledWith(true));
 });
 
 test('sends no reachability request', async () => {
@@ -55,9 +69,8 @@ test('reports nothing after it is unsubscribed', async () => {
 test('reports only the active app state as the foreground', () => {
   const listener = jest.fn();
   createNetworkMonitor().onForeground(listener);
-  const emitAppState = jest.mocked(AppState.addEventListener).mock.lastCall?.[1];
 
-  (['inactive', 'background', 'active'] as const).forEach((state) => emitAppState?.(state));
+  (['inactive', 'background', 'active'] as const).forEach(emitAppState);
 
   expect(listener).toHaveBeenCalledTimes(1);
 });

@@ -1,4 +1,4 @@
-import { addEventListener, configure } from '@react-native-community/netinfo';
+import { addEventListener, configure, NetInfoStateType, refresh } from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 
 /** Each method returns its unsubscribe function. */
@@ -8,17 +8,26 @@ export interface NetworkMonitor {
   onForeground(listener: () => void): () => void;
 }
 
+function onForeground(listener: () => void): () => void {
+  const subscription = AppState.addEventListener('change', (state) => {
+    if (state === 'active') listener();
+  });
+  return () => subscription.remove();
+}
+
+function onConnectionChange(listener: (isConnected: boolean) => void): () => void {
+  // `isConnected` is also false on a transport that NetInfo does not know, such as satellite on Android.
+  const unsubscribeFromNetwork = addEventListener(({ type }) => listener(type !== NetInfoStateType.none));
+  // iOS sends no event for a change that happens while the app is in the background.
+  const unsubscribeFromForeground = onForeground(() => void refresh());
+  return () => {
+    unsubscribeFromNetwork();
+    unsubscribeFromForeground();
+  };
+}
+
 export function createNetworkMonitor(): NetworkMonitor {
   // NetInfo's reachability check polls a third-party host.
   configure({ reachabilityShouldRun: () => false });
-  return {
-    // `isConnected` is null while the state is unknown, in which case requests are attempted.
-    onConnectionChange: (listener) => addEventListener(({ isConnected }) => listener(isConnected !== false)),
-    onForeground(listener) {
-      const subscription = AppState.addEventListener('change', (state) => {
-        if (state === 'active') listener();
-      });
-      return () => subscription.remove();
-    },
-  };
+  return { onConnectionChange, onForeground };
 }
