@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import type { ConfirmationOptions } from '../../contexts/FeedbackContext';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -26,7 +27,9 @@ export function ConfirmationSheet({
 
   return (
     <Sheet isOpen={isOpen} title={title} onClose={() => submitAnswer(false)}>
-      <AppText color="textSecondary">{message}</AppText>
+      <AppText color="textSecondary" style={styles.message}>
+        {message}
+      </AppText>
       <Button
         label={confirmLabel}
         variant={isDestructive ? 'destructive' : 'primary'}
@@ -40,3 +43,5 @@ export function ConfirmationSheet({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ message: { marginBottom: 6 } });

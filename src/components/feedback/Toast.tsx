@@ -13,7 +13,7 @@ import { Touchable } from '../common/Touchable';
 const SHORT_DISPLAY_MS = 3000;
 const LONG_DISPLAY_MS = 7000;
 /** Clears the tab bar with the sync indicator above it, or a screen's bottom bar. */
-const BOTTOM_OFFSET = 104;
+const BOTTOM_OFFSET = 110;
 
 interface ToastProps {
   options: ToastOptions;

@@ -29,6 +29,8 @@ function describeItem(item: ListItem, catalog: Catalog): string {
   const visitDate = item.doneAt && formatNewZealandDate(item.doneAt);
   if (!place || !isItemInCatalog(item, catalog)) return joinDetails('No longer in the guide', visitDate);
   if (item.activityId !== null) return joinDetails(visitDate, place.name);
+  // A park's name already states its category.
+  if (place.name.endsWith('National Park')) return visitDate ?? place.region;
   return visitDate ?? joinDetails(catalog.categoriesById.get(place.categoryId)?.singularName, place.region);
 }
 

@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
     paddingLeft: 14,
     paddingRight: 6,
   },
-  listCount: { flexShrink: 1 },
+  listCount: { flexShrink: 1, lineHeight: 21 },
   parksButton: { flexGrow: 2 },
   parksCard: { flexGrow: 1, justifyContent: 'center', paddingLeft: 14, paddingRight: 6 },
 });
