@@ -52,7 +52,7 @@ export function CarCompass({ spot }: { spot: CarSpot }) {
 
   function getCompassHint(): string | null {
     if (isCompassMissing) return 'No compass reading. Face north to follow the arrow.';
-    return heading?.isCalibrated === false ? 'Compass unsteady. Move your phone in a figure 8.' : null;
+    return heading?.isCalibrated === false ? 'Compass unsteady. Wave your phone in a figure of eight.' : null;
   }
 
   const { bearingDegrees, headline, caption } = getGuidance();

@@ -66,7 +66,7 @@ export function CarSpotCard({ spot }: { spot: CarSpot }) {
             title={note || placeholder}
             subtitle={joinDetails(
               `Saved ${formatAge(savedAt, now)}`,
-              accuracyM !== null && `within ${formatAccuracy(accuracyM)}`,
+              accuracyM !== null && `within ${formatAccuracy(accuracyM)}`.replaceAll(' ', '\u00a0'),
             )}
             titleColor={note ? 'text' : 'primaryText'}
             maxFontSizeMultiplier={1.5}

@@ -50,12 +50,12 @@ export function NewSpotForm({ actions }: { actions: CarSpotActions }) {
           )}
         </CompassDial>
         <AppText variant="heading" color="onAccent" isCentered style={styles.title}>
-          {isLocating ? 'Finding your position…' : 'Just parked?'}
+          {isLocating ? 'Finding you…' : 'Just parked?'}
         </AppText>
         <AppText color="onAccent" isCentered>
           {isLocating
             ? 'Stay by the car. Without signal, GPS can take half a minute.'
-            : 'Save the spot. We’ll point the way back.'}
+            : 'We’ll point the way back here.'}
         </AppText>
       </GradientCard>
       <View aria-hidden={isLocating} style={[styles.fields, isLocating && styles.lockedFields]}>
