@@ -23,7 +23,7 @@ const BASE_STYLES = `
 body {
   display: flex; flex-direction: column; min-height: 100dvh;
   max-width: 680px; margin: 0 auto; padding: 0 16px; background: var(--background); color: var(--text);
-  font: 500 1rem/1.5 'Plus Jakarta Sans', system-ui, sans-serif; overflow-wrap: anywhere;
+  font: 500 1rem/1.5 'Plus Jakarta Sans', system-ui, sans-serif; overflow-wrap: anywhere; text-wrap: pretty;
 }
 main, .card, .stack { display: grid; grid-template-columns: minmax(0, 1fr); gap: 12px; }
 h1 { font-size: 1.75rem; font-weight: 800; line-height: 1.25; letter-spacing: -0.025em; }

@@ -38,14 +38,14 @@ export function Button({
 }: ButtonProps) {
   const styles = useStyles();
   const { colors } = useTheme();
-  const labelColor = LABEL_COLORS[variant];
+  const labelColor = isDisabled ? 'textSecondary' : LABEL_COLORS[variant];
   return (
     <Touchable
       aria-label={accessibilityLabel ?? label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={() => onPress()}
-      style={[styles.button, styles[variant], isDisabled && styles.disabled, style]}
+      style={[styles.button, styles[isDisabled ? 'disabled' : variant], style]}
     >
       {isLoading && <ActivityIndicator color={colors[labelColor]} />}
       {!isLoading && iconName && <Icon name={iconName} size={18} color={labelColor} />}
@@ -74,5 +74,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   success: { backgroundColor: colors.successTint },
   destructive: { backgroundColor: colors.errorTint },
   plain: { minHeight: SIZES.touchTarget },
-  disabled: { opacity: 0.5 },
+  // A disabled label can hold information, such as a countdown, so it keeps its contrast.
+  disabled: { backgroundColor: colors.border },
 }));

@@ -12,18 +12,18 @@ import { TermsNote } from './TermsNote';
 const UNUSABLE_LINK_PROMPTS: Record<string, { title: string; message: string }> = {
   'auth/expired-action-code': {
     title: 'This link has expired',
-    message: 'No worries. We can send you a fresh one.',
+    message: 'No worries. We can send another.',
   },
   'auth/invalid-action-code': {
     title: 'This link has already been used',
-    message: 'Each link works once, so get a fresh one.',
+    message: 'Each link works only once. We can send you another.',
   },
 };
 
 const PENDING_PROMPT = { title: 'Signing you in…', message: 'This only takes a moment.' };
 const CONFIRMATION_PROMPT = {
   title: 'Finish signing in',
-  message: 'Confirm the address this link was sent to.',
+  message: 'Enter the email address that we sent this link to.',
 };
 
 /** Signs in with the stored address, or asks for the address when another device requested the link. */

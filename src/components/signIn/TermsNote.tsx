@@ -20,7 +20,7 @@ export function TermsNote() {
         style={styles.link}
         onPress={() => navigation.navigate('Legal', { document: 'privacy' })}
       >
-        Privacy Policy
+        Privacy&nbsp;Policy
       </Text>
       .
     </AppText>
