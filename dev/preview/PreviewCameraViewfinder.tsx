@@ -9,9 +9,9 @@ const SCENES = {
   front: require('../../src/assets/illustrations/cathedral-cove.webp'),
 };
 
-/** Stands in for the camera with an illustration. */
+/** Stands in for the camera with an illustration. It fails when the illustration cannot be fetched. */
 export function PreviewCameraViewfinder({ ref, facing, onReady, onFailure }: CameraViewfinderProps) {
   const { uri } = Asset.fromModule(SCENES[facing]);
-  useImperativeHandle(ref, () => ({ takePhoto: async () => uri }));
+  useImperativeHandle(ref, () => ({ takePhoto: async () => (await fetch(uri)).url }));
   return <Image source={{ uri }} onLoad={onReady} onError={onFailure} style={StyleSheet.absoluteFill} />;
 }

@@ -28,7 +28,9 @@ function emulateNativeText(element) {
 }
 
 new MutationObserver(() => {
-  for (const element of document.querySelectorAll('[dir=auto], [dir=auto] span, input, textarea')) {
+  for (const element of document.querySelectorAll(
+    '[dir=auto], [dir=auto] span, #root :is(input, textarea)',
+  )) {
     if (!processedElements.has(element)) emulateNativeText(element);
     processedElements.add(element);
   }

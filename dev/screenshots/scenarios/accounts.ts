@@ -152,6 +152,15 @@ export const SCENARIOS: ScenariosByName = {
     await driver.captureAfterText('has been deleted', 'page-deletion-done');
   },
 
+  async disabled(driver) {
+    const email = await requestLink(driver);
+    await driver.admin.auth.createUser({ email, disabled: true });
+    const { oobLink } = await readLatestEmailLink(email);
+    await driver.page.goto(oobLink);
+    await submitEmail(driver, email, 'Show my code');
+    await driver.captureAfterText('has been disabled', 'page-account-disabled');
+  },
+
   async expiredLinkPage(driver) {
     await driver.page.goto(`${await startExpiredLinkServer()}/sign-in?oobCode=expired`);
     await submitEmail(driver, createEmailAddress(), 'Show my code');

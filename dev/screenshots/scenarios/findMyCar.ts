@@ -96,6 +96,10 @@ export const SCENARIOS: ScenariosByName = {
     await driver.page.route(/cathedral-cove/, (route) => route.abort());
     await driver.openApp('/car');
     await driver.pressControl('Camera');
+    await driver.findControl('Take photo').click({ trial: true });
+    await driver.page.route(/taranaki-maunga/, (route) => route.abort());
+    await driver.pressControl('Take photo');
+    await driver.captureAfterText('Couldn’t take the photo', 'camera-capture-failed');
     await driver.captureAfterPress('Use front camera', 'camera-failure');
     await driver.pressControl('Close');
     await driver.page.evaluate(() => {
