@@ -75,6 +75,7 @@ export const TONES = {
   error: { foreground: 'error', background: 'errorTint' },
   info: { foreground: 'info', background: 'infoTint' },
   violet: { foreground: 'violet', background: 'violetTint' },
+  surface: { foreground: 'primaryText', background: 'surface' },
   overlay: { foreground: 'onAccent', background: 'overlay' },
 } as const satisfies Record<string, { foreground: ColorName; background: ColorName }>;
 

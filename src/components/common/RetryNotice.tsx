@@ -5,7 +5,13 @@ import { PillButton } from './PillButton';
 export function RetryNotice({ title, onRetry }: { title: string; onRetry: () => void }) {
   return (
     <Notice tone="neutral" iconName="cloud-offline" title={title} message="Check your signal and try again.">
-      <PillButton label="Try again" iconName="refresh" onPress={onRetry} style={styles.button} />
+      <PillButton
+        label="Try again"
+        tone="surface"
+        iconName="refresh"
+        onPress={onRetry}
+        style={styles.button}
+      />
     </Notice>
   );
 }

@@ -1,5 +1,5 @@
 import { useState, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, useWindowDimensions, View, type TextInputProps } from 'react-native';
 import { FONT_FAMILIES, RADII, SIZES, SPACING } from '../../constants/theme';
 import { createThemedStyles, useTheme } from '../../contexts/ThemeContext';
 import { AppText } from './AppText';
@@ -32,6 +32,8 @@ export function TextField({
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  // A short screen has a shorter field, which leaves room for the error below it.
+  const multilineHeight = useWindowDimensions().height * 0.14;
   const characterCount = inputProps.value?.trim().length ?? 0;
   const hasFooter = Boolean(errorMessage ?? hint ?? characterLimit);
 
@@ -56,7 +58,7 @@ export function TextField({
           style={[
             styles.input,
             iconName && styles.inputWithIcon,
-            inputProps.multiline && styles.multilineInput,
+            inputProps.multiline && [styles.multilineInput, { minHeight: multilineHeight }],
             isFocused && styles.focusedInput,
             errorMessage !== undefined && styles.invalidInput,
             style,
@@ -108,7 +110,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   inputFrame: { justifyContent: 'center' },
   inputWithIcon: { paddingLeft: 44 },
   icon: { position: 'absolute', left: 14, pointerEvents: 'none' },
-  multilineInput: { minHeight: 132, maxHeight: 240, paddingTop: SPACING.gap, textAlignVertical: 'top' },
+  multilineInput: { maxHeight: 240, paddingTop: SPACING.gap, textAlignVertical: 'top' },
   // The primary colour is too close to the error colour to mark focus.
   focusedInput: { borderColor: colors.text, backgroundColor: colors.surface },
   invalidInput: { borderColor: colors.error, backgroundColor: colors.surface },

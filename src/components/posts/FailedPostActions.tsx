@@ -36,7 +36,7 @@ export function FailedPostActions({ post }: { post: DisplayedPost }) {
       <Notice tone="error" title="Failed — retry" message={entry.rejectionMessage}>
         <PillButton
           label="Edit post"
-          tone="error"
+          tone="surface"
           iconName="create"
           onPress={() => navigation.navigate('EditPost', { post })}
           style={styles.editButton}
@@ -55,5 +55,5 @@ export function FailedPostActions({ post }: { post: DisplayedPost }) {
 }
 
 const styles = StyleSheet.create({
-  editButton: { alignSelf: 'flex-start', marginLeft: -10, marginBottom: -12 },
+  editButton: { alignSelf: 'flex-start', marginBottom: -8 },
 });
