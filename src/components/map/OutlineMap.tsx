@@ -6,7 +6,9 @@ import { MapViewport } from './MapViewport';
 import { OutlineMapView, type OutlineMapViewProps } from './outline/OutlineMapView';
 import { ZoomButtons } from './ZoomButtons';
 
-const FIT_INSETS = { top: 24, right: 24, bottom: 24, left: 24 };
+/** The insets keep a fitted marker clear of the attribution and of the zoom buttons. */
+const STATIC_FIT_INSETS = { top: 24, right: 24, bottom: 36, left: 24 };
+const INTERACTIVE_FIT_INSETS = { ...STATIC_FIT_INSETS, right: 74 };
 const MAX_FIT_ZOOM = 9;
 
 interface OutlineMapProps extends Omit<OutlineMapViewProps, 'size' | 'initialCamera' | 'onCameraChange'> {
@@ -41,7 +43,8 @@ export function OutlineMap({ accessibilityLabel, fitCoordinates = [], style, ...
       style={style}
     >
       {(size) => {
-        const camera = fitCamera(bounds, { size, insets: FIT_INSETS, maxZoom: MAX_FIT_ZOOM });
+        const insets = isInteractive ? INTERACTIVE_FIT_INSETS : STATIC_FIT_INSETS;
+        const camera = fitCamera(bounds, { size, insets, maxZoom: MAX_FIT_ZOOM });
         if (isInteractive) return <ZoomableOutlineMap {...mapProps} size={size} initialCamera={camera} />;
         return (
           <View aria-hidden style={styles.staticMap}>

@@ -9,10 +9,14 @@ import { ParkStamp } from './ParkStamp';
 import { PassportTotals } from './PassportTotals';
 import { RegionMap } from './RegionMap';
 
+const MIN_COLUMN_COUNT = 5;
+
 /** The passport as one picture. It looks the same in both themes and at every text size. */
 export function PassportPoster({ passport, ref }: { passport: Passport; ref: Ref<View> }) {
   const earnedStamps = passport.stamps.filter((stamp) => stamp.visitedAt !== null);
-  const stampWidth = earnedStamps.length > 4 ? '20%' : '25%';
+  // A second row of stamps takes its height from the map, so that the poster fits a small phone.
+  const hasTwoRows = earnedStamps.length > MIN_COLUMN_COUNT;
+  const columnCount = Math.max(MIN_COLUMN_COUNT, Math.ceil(earnedStamps.length / 2));
   return (
     <View ref={ref} collapsable={false}>
       <GradientCard gradient="car" style={styles.poster}>
@@ -33,13 +37,13 @@ export function PassportPoster({ passport, ref }: { passport: Passport; ref: Ref
             visitedColor={DARK_THEME.colors.primary}
             unvisitedColor={DARK_THEME.colors.highlight}
             borderColor={GRADIENTS.car[0]}
-            style={styles.map}
+            style={[styles.map, hasTwoRows && styles.shortMap]}
           />
           <PassportTotals passport={passport} isOnPoster />
         </View>
         <View style={styles.stamps}>
           {earnedStamps.map((stamp) => (
-            <View key={stamp.park.id} style={[styles.stamp, { width: stampWidth }]}>
+            <View key={stamp.park.id} style={[styles.stamp, { width: `${Math.floor(100 / columnCount)}%` }]}>
               <ParkStamp {...stamp} />
             </View>
           ))}
@@ -55,6 +59,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   title: { flex: 1 },
   map: { flex: 1, height: 230 },
+  shortMap: { height: 190 },
   stamps: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
   stamp: { padding: 2 },
 });

@@ -20,6 +20,10 @@ function splitIntoParts(points: NamedCoordinates[]): DirectionsPart[] {
   ];
 }
 
+function describeWaypoints({ waypoints }: DirectionsPart): string | undefined {
+  return waypoints.length > 0 ? `Via ${waypoints.map(({ name }) => name).join(', ')}` : undefined;
+}
+
 export function DayDirectionsButton({ day, dayNumber }: { day: PlanDay; dayNumber: number }) {
   const { openDirections } = useDirections();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -42,7 +46,7 @@ export function DayDirectionsButton({ day, dayNumber }: { day: PlanDay; dayNumbe
           onClose={() => setIsSheetOpen(false)}
           actions={parts.map((part, index) => ({
             title: `Part ${index + 1}: to ${part.destination.name}`,
-            subtitle: part.waypoints.map(({ name }) => name).join(', '),
+            subtitle: describeWaypoints(part),
             iconName: 'navigate',
             onPress: () => openDirections(part),
           }))}

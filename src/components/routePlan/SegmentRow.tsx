@@ -47,7 +47,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flex: 1,
     flexDirection: 'row',
     gap: 8,
-    marginVertical: 6,
+    marginVertical: 10,
     padding: 10,
     borderRadius: RADII.tile,
     backgroundColor: colors.infoTint,

@@ -12,10 +12,15 @@ const ROUNDING_MINUTES = 5;
 const ROUNDING_MS = ROUNDING_MINUTES * 60_000;
 const MAX_DETAILED_MINUTES = 10 * 60;
 
+function preventLineBreaks(text: string): string {
+  return text.replace(/ /g, '\u00a0');
+}
+
 /** Rounds to 5 minutes, or to whole hours above 10 hours, because the figures are estimates. */
 function formatRoundedDuration(minutes: number): string {
-  if (minutes > MAX_DETAILED_MINUTES) return `${Math.round(minutes / 60)} hr`;
-  return formatDuration(Math.max(1, Math.round(minutes / ROUNDING_MINUTES)) * ROUNDING_MINUTES);
+  if (minutes > MAX_DETAILED_MINUTES) return preventLineBreaks(`${Math.round(minutes / 60)} hr`);
+  const roundedMinutes = Math.max(1, Math.round(minutes / ROUNDING_MINUTES)) * ROUNDING_MINUTES;
+  return preventLineBreaks(formatDuration(roundedMinutes));
 }
 
 /** Rounds up, so that an arrival after sunset is never shown as before it. */
@@ -34,7 +39,7 @@ export function formatDrive(distanceKm: number, minutes: number): string {
 }
 
 export function formatDrivingTotals({ distanceKm, drivingMinutes }: RouteTotals): string {
-  return drivingMinutes === 0 ? 'No driving' : `${formatDrive(distanceKm, drivingMinutes)} driving`;
+  return drivingMinutes === 0 ? 'No driving' : `${formatDrive(distanceKm, drivingMinutes)}\u00a0driving`;
 }
 
 export function formatPlanSummary(plan: RoutePlan): string {
@@ -51,7 +56,10 @@ export function describeWaypoint(waypoint: PlanWaypoint): string {
     case 'stay':
       return `Another ${formatRoundedDuration(stayMinutes)} here`;
     case 'stop':
-      return joinDetails(arrival || `From ${time}`, `stay ${formatRoundedDuration(stayMinutes)}`);
+      return joinDetails(
+        arrival || `From ${time}`,
+        preventLineBreaks(`stay ${formatRoundedDuration(stayMinutes)}`),
+      );
     case 'overnight':
     case 'finish': {
       const sunset = sunsetTime && !isAfterSunset && formatNewZealandTime(sunsetTime);
