@@ -105,4 +105,5 @@ module.exports = defineConfig([
     },
   },
   { files: TEST_FILES, extends: [jestPlugin.configs['flat/recommended']] },
+  { files: ['test/support/**'], rules: { 'jest/no-export': 'off' } },
 ]);

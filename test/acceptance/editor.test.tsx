@@ -1,20 +1,17 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { doc, getDocFromServer } from 'firebase/firestore';
-import { randomUUID } from 'node:crypto';
 import { createLogin } from '../../dev/seed/createLogin';
 import { getPlace } from '../../dev/seed/getPlace';
 import { seedListItems } from '../../dev/seed/seedListItems';
-import { seedPost } from '../../dev/seed/seedPost';
 import { admin, createTestUser } from '../support/admin';
 import { createTestContext } from '../support/createTestContext';
 import { createTestPhone } from '../support/createTestPhone';
 import {
   createEntryName,
   fillNewDraft,
-  openEditorMode,
   openPlaceForm,
-  readEntry,
   renderEditorMode,
+  saveDraft,
   seedPlace,
 } from '../support/editorActions';
 import {
@@ -24,20 +21,34 @@ import {
   updatePlace,
 } from '../support/editorFixtures';
 import { layoutMaps } from '../support/mapActions';
-import { renderApp, renderPhone, restartApp } from '../support/renderApp';
+import { fillSpamReport, renderPlaceSignedIn, seedUniquePost } from '../support/postActions';
+import { renderApp, restartApp } from '../support/renderApp';
 import { enterSearchQuery, fillField, openPlace, openTab, pressControl } from '../support/userActions';
 import { waitUntil } from '../support/waitUntil';
 
 async function reportPostAsNewUser(authorName) {
-  const phone = await renderApp({ user: await createTestUser() });
-  await openPlace('mount-eden');
-  await pressControl(`Options for the post by ${authorName}`);
-  await pressControl('Report');
-  await pressControl('Spam or advertising', 'radio');
+  const { phone } = await renderPlaceSignedIn('mount-eden');
+  await fillSpamReport(authorName);
   await pressControl('Send report');
   await screen.findByText(/^Thanks for telling us/);
   await phone.waitUntilSynced();
   screen.unmount();
+}
+
+/** Starts in the Location section of a draft. */
+async function fillPublishingFields() {
+  await pressControl('Region');
+  await pressControl('Southland', 'radio');
+  await pressControl('Basics');
+  await fillField('Summary', 'A quiet cove');
+  await fillField('Description', 'A sheltered cove that exists only in tests.');
+  await pressControl('Tips');
+  await pressControl('Add a tip');
+  await fillField('Tip', 'Go at low tide.');
+  await pressControl('Things to do');
+  await pressControl('Add a thing to do');
+  await fillField('Title', 'Count the limpets');
+  await fillField('How long it takes', '1.5 hours');
 }
 
 async function renderListWithItem(fields) {
@@ -53,13 +64,8 @@ async function renderListWithItem(fields) {
 }
 
 test('hides a post that three users report, and shows it in the editor queue', async () => {
-  const author = await createTestUser({ displayName: `Ben ${randomUUID().slice(0, 8)}` });
-  const placeId = getPlace('mount-eden').id;
-  const otherPost = await seedPost(admin, await createTestUser(), {
-    placeId,
-    text: `Sunrise ${randomUUID()}`,
-  });
-  const post = await seedPost(admin, author, { placeId, text: `Cheap vans ${randomUUID()}` });
+  const { post: otherPost } = await seedUniquePost('mount-eden');
+  const { author, post } = await seedUniquePost('mount-eden');
 
   await reportPostAsNewUser(author.displayName);
   await reportPostAsNewUser(author.displayName);
@@ -78,57 +84,54 @@ test('hides a post that three users report, and shows it in the editor queue', a
   expect(card.getByText('Spam or advertising × 3')).toBeOnTheScreen();
 }, 180_000);
 
-test('takes a place from draft to published to unpublished, as a traveller sees it', async () => {
+test('denies a traveller access to a saved draft', async () => {
   const name = createEntryName();
-  const travellerPhone = await createTestPhone({ user: await createTestUser() });
-  const editorPhone = await renderEditorMode();
-
+  const { firestore } = (await createTestPhone({ user: await createTestUser() })).services.firebase;
+  await renderEditorMode();
   await fillNewDraft(name);
-  await pressControl('Save draft');
-  await screen.findByText('Draft saved');
-  const draftReference = doc(
-    travellerPhone.services.firebase.firestore,
-    'places',
-    (await readEntry('places', name)).id,
-  );
-  await expect(getDocFromServer(draftReference)).rejects.toMatchObject({ code: 'permission-denied' });
 
-  await pressControl('Region');
-  await pressControl('Southland', 'radio');
-  await pressControl('Basics');
-  await fillField('Summary', 'A quiet cove');
-  await fillField('Description', 'A sheltered cove that exists only in tests.');
-  await pressControl('Tips');
-  await pressControl('Add a tip');
-  await fillField('Tip', 'Go at low tide.');
-  await pressControl('Things to do');
-  await pressControl('Add a thing to do');
-  await fillField('Title', 'Count the limpets');
-  await fillField('How long it takes', '1.5 hours');
+  const { id } = await saveDraft({ name });
+
+  await expect(getDocFromServer(doc(firestore, 'places', id))).rejects.toMatchObject({
+    code: 'permission-denied',
+  });
+});
+
+test('lists a newly published place in a traveller’s search', async () => {
+  const name = createEntryName();
+  await renderEditorMode();
+  await fillNewDraft(name);
+  await saveDraft({ name });
+  await fillPublishingFields();
+
   await pressControl('Publish');
   await screen.findByText(`${name} is published`);
-  screen.unmount();
 
-  await renderPhone(travellerPhone);
+  screen.unmount();
+  await renderApp();
   await enterSearchQuery(name);
   expect(await screen.findByRole('link', { name: `${name}, Southland` })).toBeOnTheScreen();
-  screen.unmount();
+});
 
-  await renderPhone(editorPhone);
-  await openEditorMode();
-  await openPlaceForm({ name, status: 'published' });
+test('removes an unpublished place from a traveller’s offline copy', async () => {
+  const place = await seedPlace('published');
+  const travellerPhone = await renderApp();
+  const readOverlay = () => travellerPhone.device.fileStore.readText('catalog/overlay.json');
+  await waitUntil(async () => expect(await readOverlay()).toContain(place.name));
+  screen.unmount();
+  await renderEditorMode();
+  await openPlaceForm(place);
+
   await pressControl('Unpublish');
   await pressControl('Unpublish place');
-  await screen.findByText(`${name} is unpublished`);
-  await waitUntil(async () =>
-    expect(await travellerPhone.device.fileStore.readText('catalog/overlay.json')).not.toContain(name),
-  );
+  await screen.findByText(`${place.name} is unpublished`);
 
+  await waitUntil(async () => expect(await readOverlay()).not.toContain(place.name));
   travellerPhone.setNetworkMode('offline');
   await restartApp(travellerPhone);
-  await enterSearchQuery(name);
+  await enterSearchQuery(place.name);
   expect(await screen.findByText('No places match')).toBeOnTheScreen();
-}, 180_000);
+});
 
 test('shows a published change in a traveller’s running app', async () => {
   const place = await seedPlace('published');

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { GRANTED_LOCATION, launchApp, NEAR_PIHA, renderMap } from '../support/renderMap';
+import { renderApp } from '../support/renderApp';
+import { GRANTED_LOCATION, NEAR_PIHA, renderMap } from '../support/renderMap';
 import { enterSearchQuery, openTab, pressControl } from '../support/userActions';
 
 test('opening Home and Map asks for no permission and shows no user dot', async () => {
@@ -46,6 +47,18 @@ test('the GPS stops when another tab opens', async () => {
   await waitFor(() => expect(location.getActiveWatchCount()).toBe(0));
 });
 
+test('the GPS restarts on return to the foreground, which discards its last position', async () => {
+  const { location, network } = (await renderMap({ location: GRANTED_LOCATION })).device;
+  await waitFor(() => expect(location.getActiveWatchCount()).toBe(1));
+  const watchPosition = jest.spyOn(location, 'watchPosition');
+
+  network.emitForeground();
+
+  await waitFor(() =>
+    expect(watchPosition).toHaveBeenCalledWith('highest', expect.any(Function), expect.any(Function)),
+  );
+});
+
 test('a saved spot has a car pin that opens Find My Car', async () => {
   await renderMap({ location: GRANTED_LOCATION });
   await pressControl('Find My Car');
@@ -59,14 +72,14 @@ test('a saved spot has a car pin that opens Find My Car', async () => {
 });
 
 test('Home shows "Near you" with straight-line distances', async () => {
-  await launchApp({ location: GRANTED_LOCATION });
+  await renderApp({ networkMode: 'offline', location: GRANTED_LOCATION });
 
   expect(await screen.findByText('Near you')).toBeOnTheScreen();
   expect(screen.getAllByText(/straight line/)[0]).toHaveTextContent('1.0 km straight line');
 });
 
 test('search sorts by straight-line distance', async () => {
-  await launchApp({ location: GRANTED_LOCATION });
+  await renderApp({ networkMode: 'offline', location: GRANTED_LOCATION });
   await enterSearchQuery('beach');
 
   await pressControl('Nearest');

@@ -1,4 +1,3 @@
-import { createCatalog } from '@fantail/domain';
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { BUNDLED_CONTENT } from '../../content';
@@ -6,8 +5,9 @@ import { getPlace } from '../../dev/seed/getPlace';
 import { seedListItems } from '../../dev/seed/seedListItems';
 import { admin, createTestUser } from '../support/admin';
 import { tapOutlineMap } from '../support/mapActions';
-import { restartApp } from '../support/renderApp';
-import { GRANTED_LOCATION, launchApp, openMap, renderMap } from '../support/renderMap';
+import { renderApp, restartApp } from '../support/renderApp';
+import { GRANTED_LOCATION, openMap, renderMap } from '../support/renderMap';
+import { replaceCatalog } from '../support/replaceCatalog';
 import { openPlace, openTab, pressControl } from '../support/userActions';
 
 const ONLINE_WITH_KEY = { networkMode: 'online', config: { hasGoogleMapsKey: true } };
@@ -26,10 +26,6 @@ async function selectPark(name: string) {
   await pressControl('National Parks');
   await pressControl('13 places');
   await pressControl(name, 'radio');
-}
-
-function replaceCatalog(phone, content) {
-  phone.services.catalog.store.setState({ catalog: createCatalog({ ...BUNDLED_CONTENT, ...content }) });
 }
 
 async function findPinSymbol(name: string) {
@@ -99,7 +95,7 @@ describe('pins', () => {
 });
 
 describe('filters', () => {
-  test('a category chip leaves that category, and the list names each of its places', async () => {
+  test('a category chip limits the pin list to that category', async () => {
     await renderMap();
 
     await pressControl('National Parks');
@@ -108,7 +104,7 @@ describe('filters', () => {
     expect(await screen.findAllByRole('radio')).toHaveLength(13);
   });
 
-  test('an empty My List explains itself and offers all places', async () => {
+  test('an empty My List offers to show all places', async () => {
     await renderMap();
     await pressControl('My List');
     await screen.findByText('Nothing on your list yet');
@@ -161,6 +157,18 @@ describe('map source', () => {
 
     expect(screen.getByTestId('outline-map')).toBeOnTheScreen();
   });
+
+  test('a return to the Map tab creates a new tile map, on Android only', async () => {
+    await renderMap(ONLINE_WITH_KEY);
+    const firstMap = await screen.findByTestId('google-tile-map');
+    await openTab('Profile');
+    await waitFor(() => expect(screen.queryAllByTestId('google-tile-map').length).toBe(0));
+
+    await openTab('Map');
+
+    const isNewMap = (await screen.findByTestId('google-tile-map')) !== firstMap;
+    expect(isNewMap).toBe(Platform.OS === 'android');
+  });
 });
 
 describe('Place Detail', () => {
@@ -189,7 +197,7 @@ describe('Place Detail', () => {
   });
 
   test('the coordinates can be copied when no map app opens', async () => {
-    const { system } = (await launchApp()).device;
+    const { system } = (await renderApp({ networkMode: 'offline' })).device;
     system.openUrl.mockRejectedValue(new Error('No URL handler'));
     await openPlace('piha');
     await pressControl('Directions');

@@ -1,18 +1,21 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { getPlace } from '../../dev/seed/getPlace';
+import { screen, waitFor } from '@testing-library/react-native';
 import { admin, createTestUser, readCollection } from '../support/admin';
+import { reconnectPhone } from '../support/reconnectPhone';
 import { renderApp, restartApp } from '../support/renderApp';
 import { renderSeededList } from '../support/renderSeededList';
-import { closePlace, fillField, openPlace, openTab, pressControl } from '../support/userActions';
+import {
+  closePlace,
+  doublePressButton,
+  fillField,
+  openPlace,
+  openTab,
+  pressControl,
+} from '../support/userActions';
 
 const VISIT_TIME = '2027-01-04T00:00:00.000Z';
 
 function readServerItems(uid: string) {
   return readCollection(`users/${uid}/listItems`);
-}
-
-function getRowTitles() {
-  return screen.getAllByRole('checkbox').map((checkbox) => checkbox.props.accessibilityLabel);
 }
 
 describe('adding', () => {
@@ -99,7 +102,18 @@ describe('editing', () => {
     );
   });
 
-  test('keeps an oversized note and names the limit', async () => {
+  test('closes only the form on a double tap of Save', async () => {
+    await renderSeededList(['piha']);
+    await openTab('Home');
+    await openPlace('piha');
+    await pressControl('On My List');
+
+    await doublePressButton('Save');
+
+    expect(await screen.findByRole('button', { name: 'On My List' })).toBeOnTheScreen();
+  });
+
+  test('rejects an oversized note without clearing it', async () => {
     await renderSeededList(['piha']);
     await pressControl('Piha', 'link');
 
@@ -140,29 +154,6 @@ describe('editing', () => {
 
     expect(await screen.findByText('4 Jan 2027')).toBeOnTheScreen();
   });
-
-  test('keeps a dragged order after a restart', async () => {
-    const { phone } = await renderSeededList(['piha', 'raglan', 'napier']);
-    const draggedIds = ['napier', 'piha', 'raglan'].map((slug) => getPlace(slug).id);
-    phone.setNetworkMode('offline');
-
-    fireEvent(screen.getByTestId('bucketList'), 'dragEnd', { data: draggedIds });
-    await screen.findByText('Offline · 1 change waiting');
-    await restartApp(phone);
-    await openTab('My List');
-
-    await waitFor(() => expect(getRowTitles()).toEqual(['Napier', 'Piha', 'Raglan']));
-  });
-
-  test('moves an item with the screen reader action', async () => {
-    await renderSeededList(['piha', 'raglan']);
-
-    fireEvent(screen.getByRole('link', { name: 'Piha' }), 'accessibilityAction', {
-      nativeEvent: { actionName: 'moveDown' },
-    });
-
-    await waitFor(() => expect(getRowTitles()).toEqual(['Raglan', 'Piha']));
-  });
 });
 
 describe('without a connection', () => {
@@ -173,8 +164,7 @@ describe('without a connection', () => {
     await screen.findByText('Offline · 1 change waiting');
     expect(await readServerItems(user.uid)).toMatchObject([{ state: 'todo' }]);
 
-    phone.setNetworkMode('online');
-    await phone.waitUntilSynced();
+    await reconnectPhone(phone);
 
     expect(await readServerItems(user.uid)).toMatchObject([{ title: 'Piha', state: 'done' }]);
   });

@@ -28,9 +28,9 @@ describe('Passport', () => {
 
   test.each(['/tmp/image.png', 'file:///tmp/image.png'])(
     'shares the image captured at %s',
-    async (location) => {
+    async (pathOrUri) => {
       const { phone } = await renderSeededList([VISITED_PARK]);
-      jest.mocked(captureRef).mockResolvedValue(location);
+      jest.mocked(captureRef).mockResolvedValue(pathOrUri);
       await pressControl('Passport');
 
       await pressControl('Share passport');
@@ -47,7 +47,7 @@ describe('Passport', () => {
 });
 
 describe('stamp sheet', () => {
-  test('lands the stamp with a haptic while offline', async () => {
+  test('shows the stamp with a haptic while offline', async () => {
     const { phone } = await renderSeededList([VISITED_PARK, 'paparoa-national-park']);
     phone.setNetworkMode('offline');
 

@@ -1,11 +1,10 @@
-import { createCatalog } from '@fantail/domain';
 import { screen, waitFor } from '@testing-library/react-native';
-import { BUNDLED_CONTENT } from '../../content';
 import { getPlace } from '../../dev/seed/getPlace';
 import { createShortestActivityItem } from '../../dev/seed/createShortestActivityItem';
 import { getRoutePlanSettingsQuery } from '../../src/services/routePlan/routePlanSettingsQuery';
 import { restartApp } from '../support/renderApp';
 import { renderSeededList } from '../support/renderSeededList';
+import { replaceCatalog } from '../support/replaceCatalog';
 import { createPlanOptions } from '../support/routePlans';
 import { fillField, openTab, pressControl } from '../support/userActions';
 
@@ -80,29 +79,57 @@ test('warns about an arrival after sunset', async () => {
   expect(await screen.findByText(/^After sunset \([45]:\d\d pm\)$/)).toBeOnTheScreen();
 });
 
-test('leaves a stop out and adds it back', async () => {
-  await renderOfflinePlan(['piha']);
+describe('a stop that is left out', () => {
+  beforeEach(async () => {
+    await renderOfflinePlan(['piha']);
+    await pressControl('Stop 1: Piha');
+    await pressControl('Leave out of this plan');
+  });
 
-  await pressControl('Stop 1: Piha');
-  await pressControl('Leave out of this plan');
-  await screen.findByText('No stops to plan yet');
-  await pressControl('Add back Piha');
+  test('is removed from the plan', async () => {
+    expect(await screen.findByText('No stops to plan yet')).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByLabelText('Stop 1: Piha')).toBeOnTheScreen();
+  test('can be added back', async () => {
+    await screen.findByText('No stops to plan yet');
+
+    await pressControl('Add back Piha');
+
+    expect(await screen.findByLabelText('Stop 1: Piha')).toBeOnTheScreen();
+  });
 });
 
-test('reorders My List only on request, with Undo', async () => {
-  const { loadListTitles } = await renderOfflinePlan(['taupo', 'piha', 'hamilton']);
-  await pressControl('Finish: Round trip');
-  await pressControl('One way');
-  await screen.findByLabelText('Stop 3: Taupō');
-  expect(await loadListTitles()).toEqual(['Taupō', 'Piha', 'Hamilton']);
+describe('the order of My List', () => {
+  async function renderOneWayPlan() {
+    const { loadListTitles } = await renderOfflinePlan(['taupo', 'piha', 'hamilton']);
+    await pressControl('Finish: Round trip');
+    await pressControl('One way');
+    await screen.findByLabelText('Stop 3: Taupō');
+    return loadListTitles;
+  }
 
-  await pressControl('Use this order in My List');
-  await waitFor(async () => expect(await loadListTitles()).toEqual(['Piha', 'Hamilton', 'Taupō']));
-  await pressControl('Undo');
+  test('is not changed by planning', async () => {
+    const loadListTitles = await renderOneWayPlan();
 
-  await waitFor(async () => expect(await loadListTitles()).toEqual(['Taupō', 'Piha', 'Hamilton']));
+    expect(await loadListTitles()).toEqual(['Taupō', 'Piha', 'Hamilton']);
+  });
+
+  test('follows the plan on request', async () => {
+    const loadListTitles = await renderOneWayPlan();
+
+    await pressControl('Use this order in My List');
+
+    await waitFor(async () => expect(await loadListTitles()).toEqual(['Piha', 'Hamilton', 'Taupō']));
+  });
+
+  test('is restored on Undo', async () => {
+    const loadListTitles = await renderOneWayPlan();
+    await pressControl('Use this order in My List');
+
+    await pressControl('Undo');
+
+    await waitFor(async () => expect(await loadListTitles()).toEqual(['Taupō', 'Piha', 'Hamilton']));
+  });
 });
 
 test('starts from the current position', async () => {
@@ -132,7 +159,7 @@ test('lists an unreachable place and an unpublished one outside the plan', async
     { ...getPlace('raglan'), name: 'Pitt Island', lat: -44.28, lng: -176.22 },
   ];
 
-  phone.services.catalog.store.setState({ catalog: createCatalog({ ...BUNDLED_CONTENT, places }) });
+  replaceCatalog(phone, { places });
 
   expect(await screen.findByText('No road or ferry in our map')).toBeOnTheScreen();
   expect(screen.getByText('No longer in the guide')).toBeOnTheScreen();
@@ -157,7 +184,9 @@ test('splits directions that have more waypoints than a map app accepts', async 
   await pressControl('Directions for day 1');
   await pressControl('Part 2: to Auckland');
 
-  expect(phone.device.system.openUrl).toHaveBeenCalledWith(expect.not.stringContaining('waypoint'));
+  const [url] = phone.device.system.openUrl.mock.lastCall;
+  expect(url).toContain('-36.852,174.762');
+  expect(url).not.toContain('waypoint');
 });
 
 test('offers a new plan when the stored start is off the road network', async () => {

@@ -1,17 +1,16 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createTestUser } from '../support/admin';
 import { renderPlaceSignedIn, writeTip } from '../support/postActions';
 import { readUserPosts } from '../support/readUserPosts';
 import { renderApp, restartApp } from '../support/renderApp';
-import { openPlace, pressControl } from '../support/userActions';
+import { addGalleryPhoto, doublePressButton, openPlace, pressControl } from '../support/userActions';
 
 const SLUG = 'cape-palliser';
 const TIP_TEXT = 'Count the lighthouse steps';
 
 async function writeTipWithPhoto() {
   await writeTip(TIP_TEXT);
-  await pressControl('Gallery');
-  await screen.findByLabelText('Remove photo 1');
+  await addGalleryPhoto();
 }
 
 test('restores the draft after the app is killed', async () => {
@@ -26,7 +25,7 @@ test('restores the draft after the app is killed', async () => {
   expect(screen.getByLabelText('Remove photo 1')).toBeOnTheScreen();
 });
 
-test('returns to the draft after sign-in and posts it', async () => {
+test('posts a signed-out draft after sign-in', async () => {
   const user = await createTestUser();
   (await renderApp()).selectLogin.mockResolvedValue(user);
   await openPlace(SLUG);
@@ -86,17 +85,24 @@ test.each([
   expect(await screen.findByLabelText('Your tip')).toHaveDisplayValue(expectedText);
 });
 
-test('enqueues one post for a double tap, and clears the draft', async () => {
+test('enqueues one post for a double tap', async () => {
   const { phone, user } = await renderPlaceSignedIn(SLUG);
   phone.setNetworkMode('offline');
   await writeTip(TIP_TEXT);
-  const postButton = screen.getByRole('button', { name: 'Post' });
 
-  fireEvent.press(postButton);
-  fireEvent.press(postButton);
+  await doublePressButton('Post');
+
+  await screen.findByRole('button', { name: 'Add yours' });
+  expect(await phone.services.posts.queue.loadEntries(user.uid)).toHaveLength(1);
+});
+
+test('clears the draft of a submitted post', async () => {
+  await renderPlaceSignedIn(SLUG);
+  await writeTip(TIP_TEXT);
+  await pressControl('Post');
+
   await pressControl('Add yours');
 
-  expect(await phone.services.posts.queue.loadEntries(user.uid)).toHaveLength(1);
   expect(await screen.findByLabelText('Your tip')).toHaveDisplayValue('');
 });
 

@@ -1,6 +1,4 @@
-import { createCatalog } from '@fantail/domain';
 import { screen, waitFor } from '@testing-library/react-native';
-import { BUNDLED_CONTENT } from '../../content';
 import { getPlace } from '../../dev/seed/getPlace';
 import { createTestPhone, type TestPhoneOptions } from '../support/createTestPhone';
 import {
@@ -10,6 +8,7 @@ import {
   stallRequest,
 } from '../support/device/servePhotos';
 import { renderPhone } from '../support/renderApp';
+import { replaceCatalog } from '../support/replaceCatalog';
 import { openTab, pressControl } from '../support/userActions';
 
 const PHOTO_URLS = ['Fiord', 'Falls', 'Peak'].map((name) => createWikimediaUrl(name));
@@ -19,16 +18,21 @@ async function openDownloads(options: TestPhoneOptions = { networkMode: 'unreach
   const phone = await createTestPhone(options);
   const createResponse = servePhotos(phone);
   const places = [{ ...getPlace('milford-sound'), photoUrls: PHOTO_URLS }];
-  phone.services.catalog.store.setState({ catalog: createCatalog({ ...BUNDLED_CONTENT, places }) });
+  replaceCatalog(phone, { places });
   await renderPhone(phone);
   await openTab('Profile');
   await pressControl(/downloads/i);
   return { phone, createResponse };
 }
 
-test('shows the estimated size, and then the size on the phone', async () => {
+test('shows the estimated size before a download', async () => {
   await openDownloads();
-  await screen.findByText('3 photos · about 0.6 MB');
+
+  expect(await screen.findByText('3 photos · about 0.6 MB')).toBeOnTheScreen();
+});
+
+test('shows the stored size after a download', async () => {
+  await openDownloads();
 
   await pressControl('Download Southland');
 
@@ -49,15 +53,25 @@ test('resumes a cancelled download', async () => {
   expect(await screen.findByText('3 photos ready offline')).toBeOnTheScreen();
 });
 
-test('deletes a download and the viewed photos after confirmation', async () => {
-  const { phone } = await openDownloads();
+test('deletes a download without deleting the viewed photos', async () => {
+  const { bytesByPath } = (await openDownloads()).phone.device.fileStore;
+  await screen.findByText('Clear viewed photos');
+  const viewedPaths = [...bytesByPath.keys()];
   await pressControl('Download Southland');
   await screen.findByText('Downloaded');
-  phone.setNetworkMode('offline');
 
   await pressControl('Delete Southland');
   await pressControl('Delete photos');
-  await screen.findByText('Heading out of range?');
+
+  expect(await screen.findByText('Heading out of range?')).toBeOnTheScreen();
+  await waitFor(() => expect([...bytesByPath.keys()]).toEqual(viewedPaths));
+});
+
+test('clears the viewed photos', async () => {
+  const { phone } = await openDownloads();
+  await screen.findByText('Clear viewed photos');
+  phone.setNetworkMode('offline');
+
   await pressControl('Clear viewed photos');
   await pressControl('Clear photos');
 

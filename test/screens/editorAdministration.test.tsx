@@ -1,5 +1,4 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { randomUUID } from 'node:crypto';
 import { getPlace } from '../../dev/seed/getPlace';
 import { seedPost } from '../../dev/seed/seedPost';
 import { setUserRole } from '../../functions/src/editor/userRoles';
@@ -7,12 +6,9 @@ import { admin, createTestUser, readDocument } from '../support/admin';
 import { createTestContext } from '../support/createTestContext';
 import { createEntryName, openEditorMode, readEntry, renderEditorMode } from '../support/editorActions';
 import { EDITOR_UID } from '../support/editorFixtures';
+import { createNamedUser } from '../support/postActions';
 import { renderApp } from '../support/renderApp';
 import { fillField, openTab, pressControl } from '../support/userActions';
-
-function createNamedUser() {
-  return createTestUser({ displayName: `Ben ${randomUUID().slice(0, 8)}` });
-}
 
 describe('reported posts', () => {
   async function renderReportedPost() {
@@ -23,13 +19,13 @@ describe('reported posts', () => {
       hiddenBy: 'reports',
       reportCount: 3,
     });
-    await renderEditorMode();
+    const phone = await renderEditorMode();
     await pressControl('Reported posts');
     const cardLabel = `Reported post by ${author.displayName}`;
-    return { author, post, cardLabel, card: within(await screen.findByLabelText(cardLabel)) };
+    return { author, phone, post, cardLabel, card: within(await screen.findByLabelText(cardLabel)) };
   }
 
-  test('restores a post and removes it from the queue', async () => {
+  test('restores a post from the queue', async () => {
     const { card, cardLabel, post } = await renderReportedPost();
 
     fireEvent.press(card.getByLabelText('Restore'));
@@ -60,6 +56,17 @@ describe('reported posts', () => {
     await pressControl('Suspend author');
     await screen.findByText(`${author.displayName} is suspended`);
     expect((await readDocument(`users/${author.uid}`)).isSuspended).toBe(true);
+  });
+
+  test('marks the suspension button as busy during its request', async () => {
+    const { author, phone } = await renderReportedPost();
+    jest.spyOn(phone.services.editor, 'setUserSuspension').mockReturnValue(new Promise(() => undefined));
+    const name = `Suspend ${author.displayName}`;
+
+    await pressControl(name);
+    await pressControl('Suspend author');
+
+    expect(await screen.findByRole('button', { name, busy: true })).toBeDisabled();
   });
 
   test('reinstates a suspended author from the Authors tab', async () => {
@@ -150,7 +157,7 @@ describe('categories', () => {
 });
 
 describe('roles', () => {
-  test('adds and removes an editor', async () => {
+  test('adds an editor', async () => {
     const { displayName, email, uid } = await createNamedUser();
     await renderEditorMode();
     await pressControl('Editors');
@@ -158,6 +165,17 @@ describe('roles', () => {
     await pressControl('Add an editor');
     await fillField('Email address', email);
     await pressControl('Make editor');
+
+    expect(await screen.findByLabelText(`Remove ${displayName}`)).toBeOnTheScreen();
+    expect((await readDocument(`users/${uid}`)).role).toBe('editor');
+  });
+
+  test('removes an editor', async () => {
+    const { displayName, email, uid } = await createNamedUser();
+    await setUserRole(createTestContext(), { email, role: 'editor' }, EDITOR_UID);
+    await renderEditorMode();
+    await pressControl('Editors');
+
     await pressControl(`Remove ${displayName}`);
     await pressControl('Remove editor');
 

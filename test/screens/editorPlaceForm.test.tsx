@@ -1,21 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { getPlace } from '../../dev/seed/getPlace';
-import { savePlace } from '../../functions/src/editor/savePlace';
-import { NetworkError } from '../../src/services/errors';
 import { readCollection } from '../support/admin';
-import { createTestContext } from '../support/createTestContext';
 import {
   createEntryName,
   fillNewDraft,
-  openEditorMode,
   renderDraftForm,
   renderEditorMode,
   saveDraft,
   seedPlace,
 } from '../support/editorActions';
-import { EDITOR_UID, updatePlace } from '../support/editorFixtures';
 import { layoutMaps, tapOutlineMap } from '../support/mapActions';
-import { restartApp } from '../support/renderApp';
 
 import { fillField, pressControl } from '../support/userActions';
 
@@ -37,15 +31,22 @@ test('filters the places by status', async () => {
   expect(await screen.findByText('No places match')).toBeOnTheScreen();
 });
 
-test('names what is missing when publishing, and leads to its section', async () => {
-  await renderEditorMode();
-  await fillNewDraft(createEntryName());
+describe('publishing an incomplete place', () => {
+  beforeEach(async () => {
+    await renderEditorMode();
+    await fillNewDraft(createEntryName());
+    await pressControl('Publish');
+  });
 
-  await pressControl('Publish');
+  test('names what is missing', async () => {
+    expect(await screen.findByRole('button', { name: 'Add a description' })).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByRole('button', { name: 'Add a description' })).toBeOnTheScreen();
-  await pressControl('Add at least one tip');
-  expect(await screen.findByRole('button', { name: 'Add a tip' })).toBeOnTheScreen();
+  test('leads from a problem to its section', async () => {
+    await pressControl('Add at least one tip');
+
+    expect(await screen.findByRole('button', { name: 'Add a tip' })).toBeOnTheScreen();
+  });
 });
 
 test('saves the fields of several sections', async () => {
@@ -162,87 +163,5 @@ describe('coordinates', () => {
     await pressControl('Use this point');
 
     expect((await saveDraft(place)).lng).toBeGreaterThan(167.92);
-  });
-});
-
-describe('unsaved changes', () => {
-  test('restores an unfinished form with its photo after the app is killed', async () => {
-    const name = createEntryName();
-    const phone = await renderEditorMode();
-    await fillNewDraft(name);
-    await pressControl('Photos');
-    await pressControl('Gallery');
-    await fillField('Photographer', 'Ana');
-
-    await restartApp(phone);
-    await openEditorMode();
-    await pressControl(name, 'link');
-    await pressControl('Photos');
-    await pressControl('Photo 1');
-    await fillField('Licence', 'CC0');
-
-    expect(await saveDraft({ name })).toMatchObject({ lat: -44.67, photoCredits: [{ author: 'Ana' }] });
-  });
-
-  test('keeps the form after a failed save, and saves on retry', async () => {
-    const { phone, place } = await renderDraftForm();
-    await fillField('Summary', 'Written without signal');
-    phone.setNetworkMode('offline');
-
-    await pressControl('Save draft');
-    await screen.findByText(/^Not saved\. Can’t reach Fantail/);
-    phone.setNetworkMode('online');
-
-    expect((await saveDraft(place)).summary).toBe('Written without signal');
-  });
-
-  test('saves a further change after a save whose response was lost', async () => {
-    const { phone, place } = await renderDraftForm();
-    jest.spyOn(phone.services.editor, 'savePlace').mockImplementationOnce(async (edit) => {
-      await savePlace(createTestContext(), edit, EDITOR_UID);
-      throw new NetworkError('The response was lost');
-    });
-    await fillField('Summary', 'First');
-    await pressControl('Save draft');
-    await screen.findByText(/^Not saved\. Can’t reach Fantail/);
-
-    await fillField('Summary', 'Second');
-
-    expect((await saveDraft(place)).summary).toBe('Second');
-  });
-
-  test('refuses to save over a newer version, and merges both changes on reload', async () => {
-    const { place } = await renderDraftForm();
-    await fillField('Summary', 'Mine');
-    await updatePlace(createTestContext(), place, { description: 'Theirs' });
-
-    await pressControl('Save draft');
-    await pressControl('Load the latest version');
-
-    await screen.findByDisplayValue('Theirs');
-    expect(await saveDraft(place)).toMatchObject({ summary: 'Mine', description: 'Theirs' });
-  });
-
-  test('asks before a reload replaces a field that both editors changed', async () => {
-    const { place } = await renderDraftForm();
-    await fillField('Summary', 'Mine');
-    await updatePlace(createTestContext(), place, { summary: 'Theirs' });
-
-    await pressControl('Save draft');
-    await pressControl('Load the latest version');
-
-    expect(await screen.findByText(/^You both changed: Summary\./)).toBeOnTheScreen();
-  });
-
-  test('opens the saved version after the changes are discarded', async () => {
-    const { place } = await renderDraftForm();
-    await fillField('Summary', 'A mistake');
-
-    await pressControl('Place options');
-    await pressControl('Discard changes');
-    await pressControl('Discard');
-    await pressControl(`${place.name}, draft`, 'link');
-
-    expect(await screen.findByDisplayValue('A quiet cove')).toBeOnTheScreen();
   });
 });

@@ -21,8 +21,18 @@ test('adds a reviewed camera photo to the form', async () => {
   expect(device.photos.encodeJpeg.mock.calls).toEqual([[CAMERA_PHOTO_URI, 2048]]);
 });
 
-test('deletes the photo and keeps the camera settings on Retake', async () => {
+test('deletes the photo on Retake', async () => {
   const { device } = await openPhotoForm();
+  await pressControl('Camera');
+  await pressControl('Take photo');
+
+  await pressControl('Retake');
+
+  await waitFor(() => expect(device.photos.deleteSourcePhoto).toHaveBeenCalledWith(CAMERA_PHOTO_URI));
+});
+
+test('keeps the camera settings on Retake', async () => {
+  await openPhotoForm();
   await pressControl('Camera');
   await pressControl('Flash: Auto');
   await pressControl('Use front camera');
@@ -31,7 +41,6 @@ test('deletes the photo and keeps the camera settings on Retake', async () => {
   await pressControl('Retake');
 
   expect(await screen.findByLabelText('Viewfinder: front camera, flash on')).toBeOnTheScreen();
-  expect(device.photos.deleteSourcePhoto).toHaveBeenCalledWith(CAMERA_PHOTO_URI);
 });
 
 test('starts the camera when permission is granted in Settings', async () => {

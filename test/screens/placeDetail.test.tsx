@@ -1,4 +1,3 @@
-import { createCatalog } from '@fantail/domain';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { getEmulatorAdmin } from '../../dev/seed/emulatorAdmin';
@@ -13,6 +12,7 @@ import {
 } from '../support/admin';
 import type { TestPhoneOptions } from '../support/createTestPhone';
 import { renderApp } from '../support/renderApp';
+import { replaceCatalog } from '../support/replaceCatalog';
 import { enterSearchQuery, openPlace, pressControl } from '../support/userActions';
 
 const PLACE = getPlace('milford-sound');
@@ -82,11 +82,9 @@ describe('content', () => {
   });
 
   test('shows a next step when the place is unpublished while it is open', async () => {
-    const { store } = (await renderPlace()).services.catalog;
+    const phone = await renderPlace();
 
-    store.setState(({ catalog }) => ({
-      catalog: createCatalog({ ...catalog, places: catalog.places.filter(({ id }) => id !== PLACE.id) }),
-    }));
+    replaceCatalog(phone, { places: [getPlace('piha')] });
 
     expect(await screen.findByText('This place isn’t in the guide')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Browse places' })).toBeOnTheScreen();
@@ -98,11 +96,11 @@ describe('things to do', () => {
     const user = await createTestUser();
     await renderPlace({ user });
 
-    await pressControl(`Add ${CRUISE?.title} to My List`);
+    await pressControl(`Add ${CRUISE.title} to My List`);
 
     await waitFor(async () =>
       expect(await readCollection(`users/${user.uid}/listItems`)).toMatchObject([
-        { id: CRUISE?.id, state: 'todo' },
+        { id: CRUISE.id, state: 'todo' },
       ]),
     );
   });
@@ -157,7 +155,24 @@ describe('community items', () => {
     await pressControl('Tips', 'tab');
 
     expect(await tabPanel.findByText(post.text)).toBeOnTheScreen();
-    expect(tabPanel.getByText(String(COMMUNITY_PLACE.tips[0]?.text))).toBeOnTheScreen();
+    expect(tabPanel.getByText(COMMUNITY_PLACE.tips[0].text)).toBeOnTheScreen();
+  });
+
+  test('shows the initials of the user beside their unsent tip', async () => {
+    const phone = await renderPlace({ user: await createTestUser({ displayName: 'Zoe Quinn' }) });
+    await waitFor(() => expect(JSON.stringify([...phone.storage.values])).toContain('Zoe Quinn'));
+    phone.setNetworkMode('offline');
+    await phone.services.posts.createPost(PLACE.id, {
+      kind: 'tip',
+      text: 'Bring insect repellent',
+      rating: null,
+      photoKeys: [],
+    });
+
+    await pressControl('Tips', 'tab');
+
+    const tabPanel = within(screen.getByTestId('place-tab-panel'));
+    expect(await tabPanel.findByText('ZQ', { includeHiddenElements: true })).toBeOnTheScreen();
   });
 
   test.each([

@@ -28,9 +28,14 @@ async function firePhotoEvent(url: string | undefined, eventName: 'load' | 'erro
 }
 
 describe('carousel', () => {
-  test('labels the illustration until the photo has loaded, and then credits the photo', async () => {
+  test('labels the illustration until the photo has loaded', async () => {
     await renderPlace();
+
     expect(screen.getByText('Illustration')).toBeOnTheScreen();
+  });
+
+  test('credits a loaded photo', async () => {
+    await renderPlace();
 
     await firePhotoEvent(FIRST_PHOTO_URL, 'load');
 

@@ -10,12 +10,11 @@ import {
   TRACK_POSITION,
 } from '../support/device/carSpotActions';
 import { restartApp } from '../support/renderApp';
-import { fillField, pressControl } from '../support/userActions';
+import { addGalleryPhoto, fillField, pressControl } from '../support/userActions';
 
 async function saveSpotWithDetails() {
   await fillField('Note (optional)', NOTE);
-  await pressControl('Gallery');
-  await screen.findByLabelText('Remove photo 1');
+  await addGalleryPhoto();
   await saveSpot();
 }
 

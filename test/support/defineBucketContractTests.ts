@@ -1,4 +1,3 @@
-/* eslint-disable jest/no-export -- Two test files run these tests, each against its own bucket. */
 import { MAX_PHOTO_BYTES } from '@fantail/domain';
 import type { MediaBucket } from '../../functions/src/media/MediaBucket';
 import { createMediaKey, downloadBytes, PHOTO_BYTES, sendUpload } from './uploads';

@@ -11,9 +11,13 @@ export function createUniqueText(prefix: string) {
   return `${prefix} ${randomUUID().replace(/\D/g, '').slice(0, 8)}`;
 }
 
+export function createNamedUser() {
+  return createTestUser({ displayName: createUniqueText('Ben') });
+}
+
 /** Writes a tip by a new user. The author's name and the text are unique. */
 export async function seedUniquePost(slug: string, fields: Partial<Post> = {}) {
-  const author = await createTestUser({ displayName: createUniqueText('Ben') });
+  const author = await createNamedUser();
   const post = await seedPost(admin, author, {
     placeId: getPlace(slug).id,
     text: createUniqueText('Tip number'),
@@ -34,4 +38,11 @@ export async function renderPlaceSignedIn(slug: string) {
 export async function writeTip(text: string) {
   await pressControl('Add yours');
   await fillField('Your tip', text);
+}
+
+/** Starts on Place Detail and leaves the form open. */
+export async function fillSpamReport(authorName: string) {
+  await pressControl(`Options for the post by ${authorName}`);
+  await pressControl('Report');
+  await pressControl('Spam or advertising', 'radio');
 }

@@ -1,4 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
+import type { FakeLocationState } from '../../dev/fakes/createFakeLocationProvider';
 import { App } from '../../src/App';
 import { createTestPhone, type TestPhone, type TestPhoneOptions } from './createTestPhone';
 import { FakeArticleView } from './views/FakeArticleView';
@@ -23,9 +24,14 @@ export async function renderPhone(phone: TestPhone) {
   await screen.findAllByRole('button');
 }
 
+export interface RenderAppOptions extends TestPhoneOptions {
+  location?: Partial<FakeLocationState>;
+}
+
 /** Renders the whole app on a new test phone that is connected to the emulators. */
-export async function renderApp(options?: TestPhoneOptions) {
-  const phone = await createTestPhone(options);
+export async function renderApp({ location = {}, ...phoneOptions }: RenderAppOptions = {}) {
+  const phone = await createTestPhone(phoneOptions);
+  phone.device.location.setState(location);
   await renderPhone(phone);
   return phone;
 }

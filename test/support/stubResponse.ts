@@ -1,9 +1,11 @@
 /** Answers requests whose URL contains `urlPart`, for the responses that the emulators cannot produce. */
 export function stubResponse(urlPart: string, status: number, body: object) {
   const realFetch = global.fetch;
-  const handleRequest = jest.fn(
-    async (_init?: RequestInit) => ({ ok: status === 200, status, json: async () => body }) as Response,
-  );
+  const handleRequest = jest.fn(async (_init?: RequestInit) => ({
+    ok: status === 200,
+    status,
+    json: async () => body,
+  }));
   jest
     .spyOn(global, 'fetch')
     .mockImplementation((url, init) =>

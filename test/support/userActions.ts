@@ -7,8 +7,21 @@ export async function pressControl(name: string | RegExp, role = 'button') {
   fireEvent.press(controls[controls.length - 1]);
 }
 
+/** Presses a button twice before the first press has an effect. */
+export async function doublePressButton(name: string) {
+  const button = await screen.findByRole('button', { name });
+  fireEvent.press(button);
+  fireEvent.press(button);
+}
+
 export async function fillField(label: string, text: string) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Adds the first photo of the open form. */
+export async function addGalleryPhoto() {
+  await pressControl('Gallery');
+  await screen.findByLabelText('Remove photo 1');
 }
 
 export function openTab(name: 'Home' | 'Map' | 'My List' | 'Trip' | 'Profile') {

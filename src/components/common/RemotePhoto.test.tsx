@@ -51,12 +51,20 @@ test.each<[PhotoSize, PhotoSize]>([
   expect(onError).not.toHaveBeenCalled();
 });
 
-test('draws nothing offline, and loads the photo on reconnect', async () => {
+test('draws nothing offline', async () => {
+  const phone = await createTestPhone({ networkMode: 'offline' });
+
+  const onError = renderPhoto(phone, 'card');
+
+  await waitFor(() => expect(onError).toHaveBeenCalledTimes(1));
+  expect(screen.toJSON()).toBeNull();
+});
+
+test('loads the photo on reconnect', async () => {
   const phone = await createTestPhone({ networkMode: 'offline' });
   servePhotos(phone);
   const onError = renderPhoto(phone, 'card');
-  await waitFor(() => expect(onError).toHaveBeenCalledTimes(1));
-  expect(screen.toJSON()).toBeNull();
+  await waitFor(() => expect(onError).toHaveBeenCalled());
 
   phone.setNetworkMode('unreachable');
 

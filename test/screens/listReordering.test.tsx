@@ -1,7 +1,37 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getPlace } from '../../dev/seed/getPlace';
+import { restartApp } from '../support/renderApp';
 import { renderSeededList } from '../support/renderSeededList';
+import { openTab } from '../support/userActions';
 
 const IOS_SCROLL_THRESHOLD = 10;
+
+function getRowTitles() {
+  return screen.getAllByRole('checkbox').map((checkbox) => checkbox.props.accessibilityLabel);
+}
+
+test('keeps a dragged order after a restart', async () => {
+  const { phone } = await renderSeededList(['piha', 'raglan', 'napier']);
+  const draggedIds = ['napier', 'piha', 'raglan'].map((slug) => getPlace(slug).id);
+  phone.setNetworkMode('offline');
+
+  fireEvent(screen.getByTestId('bucketList'), 'dragEnd', { data: draggedIds });
+  await screen.findByText('Offline · 1 change waiting');
+  await restartApp(phone);
+  await openTab('My List');
+
+  await waitFor(() => expect(getRowTitles()).toEqual(['Napier', 'Piha', 'Raglan']));
+});
+
+test('moves an item with the screen reader action', async () => {
+  await renderSeededList(['piha', 'raglan']);
+
+  fireEvent(screen.getByRole('link', { name: 'Piha' }), 'accessibilityAction', {
+    nativeEvent: { actionName: 'moveDown' },
+  });
+
+  await waitFor(() => expect(getRowTitles()).toEqual(['Raglan', 'Piha']));
+});
 
 test('activates the drag gesture only after the distance at which a scroll starts', async () => {
   await renderSeededList(['piha']);
