@@ -6,10 +6,11 @@ import { admin, createTestUser } from '../support/admin';
 import { createTestContext } from '../support/createTestContext';
 import { createTestPhone, type TestPhone } from '../support/createTestPhone';
 import { interceptUploads } from '../support/interceptUploads';
-import { callCreatePost } from '../support/postCalls';
+import { callCreatePost, callUpdatePost } from '../support/postCalls';
 import { readUserPosts } from '../support/readUserPosts';
 import { reconnectPhone } from '../support/reconnectPhone';
 import { PHOTO_BYTES } from '../support/uploads';
+import { waitForRejection } from '../support/waitForRejection';
 import { waitUntil } from '../support/waitUntil';
 
 const TIP: PostContent = { kind: 'tip', text: 'Go at low tide', rating: null, photoKeys: [] };
@@ -193,5 +194,26 @@ describe('editing an unsent post', () => {
     await reconnectPhone(phone);
 
     expect(await readUserPosts(user.uid)).toMatchObject([{ id: post.id, text: 'Go at high tide' }]);
+  });
+});
+
+describe('an edit that is older than one from another phone', () => {
+  async function enqueueSupersededEdit() {
+    const post = await callCreatePost(user.uid);
+    await callUpdatePost(post, { text: 'From a clock that is ahead', revision: Date.now() + 86_400_000 });
+    await phone.services.posts.updatePost(post, TIP);
+    return waitForRejection(phone);
+  }
+
+  test('keeps its text', async () => {
+    expect(await enqueueSupersededEdit()).toMatchObject({ description: 'Edit “Go at low tide”' });
+  });
+
+  test('replaces the other edit on retry', async () => {
+    await enqueueSupersededEdit();
+
+    await retryPost();
+
+    expect(await readUserPosts(user.uid)).toMatchObject([{ text: 'Go at low tide' }]);
   });
 });

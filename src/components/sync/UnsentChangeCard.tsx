@@ -9,10 +9,26 @@ import { Card } from '../common/Card';
 import { FieldError } from '../common/FieldError';
 import { Pill } from '../common/Pill';
 
+function PendingStatus({ isBlocked }: { isBlocked: boolean }) {
+  const isOnline = useIsOnline();
+  if (!isBlocked)
+    return (
+      <Pill tone="warning" iconName="cloud-upload" label={isOnline ? 'Sending…' : 'Waiting for signal'} />
+    );
+
+  return (
+    <>
+      <Pill tone="warning" iconName="time-outline" label="On hold" />
+      <AppText variant="secondary" color="textSecondary">
+        An earlier change couldn’t be sent. Retry or discard it above, and this one will follow.
+      </AppText>
+    </>
+  );
+}
+
 export function UnsentChangeCard({ change }: { change: UnsentChange }) {
   const { requestConfirmation } = useFeedback();
   const showError = useErrorToast();
-  const isOnline = useIsOnline();
 
   async function discardChange(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -30,7 +46,7 @@ export function UnsentChangeCard({ change }: { change: UnsentChange }) {
         {change.description}
       </AppText>
       {change.rejectionMessage === null ? (
-        <Pill tone="warning" iconName="cloud-upload" label={isOnline ? 'Sending…' : 'Waiting for signal'} />
+        <PendingStatus isBlocked={change.isBlocked} />
       ) : (
         <>
           <FieldError message={change.rejectionMessage} />

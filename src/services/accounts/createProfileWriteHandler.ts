@@ -9,8 +9,8 @@ import { doc, updateDoc } from 'firebase/firestore';
 import type { CoreServices } from '../createCoreServices';
 import { hasErrorCode, RejectionError } from '../errors';
 import type { MediaStore } from '../media/createMediaStore';
-import { getUploadTimeoutMs, uploadPhotos } from '../media/uploadPhotos';
-import type { SendContext, WriteHandler } from '../writeQueue/WriteQueue';
+import { uploadPhotos } from '../media/uploadPhotos';
+import type { WriteHandler } from '../writeQueue/WriteQueue';
 import { getProfileQuery } from './profileQuery';
 
 function describeWrite(write: ProfileWrite): string {
@@ -33,12 +33,7 @@ export function createProfileWriteHandler(
     }
   }
 
-  async function sendAvatar(
-    { photo, revision }: AvatarWrite,
-    { assertActive }: SendContext,
-  ): Promise<Partial<User>> {
-    if (photo) await uploadPhotos(mediaStore, [photo], assertActive);
-    assertActive();
+  function sendAvatar({ photo, revision }: AvatarWrite): Promise<Partial<User>> {
     return callFunction(SET_AVATAR, { photoKey: photo?.key ?? null, revision });
   }
 
@@ -47,12 +42,13 @@ export function createProfileWriteHandler(
     schema: profileWriteSchema,
     getDocumentKey: (write) => write.type,
     describeWrite,
-    getTimeoutMs: (write) => getUploadTimeoutMs(write.type === 'setAvatar' && write.photo ? 1 : 0),
+    async uploadFiles(write, { assertActive }) {
+      if (write.type === 'setAvatar' && write.photo)
+        await uploadPhotos(mediaStore, [write.photo], assertActive);
+    },
     async sendWrite(write, context) {
       const fields =
-        write.type === 'setName'
-          ? await sendName(context.uid, write.displayName)
-          : await sendAvatar(write, context);
+        write.type === 'setName' ? await sendName(context.uid, write.displayName) : await sendAvatar(write);
       context.assertActive();
       await queryStore.updateValue(getProfileQuery(context.uid), (user) => user && { ...user, ...fields });
     },

@@ -1,6 +1,3 @@
-/** Sufficient for a 1.5 MB photo at 100 kbit/s. */
-export const UPLOAD_TIMEOUT_MS = 120_000;
-
 export interface StoredFile {
   path: string;
   byteCount: number;

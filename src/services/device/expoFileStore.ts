@@ -1,7 +1,10 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { StorageError } from '../errors';
-import { UPLOAD_TIMEOUT_MS, type FileStore, type StoredFile } from './FileStore';
+import type { FileStore, StoredFile } from './FileStore';
 import { HttpStatusError, runAbortableRequest } from './httpRequests';
+
+/** Sufficient for a 1.5 MB photo at 100 kbit/s. */
+const UPLOAD_TIMEOUT_MS = 120_000;
 
 function getFile(path: string): File {
   return new File(Paths.document, path);

@@ -1,8 +1,6 @@
 import type { PendingPhoto } from '@fantail/domain';
 import type { DeviceAdapters } from '../device/DeviceAdapters';
-import { UPLOAD_TIMEOUT_MS } from '../device/FileStore';
 import { RejectionError } from '../errors';
-import { REQUEST_TIMEOUT_MS } from '../network/runWithTimeout';
 import { TransferError, type MediaStore } from './createMediaStore';
 
 const RETRY_DELAYS_MS = [500, 1000, 2000];
@@ -12,15 +10,9 @@ export function createPendingPhoto(device: Pick<DeviceAdapters, 'createUuid'>, p
   return { path, key: `${device.createUuid()}.jpg` };
 }
 
-/** Returns the longest duration of `uploadPhotos` for `photoCount` photos and of one request after it. */
-export function getUploadTimeoutMs(photoCount: number): number {
-  const attemptCount = photoCount * (RETRY_DELAYS_MS.length + 1);
-  return attemptCount * (REQUEST_TIMEOUT_MS + UPLOAD_TIMEOUT_MS) + REQUEST_TIMEOUT_MS;
-}
-
 /**
  * Uploads those of `photos` that the bucket lacks, and rejects with `RejectionError` after a photo's third retry.
- * An unreachable server rejects with its network error instead, so time without signal uses no retries.
+ * A disconnect or an unreachable server rejects with a network error instead, and so uses no retries.
  */
 export async function uploadPhotos(
   mediaStore: MediaStore,
@@ -28,9 +20,8 @@ export async function uploadPhotos(
   assertActive?: () => void,
 ): Promise<void> {
   async function uploadPhoto(photo: PendingPhoto, retryIndex: number): Promise<void> {
-    assertActive?.();
     try {
-      return await mediaStore.upload(photo.key, photo.path);
+      return await mediaStore.upload(photo.key, photo.path, assertActive);
     } catch (error) {
       if (!(error instanceof TransferError)) throw error;
     }

@@ -4,7 +4,7 @@ import { object, type InferType } from 'yup';
 import type { CoreServices } from '../createCoreServices';
 import { RejectionError } from '../errors';
 import type { MediaStore } from '../media/createMediaStore';
-import { getUploadTimeoutMs, uploadPhotos } from '../media/uploadPhotos';
+import { uploadPhotos } from '../media/uploadPhotos';
 import type { WriteHandler } from '../writeQueue/WriteQueue';
 import { sendTripEvent } from './sendTripEvent';
 
@@ -26,11 +26,11 @@ export function createEventWriteHandler(
     getDocumentKey: ({ event }) => `${event.tripId}/${event.id}`,
     describeWrite: ({ event }) =>
       event.isRemoved ? 'Delete from your trip feed' : `Trip update: “${event.text}”`,
-    getTimeoutMs: ({ photo }) => getUploadTimeoutMs(photo ? 1 : 0),
-    async sendWrite({ event, photo }, { uid, isRetry, assertActive }) {
+    uploadFiles: ({ photo }, { assertActive }) =>
+      uploadPhotos(mediaStore, photo ? [photo] : [], assertActive),
+    async sendWrite({ event }, { uid, isRetry, assertActive }) {
       // A timed-out write stays in the SDK's memory. Waiting for it avoids adding one copy for each retry.
       if (isRetry) await waitForPendingWrites(core.firebase.firestore);
-      if (photo) await uploadPhotos(mediaStore, [photo], assertActive);
       assertActive();
       const outcome = await sendTripEvent(core, uid, event);
       if (outcome === 'tripDeleted' && !event.isRemoved)

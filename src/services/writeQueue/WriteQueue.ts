@@ -13,6 +13,8 @@ export interface QueueEntry<Write> {
   write: Write;
   /** Set when the server refused the write. The entry then waits for `retryEntry` or `discardEntry`. */
   rejectionMessage: string | null;
+  /** True once the user has retried the entry after a rejection. */
+  isRetriedByUser: boolean;
 }
 
 export interface QueueState<Write> {
@@ -21,8 +23,7 @@ export interface QueueState<Write> {
   entries: QueueEntry<Write>[];
 }
 
-export interface SendContext {
-  uid: string;
+export interface SendContext extends Pick<QueueEntry<unknown>, 'uid' | 'isRetriedByUser'> {
   /** True when an earlier attempt in this process failed or timed out. */
   isRetry: boolean;
   /** Throws when the attempt timed out, its entry was discarded or its user signed out. Call before each request. */
@@ -38,17 +39,17 @@ export interface WriteHandler<Write> {
   getDocumentKey(write: Write): string;
   /** Returns the text that identifies the write to the user. */
   describeWrite(write: Write): string;
+  /** Runs before `sendWrite` and has no overall timeout, because it can wait for the uploads of other writes. */
+  uploadFiles?(write: Write, context: SendContext): Promise<void>;
   /**
    * Sends the write and stores its result in the query store. Must be idempotent. `RejectionError` marks the entry
-   * as rejected; any other error causes a retry with backoff.
+   * as rejected; any other error, or `REQUEST_TIMEOUT_MS` without a result, causes a retry with backoff.
    */
   sendWrite(write: Write, context: SendContext): Promise<void>;
   /** Returns the write to send when the user discards `write`, of which an earlier attempt may have committed. */
   createRollbackWrite?(write: Write): Write | undefined;
   /** Deletes the write's files after it is acknowledged or discarded. */
   releaseWrite?(write: Write): Promise<void>;
-  /** Overrides `REQUEST_TIMEOUT_MS` as the limit of one attempt. */
-  getTimeoutMs?(write: Write): number;
 }
 
 export interface WriteQueue<Write> {
@@ -56,6 +57,8 @@ export interface WriteQueue<Write> {
   /** Resolves once `writes` are stored on the device for `uid`. Rejects with `StorageError`. */
   enqueueWrites(uid: string, writes: Write[]): Promise<void>;
   loadEntries(uid: string): Promise<QueueEntry<Write>[]>;
+  /** Returns the rejected entry that stops `entry` from being sent: itself or an earlier one of its document. */
+  findRejectedEntry(entry: QueueEntry<Write>): QueueEntry<Write> | undefined;
   retryEntry(sequence: number): Promise<void>;
   discardEntry(sequence: number): Promise<void>;
 }

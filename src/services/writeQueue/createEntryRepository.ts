@@ -1,6 +1,6 @@
 import { getNextRevision, uidField, type Validator } from '@fantail/domain';
 import pLimit from 'p-limit';
-import { mixed, number, object, string } from 'yup';
+import { boolean, mixed, number, object, string } from 'yup';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { LocalStore } from '../storage/createLocalStore';
 import { getUserKey } from '../storage/storageKeys';
@@ -11,6 +11,7 @@ const untypedEntrySchema = object({
   uid: uidField,
   write: mixed().required(),
   rejectionMessage: string().defined().nullable(),
+  isRetriedByUser: boolean().required(),
 });
 
 /** The entries of one queue, each under its own storage key. `store` changes only after storage has. */
@@ -64,7 +65,8 @@ export function createEntryRepository<Write>(
   function createEntry(uid: string, write: Write): QueueEntry<Write> {
     lastSequence = getNextRevision(lastSequence, new Date());
     // An invalid write fails here, where the user is told, and not at the next launch, where it is quarantined.
-    return { sequence: lastSequence, uid, write: schema.validateSync(write), rejectionMessage: null };
+    const validWrite = schema.validateSync(write);
+    return { sequence: lastSequence, uid, write: validWrite, rejectionMessage: null, isRetriedByUser: false };
   }
 
   return {

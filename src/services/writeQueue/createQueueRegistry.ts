@@ -10,6 +10,8 @@ export interface UnsentChange {
   write: unknown;
   description: string;
   rejectionMessage: string | null;
+  /** True while an earlier change to the same document is rejected. */
+  isBlocked: boolean;
   retryChange(): Promise<void>;
   discardChange(): Promise<void>;
 }
@@ -25,11 +27,30 @@ export interface QueueRegistry {
 async function discardWithRollback<Write>(
   queue: WriteQueue<Write>,
   handler: WriteHandler<Write>,
-  { sequence, uid, write }: Omit<QueueEntry<Write>, 'rejectionMessage'>,
+  { sequence, uid, write }: QueueEntry<Write>,
 ): Promise<void> {
   const rollbackWrite = handler.createRollbackWrite?.(write);
   if (rollbackWrite) await queue.enqueueWrites(uid, [rollbackWrite]);
   await queue.discardEntry(sequence);
+}
+
+function createUnsentChange<Write>(
+  queue: WriteQueue<Write>,
+  handler: WriteHandler<Write>,
+  entry: QueueEntry<Write>,
+): UnsentChange {
+  const { sequence, uid, write, rejectionMessage } = entry;
+  return {
+    key: `${handler.name}/${sequence}`,
+    sequence,
+    uid,
+    write,
+    description: handler.describeWrite(write),
+    rejectionMessage,
+    isBlocked: rejectionMessage === null && queue.findRejectedEntry(entry) !== undefined,
+    retryChange: () => queue.retryEntry(sequence),
+    discardChange: () => discardWithRollback(queue, handler, entry),
+  };
 }
 
 export function createQueueRegistry(dependencies: WriteQueueDependencies): QueueRegistry {
@@ -51,16 +72,7 @@ export function createQueueRegistry(dependencies: WriteQueueDependencies): Queue
       const queue = createWriteQueue(dependencies, handler);
       queues.push(queue);
       queue.store.subscribe(({ entries }) => {
-        const queueChanges = entries.map(({ sequence, uid, write, rejectionMessage }) => ({
-          key: `${handler.name}/${sequence}`,
-          sequence,
-          uid,
-          write,
-          description: handler.describeWrite(write),
-          rejectionMessage,
-          retryChange: () => queue.retryEntry(sequence),
-          discardChange: () => discardWithRollback(queue, handler, { sequence, uid, write }),
-        }));
+        const queueChanges = entries.map((entry) => createUnsentChange(queue, handler, entry));
         setQueueChanges(handler.name, queueChanges);
       });
       return queue;

@@ -29,6 +29,7 @@ function startQueue({ storage = createInMemoryStorage(), isOnline = true, authen
     name: 'notes',
     schema: object({ documentId: string().required(), text: string().required() }),
     getDocumentKey: (write) => write.documentId,
+    uploadFiles: jest.fn(async () => undefined),
     sendWrite: jest.fn(async () => undefined),
     releaseWrite: jest.fn(async () => undefined),
   };
@@ -153,6 +154,15 @@ describe('retries', () => {
 
     expect(await getSentTexts(21_000)).toEqual(['first', 'first', 'second']);
   });
+
+  test('does not count the time of an upload towards the timeout', async () => {
+    const { queue, uploadFiles, getSentTexts } = startQueue();
+    uploadFiles.mockImplementation(() => new Promise((resolve) => setTimeout(resolve, 3_600_000)));
+
+    await queue.enqueueWrites('aroha', [FIRST_WRITE]);
+
+    expect(await getSentTexts(3_600_000)).toEqual(['first']);
+  });
 });
 
 describe('rejection', () => {
@@ -170,6 +180,16 @@ describe('rejection', () => {
     const [entry] = await startQueue({ storage }).queue.loadEntries('aroha');
 
     expect(entry).toMatchObject({ write: FIRST_WRITE, rejectionMessage: 'Slow down' });
+  });
+
+  test('names the rejected entry for the entries of its document only', async () => {
+    const { queue, sendWrite } = await startWithRejectedEntry();
+    sendWrite.mockImplementationOnce(createStalledRequest);
+    await queue.enqueueWrites('aroha', [OTHER_DOCUMENT_WRITE]);
+
+    const entries = await queue.loadEntries('aroha');
+
+    expect(entries.map(queue.findRejectedEntry)).toEqual([entries[0], entries[0], undefined]);
   });
 
   test('sends the entry again on retry', async () => {
@@ -211,6 +231,7 @@ describe('accounts', () => {
     const { queue, sendWrite, session } = startQueue();
     sendWrite.mockImplementationOnce(createStalledRequest);
     await queue.enqueueWrites('aroha', [FIRST_WRITE]);
+    await jest.advanceTimersByTimeAsync(0);
 
     session.store.setState({ authenticatedUid: 'ben' });
 

@@ -26,9 +26,10 @@ export function createWriteQueue<Write>(
     if (entry) await handler.releaseWrite?.(entry.write).catch(crashReporter.recordError);
   }
 
-  function createSendContext({ sequence, uid }: QueueEntry<Write>): SendContext {
+  function createSendContext({ sequence, uid, isRetriedByUser }: QueueEntry<Write>): SendContext {
     const context: SendContext = {
       uid,
+      isRetriedByUser,
       isRetry: retrySchedule.getFailureCount(sequence) > 0,
       assertActive() {
         if (activeAttempts.get(sequence) === context && getSendingUid() === uid) return;
@@ -40,7 +41,9 @@ export function createWriteQueue<Write>(
 
   async function attemptSend({ sequence, write }: QueueEntry<Write>, context: SendContext): Promise<void> {
     try {
-      await runWithTimeout(handler.sendWrite(write, context), handler.getTimeoutMs?.(write));
+      if (handler.uploadFiles) await handler.uploadFiles(write, context);
+      context.assertActive();
+      await runWithTimeout(handler.sendWrite(write, context));
     } catch (error) {
       // A refusal that follows a sign-out says nothing about the write, so it is retried.
       context.assertActive();
@@ -72,6 +75,17 @@ export function createWriteQueue<Write>(
       .forEach((entry) => void sendEntry(entry));
   }
 
+  function findRejectedEntry({ uid, write }: QueueEntry<Write>): QueueEntry<Write> | undefined {
+    const { entries } = repository.store.getState();
+    const documentKey = handler.getDocumentKey(write);
+    return entries.find(
+      (entry) =>
+        entry.rejectionMessage !== null &&
+        entry.uid === uid &&
+        handler.getDocumentKey(entry.write) === documentKey,
+    );
+  }
+
   function resumeSending(): void {
     retrySchedule.cancelDelays();
     repository.loadEntries().then(flushQueue, crashReporter.recordError);
@@ -91,7 +105,9 @@ export function createWriteQueue<Write>(
     async enqueueWrites(uid, writes) {
       if (writes.length > 0) await repository.addEntries(uid, writes).then(flushQueue);
     },
-    retryEntry: (sequence) => repository.updateEntry(sequence, { rejectionMessage: null }).then(flushQueue),
+    findRejectedEntry,
+    retryEntry: (sequence) =>
+      repository.updateEntry(sequence, { rejectionMessage: null, isRetriedByUser: true }).then(flushQueue),
     discardEntry: (sequence) => removeEntry(sequence).then(flushQueue),
   };
 }
