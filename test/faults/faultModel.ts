@@ -1,6 +1,7 @@
 import { seedTrip } from '../../dev/seed/seedTrip';
 import { admin, createTestUser, readCollection, readDocument } from '../support/admin';
 import { createTestPhone } from '../support/createTestPhone';
+import { readUserPosts } from '../support/readUserPosts';
 import { waitUntil } from '../support/waitUntil';
 
 /** Creates a user with an active trip. `expected` is the model: the server state after every saved action. */
@@ -10,10 +11,10 @@ async function createAccount() {
   const expected = {
     itemStates: {},
     notes: {},
-    postTexts: new Set(),
-    updateTexts: new Set(),
+    photoCountsByPostText: new Map(),
+    photoCountsByUpdateText: new Map(),
     sharedPlaceIds: new Set(),
-    isTripActive: true,
+    trip: { active: true, title: trip.title },
   };
   return { user, trip, expected };
 }
@@ -33,31 +34,32 @@ export async function createSystem() {
 /** Returns the account's server state in the shape of its model. Arrays keep any duplicates visible. */
 export async function readServerState({ user, trip }) {
   const items = await readCollection(`users/${user.uid}/listItems`);
-  const posts = await admin.firestore.collection('posts').where('userId', '==', user.uid).get();
+  const posts = await readUserPosts(user.uid);
+  const { active, title } = await readDocument(`trips/${trip.id}`);
   const events = (await readCollection(`trips/${trip.id}/events`)).filter((event) => !event.isRemoved);
   return {
     itemStates: Object.fromEntries(
       items.filter((item) => !item.isRemoved).map((item) => [item.id, item.state]),
     ),
     notes: Object.fromEntries(items.filter((item) => item.note !== '').map((item) => [item.id, item.note])),
-    postTexts: posts.docs.map((post) => post.get('text')).sort(),
-    updateTexts: events
+    photoCountsByPostText: posts.map(({ text, photoKeys }) => [text, photoKeys.length]).sort(),
+    photoCountsByUpdateText: events
       .filter((event) => event.kind === 'update')
-      .map((event) => event.text)
+      .map(({ text, photoKey }) => [text, photoKey === null ? 0 : 1])
       .sort(),
     sharedPlaceIds: events
       .filter((event) => event.kind === 'check_off')
       .map((event) => event.placeId)
       .sort(),
-    isTripActive: (await readDocument(`trips/${trip.id}`)).active,
+    trip: { active, title },
   };
 }
 
 export function getExpectedState({ expected }) {
   return {
     ...expected,
-    postTexts: [...expected.postTexts].sort(),
-    updateTexts: [...expected.updateTexts].sort(),
+    photoCountsByPostText: [...expected.photoCountsByPostText].sort(),
+    photoCountsByUpdateText: [...expected.photoCountsByUpdateText].sort(),
     sharedPlaceIds: [...expected.sharedPlaceIds].sort(),
   };
 }

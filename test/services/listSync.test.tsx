@@ -1,4 +1,4 @@
-import { createPlaceTarget } from '@fantail/domain';
+import { createNoteWrite, createPlaceTarget } from '@fantail/domain';
 import { BUNDLED_CONTENT } from '../../content';
 import { getPlace } from '../../dev/seed/getPlace';
 import { seedListItems } from '../../dev/seed/seedListItems';
@@ -6,6 +6,7 @@ import { getListQuery } from '../../src/services/list/listQuery';
 import { admin, createTestUser, readCollection } from '../support/admin';
 import { createTestPhone } from '../support/createTestPhone';
 import { reconnectPhone } from '../support/reconnectPhone';
+import { waitForRejection } from '../support/waitForRejection';
 import { waitUntil } from '../support/waitUntil';
 
 const [PIHA, RAGLAN, NAPIER] = ['piha', 'raglan', 'napier'].map(getPlace);
@@ -172,11 +173,44 @@ describe('two phones of one account', () => {
   test('a note and a check-off both survive', async () => {
     const { user, firstPhone, secondPhone, firstList, secondList } = await createTwoPhones(['piha']);
 
-    await firstList.setNote(PIHA.id, 'Low tide');
+    await firstList.setNote(PIHA.id, 'Low tide', '');
     await secondList.checkOffItem(createPlaceTarget(PIHA));
     await reconnectInOrder(secondPhone, firstPhone);
 
     expect(await readServerItems(user)).toMatchObject([{ state: 'done', note: 'Low tide' }]);
+  });
+
+  async function createNoteConflict(firstClockOffsetMs) {
+    const { user, firstPhone, secondPhone, firstList, secondList } = await createTwoPhones(['piha']);
+    const [item] = await firstList.loadItems(user.uid);
+    const firstWrite = createNoteWrite(item, 'Low tide', new Date(Date.now() + firstClockOffsetMs));
+    await firstList.queue.enqueueWrites(user.uid, [firstWrite]);
+    await secondList.setNote(PIHA.id, 'Bring togs', '');
+    await reconnectPhone(firstPhone);
+    secondPhone.setNetworkMode('online');
+    return { user, secondPhone, rejectedChange: await waitForRejection(secondPhone) };
+  }
+
+  test.each([-86_400_000, 86_400_000])(
+    'two notes both survive with a clock offset of %d ms',
+    async (offsetMs) => {
+      const { user, rejectedChange } = await createNoteConflict(offsetMs);
+
+      expect(await readServerItems(user)).toMatchObject([{ note: 'Low tide' }]);
+      expect(rejectedChange).toMatchObject({
+        description: 'Note on Piha: “Bring togs”',
+        rejectionMessage: 'Another phone changed this note to “Low tide”. Retry to replace it.',
+      });
+    },
+  );
+
+  test('a retry replaces a note from a clock that is ahead', async () => {
+    const { user, secondPhone, rejectedChange } = await createNoteConflict(86_400_000);
+
+    await rejectedChange.retryChange();
+    await secondPhone.waitUntilSynced();
+
+    expect(await readServerItems(user)).toMatchObject([{ note: 'Bring togs' }]);
   });
 
   test('an older check-off that arrives last does not undo a newer un-check', async () => {

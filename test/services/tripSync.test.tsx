@@ -1,4 +1,4 @@
-import { createPlaceTarget, tripEventSchema, type TripEvent } from '@fantail/domain';
+import { createPlaceTarget, tripEventSchema } from '@fantail/domain';
 import { collection } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
@@ -13,6 +13,7 @@ import { admin, createTestUser, readCollection, readDocument } from '../support/
 import { createTestPhone, type TestPhone } from '../support/createTestPhone';
 import { createTripUpdate } from '../support/createTripUpdate';
 import { reconnectPhone } from '../support/reconnectPhone';
+import { waitForRejection } from '../support/waitForRejection';
 import { waitUntil } from '../support/waitUntil';
 
 const piha = getPlace('piha');
@@ -34,16 +35,8 @@ async function createPhoneWithTrip() {
     photoPath,
     readTrip: () => readDocument(`trips/${tripId}`),
     readEvents: async () =>
-      (await readCollection(`trips/${tripId}/events`)).filter((event) => !event.isRemoved) as TripEvent[],
+      (await readCollection(`trips/${tripId}/events`)).filter((event) => !event.isRemoved),
   };
-}
-
-function waitForRejection(phone: TestPhone) {
-  return waitUntil(() => {
-    const [change] = phone.services.writeQueues.store.getState().changes;
-    expect(change?.rejectionMessage).toEqual(expect.any(String));
-    return change;
-  });
 }
 
 describe('check-offs', () => {
@@ -82,6 +75,25 @@ describe('check-offs', () => {
     await phone.services.list.checkOffItem(target);
 
     await changeItem(phone);
+    await phone.waitUntilSynced();
+
+    expect(await readEvents()).toEqual([]);
+  });
+
+  test('removes the event when a phone that has not received the check-off removes the item', async () => {
+    const { phone, user, readEvents } = await createPhoneWithTrip();
+    await phone.services.list.addItems([target]);
+    const outdatedItems = await phone.services.list.loadItems(user.uid);
+    await phone.services.list.checkOffItem(target);
+    await phone.waitUntilSynced();
+    // The listener would race with the removal, so the outdated list is returned directly.
+    const { queryStore } = phone.services;
+    jest
+      .spyOn(queryStore, 'loadValue')
+      .mockResolvedValueOnce(outdatedItems)
+      .mockResolvedValueOnce(outdatedItems);
+
+    await phone.services.list.removeItem(piha.id);
     await phone.waitUntilSynced();
 
     expect(await readEvents()).toEqual([]);

@@ -10,7 +10,9 @@ import {
   createPlaceTarget,
   createRemoveWrite,
   createUncheckWrite,
+  createVisitDateWrite,
   getListItemChanges,
+  hasNoteConflict,
 } from '.';
 
 const NEW_ITEM = createListItem(createPlaceTarget({ id: 'piha', name: 'Piha' }), 'uid', 10, new Date(0));
@@ -48,6 +50,39 @@ test('an item that is removed and added again is in To Do', () => {
 
 test('a change wins when the device clock has moved backwards', () => {
   expect(applyListWrite(DONE_ITEM, createUncheckWrite(DONE_ITEM, new Date(1))).state).toBe('todo');
+});
+
+test('a repeated check-off from a device that knows no trip keeps the item in its trip', () => {
+  const sharedItem = createCheckOffWrite(NEW_ITEM, 'trip', new Date(1000)).item;
+
+  expect(applyListWrite(sharedItem, createCheckOffWrite(NEW_ITEM, null, LATER_TIME)).tripId).toBe('trip');
+});
+
+test('a visit date that is newer than a removal on another device keeps the item on the list', () => {
+  const writes = [
+    createVisitDateWrite(DONE_ITEM, '2027-01-04', undefined, new Date(3000)),
+    createRemoveWrite(DONE_ITEM, LATER_TIME),
+  ];
+
+  expect(applyListWrites([DONE_ITEM], writes)).toMatchObject([{ isRemoved: false, state: 'done' }]);
+});
+
+test('a revision from a clock that is far ahead does not let a removal apply in part', () => {
+  const item = createUncheckWrite(DONE_ITEM, new Date('2099-01-01')).item;
+  const writes = [createCheckOffWrite(item, 'trip', LATER_TIME), createRemoveWrite(item, new Date(3000))];
+
+  expect(applyListWrites([item], writes)).toMatchObject([{ isRemoved: false, state: 'done' }]);
+});
+
+test.each([
+  ['Edited text', false],
+  ['New text', false],
+  ['', false],
+  ['Text from another device', true],
+])('a stored note of "%s" is a conflict: %s', (storedNote, expectedResult) => {
+  const write = createNoteWrite({ ...NEW_ITEM, note: 'Edited text' }, 'New text', LATER_TIME);
+
+  expect(hasNoteConflict({ ...NEW_ITEM, note: storedNote }, write)).toBe(expectedResult);
 });
 
 test('writes give the same item in any delivery order, and when repeated', () => {

@@ -6,7 +6,7 @@ const FIELD_GROUPS_BY_ACTION: Record<ListAction, FieldGroup[]> = {
   add: ['removal'],
   checkOff: ['removal', 'state'],
   uncheck: ['state'],
-  setVisitDate: ['state'],
+  setVisitDate: ['removal', 'state'],
   move: ['position'],
   setNote: ['note'],
   remove: ['removal', 'state'],
@@ -33,9 +33,16 @@ function pickFieldGroup(item: ListItem, group: FieldGroup): Partial<ListItem> {
 
 /** Returns the fields that `write` changes in `storedItem`: none when it is already applied or superseded. */
 export function getListItemChanges(storedItem: ListItem, { action, item }: ListWrite): Partial<ListItem> {
+  // A device that has not received a check-off can repeat it without knowing its trip.
+  const tripId = action === 'checkOff' ? (item.tripId ?? storedItem.tripId) : item.tripId;
   return FIELD_GROUPS_BY_ACTION[action]
     .filter((group) => item[`${group}Revision`] > storedItem[`${group}Revision`])
-    .reduce((changes, group) => ({ ...changes, ...pickFieldGroup(item, group) }), {});
+    .reduce((changes, group) => ({ ...changes, ...pickFieldGroup({ ...item, tripId }, group) }), {});
+}
+
+/** Returns true when the "setNote" `write` would replace text in `storedItem` that its author has not seen. */
+export function hasNoteConflict(storedItem: ListItem, write: ListWrite): boolean {
+  return !['', write.previousNote, write.item.note].includes(storedItem.note);
 }
 
 /** Returns the item after `write`. Only a write that sets `isRemoved` creates a missing item. */

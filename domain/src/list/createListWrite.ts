@@ -1,6 +1,7 @@
 import { getNewZealandDate, getNewZealandInstant, getNextRevision } from '../common';
-import type { Trip, TripEvent } from '../trips/tripSchemas';
-import type { ListItem, ListTarget, ListWrite } from './listSchemas';
+import type { Trip } from '../trips/tripSchemas';
+import { createCheckOffEvent, createCheckOffTombstone } from './checkOffEvents';
+import type { ListAction, ListItem, ListTarget, ListWrite } from './listSchemas';
 import { getListItemId } from './listTargets';
 
 type StateFields = Pick<ListItem, 'state' | 'doneAt' | 'tripId'>;
@@ -29,68 +30,49 @@ export function createListItem(target: ListTarget, userId: string, position: num
   };
 }
 
-function setRemoved(item: ListItem, isRemoved: boolean, now: Date): ListItem {
-  return { ...item, isRemoved, removalRevision: getNextRevision(item.removalRevision, now) };
+function createStateWrite(action: ListAction, previousItem: ListItem, item: ListItem, now: Date): ListWrite {
+  const tripEvent =
+    createCheckOffEvent(previousItem, item, now) ?? createCheckOffTombstone(previousItem, item, now);
+  return { action, item, tripEvent };
 }
 
-function setState(item: ListItem, { state, doneAt, tripId }: StateFields, now: Date): ListItem {
-  return { ...item, state, doneAt, tripId, stateRevision: getNextRevision(item.stateRevision, now) };
-}
-
-/** Returns the event for a trip that `item` joins, the tombstone for a trip that it leaves, or null. */
-function createTripEvent(previousItem: ListItem, item: ListItem, now: Date): TripEvent | null {
-  const tripId = item.tripId ?? previousItem.tripId;
-  if (tripId === null || item.tripId === previousItem.tripId) return null;
-  const isRemoved = item.tripId === null;
-  return {
-    id: item.id,
-    tripId,
-    kind: 'check_off',
-    placeId: item.placeId,
-    activityId: item.activityId,
-    text: item.activityId === null || isRemoved ? null : item.title,
-    photoKey: null,
-    occurredAt: item.doneAt ?? now.toISOString(),
-    createdAt: now.toISOString(),
-    isRemoved,
-    revision: item.stateRevision,
-  };
+/** Both groups get one revision, so that no merge of two devices' changes gives a removed item that is done. */
+function setRemovalAndState(
+  item: ListItem,
+  isRemoved: boolean,
+  { state, doneAt, tripId }: StateFields,
+  now: Date,
+): ListItem {
+  const revision = getNextRevision(Math.max(item.removalRevision, item.stateRevision), now);
+  return { ...item, isRemoved, removalRevision: revision, state, doneAt, tripId, stateRevision: revision };
 }
 
 export function createAddWrite(item: ListItem, now: Date): ListWrite {
-  return { action: 'add', item: setRemoved(item, false, now), tripEvent: null };
+  const removalRevision = getNextRevision(item.removalRevision, now);
+  return { action: 'add', item: { ...item, isRemoved: false, removalRevision }, tripEvent: null };
 }
 
-export function createCheckOffWrite(
-  previousItem: ListItem,
-  activeTripId: string | null,
-  now: Date,
-): ListWrite {
+export function createCheckOffWrite(item: ListItem, activeTripId: string | null, now: Date): ListWrite {
   const doneState: StateFields = { state: 'done', doneAt: now.toISOString(), tripId: activeTripId };
-  const item = setState(setRemoved(previousItem, false, now), doneState, now);
-  return { action: 'checkOff', item, tripEvent: createTripEvent(previousItem, item, now) };
+  return createStateWrite('checkOff', item, setRemovalAndState(item, false, doneState, now), now);
 }
 
-export function createUncheckWrite(previousItem: ListItem, now: Date): ListWrite {
-  const item = setState(previousItem, TODO_STATE, now);
-  return { action: 'uncheck', item, tripEvent: createTripEvent(previousItem, item, now) };
+export function createUncheckWrite(item: ListItem, now: Date): ListWrite {
+  const stateRevision = getNextRevision(item.stateRevision, now);
+  return createStateWrite('uncheck', item, { ...item, ...TODO_STATE, stateRevision }, now);
 }
 
 /** `trip` is the trip that the item's check-off joined. A `visitDate` before its start removes the event. */
 export function createVisitDateWrite(
-  previousItem: ListItem,
+  item: ListItem,
   visitDate: string,
   trip: Pick<Trip, 'startedAt'> | undefined,
   now: Date,
 ): ListWrite {
   const isBeforeTrip = trip !== undefined && visitDate < getNewZealandDate(trip.startedAt);
   const doneAt = getNewZealandInstant(visitDate, NOON_MINUTE_OF_DAY).toISOString();
-  const item = setState(
-    previousItem,
-    { state: 'done', doneAt, tripId: isBeforeTrip ? null : previousItem.tripId },
-    now,
-  );
-  return { action: 'setVisitDate', item, tripEvent: createTripEvent(previousItem, item, now) };
+  const doneState: StateFields = { state: 'done', doneAt, tripId: isBeforeTrip ? null : item.tripId };
+  return createStateWrite('setVisitDate', item, setRemovalAndState(item, false, doneState, now), now);
 }
 
 export function createMoveWrite(item: ListItem, position: number, now: Date): ListWrite {
@@ -100,17 +82,20 @@ export function createMoveWrite(item: ListItem, position: number, now: Date): Li
 
 export function createNoteWrite(item: ListItem, note: string, now: Date): ListWrite {
   const noteRevision = getNextRevision(item.noteRevision, now);
-  return { action: 'setNote', item: { ...item, note, noteRevision }, tripEvent: null };
+  return {
+    action: 'setNote',
+    item: { ...item, note, noteRevision },
+    tripEvent: null,
+    previousNote: item.note,
+  };
 }
 
 /** Removal also resets the state, so that an item added again starts in To Do. */
-export function createRemoveWrite(previousItem: ListItem, now: Date): ListWrite {
-  const item = setState(setRemoved(previousItem, true, now), TODO_STATE, now);
-  return { action: 'remove', item, tripEvent: createTripEvent(previousItem, item, now) };
+export function createRemoveWrite(item: ListItem, now: Date): ListWrite {
+  return createStateWrite('remove', item, setRemovalAndState(item, true, TODO_STATE, now), now);
 }
 
-/** Reverts a removal or an un-check: `currentItem` returns to the list with the state of `earlierItem`. */
-export function createRestoreWrite(currentItem: ListItem, earlierItem: ListItem, now: Date): ListWrite {
-  const item = setState(setRemoved(currentItem, false, now), earlierItem, now);
-  return { action: 'restore', item, tripEvent: createTripEvent(currentItem, item, now) };
+/** Reverts a removal or an un-check: `item` returns to the list with the state of `earlierItem`. */
+export function createRestoreWrite(item: ListItem, earlierItem: ListItem, now: Date): ListWrite {
+  return createStateWrite('restore', item, setRemovalAndState(item, false, earlierItem, now), now);
 }

@@ -1,4 +1,5 @@
 export * from './applyListWrites';
+export * from './checkOffEvents';
 export * from './createListWrite';
 export * from './listPositions';
 export * from './listProgress';

@@ -54,7 +54,10 @@ const LIST_ACTIONS = [
 export const listWriteSchema = object({
   action: string().required().oneOf(LIST_ACTIONS),
   item: listItemSchema,
+  /** The event or tombstone that the change causes, as far as the device knows the item's trip. */
   tripEvent: tripEventSchema.nullable().default(null),
+  /** For "setNote", the text that the user edited. */
+  previousNote: string(),
 });
 
 export const listTargetSchema = listItemSchema.pick([

@@ -1,5 +1,6 @@
 import { isItemInCatalog, listNoteField, MAX_LIST_NOTE_LENGTH, type ListItem } from '@fantail/domain';
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { object } from 'yup';
 import { useServices } from '../../contexts/ServicesContext';
@@ -23,15 +24,16 @@ export function ListItemForm({ item }: { item: ListItem }) {
   const openPlace = useOpenPlace();
   const showError = useErrorToast();
   const { removeFromList } = useListActions();
+  const [initialNote] = useState(item.note);
   const { control, handleSubmit, formState } = useForm({
     resolver: yupResolver(noteFormSchema),
-    defaultValues: { note: item.note },
+    defaultValues: { note: initialNote },
   });
   const closeScreen = useUnsavedChangesGuard(formState.isDirty);
   const place = catalog.placesById.get(item.placeId);
 
   async function saveNote({ note }: { note: string }): Promise<void> {
-    if (formState.isDirty) await list.setNote(item.id, note);
+    if (formState.isDirty) await list.setNote(item.id, note, initialNote);
     closeScreen();
   }
 

@@ -23,15 +23,10 @@ import { collection } from 'firebase/firestore';
 import pLimit from 'p-limit';
 import type { CoreServices } from '../createCoreServices';
 import { mirrorCollection } from '../queries/mirrorCollection';
+import type { TripService } from '../trips/createTripService';
 import type { WriteQueue } from '../writeQueue/WriteQueue';
-import { createListWriteHandler, type TripEventSender } from './createListWriteHandler';
+import { createListWriteHandler } from './createListWriteHandler';
 import { getListQuery } from './listQuery';
-
-export interface ListTripDependencies {
-  /** Resolves with the user's stored trips, with queued changes applied. Makes no request. */
-  loadTrips(uid: string): Promise<Trip[]>;
-  sendCheckOffEvent: TripEventSender;
-}
 
 /** Each change resolves once it is stored on the device. None waits for the network. */
 export interface ListService {
@@ -43,7 +38,8 @@ export interface ListService {
   checkOffItem(target: ListTarget): Promise<Trip | undefined>;
   uncheckItem(itemId: string): Promise<void>;
   setVisitDate(itemId: string, visitDate: string): Promise<void>;
-  setNote(itemId: string, note: string): Promise<void>;
+  /** `previousNote` is the text that the user edited. The stored note can have changed since it was shown. */
+  setNote(itemId: string, note: string, previousNote: string): Promise<void>;
   reorderItems(orderedItemIds: string[]): Promise<void>;
   removeItem(itemId: string): Promise<void>;
   /** Returns an item to the list with the state that it had in `earlierItem`. */
@@ -57,9 +53,9 @@ function findOrCreateItem(items: ListItem[], target: ListTarget, uid: string, no
   );
 }
 
-export function createListService(core: CoreServices, trips: ListTripDependencies): ListService {
+export function createListService(core: CoreServices, trips: Pick<TripService, 'loadTrips'>): ListService {
   const { firebase, queryStore, session, writeQueues } = core;
-  const queue = writeQueues.createQueue(createListWriteHandler(core, trips.sendCheckOffEvent));
+  const queue = writeQueues.createQueue(createListWriteHandler(core));
   const runSerially = pLimit(1);
 
   session.runWhileAuthenticated((uid) =>
@@ -121,7 +117,8 @@ export function createListService(core: CoreServices, trips: ListTripDependencie
         return createVisitDateWrite(item, visitDate, trip, now);
       });
     },
-    setNote: (itemId, note) => changeItem(itemId, (item, now) => createNoteWrite(item, note, now)),
+    setNote: (itemId, note, previousNote) =>
+      changeItem(itemId, (item, now) => createNoteWrite({ ...item, note: previousNote }, note, now)),
     reorderItems: (orderedItemIds) =>
       changeList((items, now) => {
         const itemsById = new Map(items.map((item) => [item.id, item]));

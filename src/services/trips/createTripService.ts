@@ -13,7 +13,6 @@ import { collection, getDocsFromServer, query, where, type Query } from 'firebas
 import pLimit from 'p-limit';
 import type { CoreServices } from '../createCoreServices';
 import { isNetworkError } from '../errors';
-import type { ListTripDependencies } from '../list/createListService';
 import type { MediaStore } from '../media/createMediaStore';
 import { runWithTimeout } from '../network/runWithTimeout';
 import { mirrorCollection } from '../queries/mirrorCollection';
@@ -21,16 +20,17 @@ import { upsertItem } from '../queries/upsertItem';
 import type { WriteQueue } from '../writeQueue/WriteQueue';
 import { createTripEventService, type TripEventService } from './createTripEventService';
 import { createTripEditHandler, createTripStopHandler } from './createTripWriteHandlers';
-import { sendTripEvent } from './sendTripEvent';
 import { EMPTY_TRIP_FEED, getTripFeedQuery } from './tripFeedQuery';
 import { getTripsQuery } from './tripsQuery';
 
 const REFRESH_TIMEOUT_MS = 5000;
 
-export interface TripService extends ListTripDependencies {
+export interface TripService {
   editQueue: WriteQueue<TripEdit>;
   stopQueue: WriteQueue<TripStop>;
   events: TripEventService;
+  /** Resolves with the user's stored trips, with queued changes applied. Makes no request. */
+  loadTrips(uid: string): Promise<Trip[]>;
   /** Stores the server's trips without waiting for the listener. Also resolves after a failure. */
   refreshTrips(uid: string): Promise<void>;
   /** Needs a connection. Repeating a call with the same `tripId` starts no second trip. */
@@ -80,9 +80,6 @@ export function createTripService(core: CoreServices, mediaStore: MediaStore): T
     stopQueue,
     events,
     loadTrips,
-    async sendCheckOffEvent(uid, event) {
-      await sendTripEvent(core, uid, event);
-    },
     async refreshTrips(uid) {
       try {
         const { docs } = await runWithTimeout(getDocsFromServer(getServerQuery(uid)), REFRESH_TIMEOUT_MS);
