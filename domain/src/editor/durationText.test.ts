@@ -6,12 +6,14 @@ test.each([
   ['1.5 Hours', 90],
   [' 2 hr  30 min ', 150],
   ['2h30', 150],
+  ['2 hours and 30 minutes', 150],
+  ['2 hrs, 30 min.', 150],
   ['3 days', 4320],
 ])('parses %j as %d minutes', (text, expectedMinutes) => {
   expect(parseDurationMinutes(text)).toBe(expectedMinutes);
 });
 
-test.each(['', '0', '-5', '1 30', 'a while', '2 weeks'])('does not parse %j', (text) => {
+test.each(['', '0', '-5', '1 30', '1,5 hours', 'a while', '2 weeks'])('does not parse %j', (text) => {
   expect(parseDurationMinutes(text)).toBeNull();
 });
 
