@@ -42,3 +42,12 @@ export function joinPlaceArticles(placeDocument: PlaceDocument, articleDocuments
     .map(({ id, placeId, title, url, source }) => ({ id, placeId, title, url, source }));
   return { ...placeDocument, articles };
 }
+
+/** Returns the version of each entry that has the latest `updatedAt`. Of equal versions, the first is kept. */
+export function selectLatestVersions<Entry extends Place | Category>(entries: Entry[]): Entry[] {
+  const entriesById = new Map<string, Entry>();
+  for (const entry of entries) {
+    if (entry.updatedAt > (entriesById.get(entry.id)?.updatedAt ?? '')) entriesById.set(entry.id, entry);
+  }
+  return [...entriesById.values()];
+}

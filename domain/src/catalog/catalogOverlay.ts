@@ -1,6 +1,6 @@
 import { array, object, type InferType } from 'yup';
 import { createShallowSchema, dateTimeField, uuidField } from '../common';
-import type { CatalogContent } from './catalog';
+import { selectLatestVersions, type CatalogContent } from './catalog';
 import {
   categorySchema,
   placeSchema,
@@ -61,12 +61,8 @@ export function rebaseCatalogOverlay(bundled: CatalogContent, overlay: CatalogOv
     overlayEntries: Entry[],
     bundledEntries: Entry[],
   ): Entry[] {
-    const entriesById = new Map(overlayEntries.map((entry) => [entry.id, entry]));
-    bundledEntries
-      .filter(({ updatedAt }) => updatedAt > overlay.bundleUpdatedAt)
-      .filter(({ id, updatedAt }) => updatedAt > (entriesById.get(id)?.updatedAt ?? ''))
-      .forEach((entry) => entriesById.set(entry.id, entry));
-    return [...entriesById.values()];
+    const updatedEntries = bundledEntries.filter(({ updatedAt }) => updatedAt > overlay.bundleUpdatedAt);
+    return selectLatestVersions([...overlayEntries, ...updatedEntries]);
   }
 
   return {

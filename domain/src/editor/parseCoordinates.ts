@@ -42,5 +42,5 @@ export function parseCoordinates(text: string): Coordinates | null {
   if (/[EW]/.test(latText) || /[NS]/.test(lngText)) return null;
   const lat = parseAngle(latText);
   const lng = parseAngle(lngText);
-  return Number.isNaN(lat + lng) ? null : { lat, lng };
+  return Number.isNaN(lat) || Number.isNaN(lng) ? null : { lat, lng };
 }

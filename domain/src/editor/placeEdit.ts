@@ -63,12 +63,3 @@ export function rebasePlaceEdit(edit: PlaceEdit, latestPlace: Place | null, edit
   }
   return { edit: { ...latestEdit, values: mergedValues }, conflictingFieldNames };
 }
-
-/** Returns the version of each place that has the latest `updatedAt`. */
-export function selectLatestPlaces(places: Place[]): Place[] {
-  const placesById = new Map<string, Place>();
-  for (const place of places) {
-    if (place.updatedAt > (placesById.get(place.id)?.updatedAt ?? '')) placesById.set(place.id, place);
-  }
-  return [...placesById.values()];
-}

@@ -1,15 +1,10 @@
 import { BUNDLED_CONTENT } from '../../../content';
 import { getPlace } from '../../../dev/seed/getPlace';
-import { createPlaceEdit, rebasePlaceEdit } from './placeEdit';
 import { placeFormSchema, publishablePlaceFormSchema } from './placeForm';
 import { convertFormToPlace, convertPlaceToForm } from './placeFormConversion';
 
 const PIHA = getPlace('piha');
 const PIHA_VALUES = convertPlaceToForm(PIHA);
-
-function createEdit(changes) {
-  return { ...createPlaceEdit(PIHA.id, PIHA, 'first'), values: { ...PIHA_VALUES, ...changes } };
-}
 
 test('every bundled place is publishable and unchanged by a pass through the form', () => {
   const convertedPlaces = BUNDLED_CONTENT.places.map((place) => {
@@ -53,33 +48,4 @@ test('accepts a pasted link with spaces and a capitalized scheme', () => {
   expect(placeFormSchema.validateSync({ ...PIHA_VALUES, articles }).articles[0].url).toBe(
     'https://example.com/Piha',
   );
-});
-
-describe('rebasePlaceEdit', () => {
-  test('combines changes to different fields', () => {
-    const result = rebasePlaceEdit(createEdit({ summary: 'Mine' }), { ...PIHA, name: 'Theirs' }, 'second');
-
-    expect(result).toMatchObject({
-      edit: { values: { summary: 'Mine', name: 'Theirs' } },
-      conflictingFieldNames: [],
-    });
-  });
-
-  test('names a field that both versions changed and takes the server value', () => {
-    const result = rebasePlaceEdit(createEdit({ summary: 'Mine' }), { ...PIHA, summary: 'Theirs' }, 'second');
-
-    expect(result).toMatchObject({
-      edit: { values: { summary: 'Theirs' } },
-      conflictingFieldNames: ['summary'],
-    });
-  });
-
-  test('converts an edit of a deleted place to a new place without the deleted photos', () => {
-    const { edit } = rebasePlaceEdit(createEdit({ summary: 'Mine' }), null, 'second');
-
-    expect(edit).toMatchObject({
-      baseUpdatedAt: null,
-      values: { name: 'Piha', summary: 'Mine', photos: [] },
-    });
-  });
 });

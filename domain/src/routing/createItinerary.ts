@@ -13,6 +13,8 @@ import {
 
 /** The shortest first part of a visit that is split across days. */
 const MIN_SPLIT_VISIT_MINUTES = 180;
+/** Each part of a split visit, except the last, is a multiple of this time. */
+const SPLIT_VISIT_STEP_MINUTES = 30;
 /** A visit runs late by up to this time rather than continuing on the next day. */
 const MAX_VISIT_OVERRUN_MINUTES = 60;
 
@@ -27,8 +29,8 @@ export function createItinerary(
   start: RoutePoint,
   { startDate, drivingHoursPerDay }: Pick<RoutePlanOptions, 'startDate' | 'drivingHoursPerDay'>,
 ): Itinerary {
-  const morning = { minuteOfDay: DAY_START_MINUTE, remainingDrivingMinutes: drivingHoursPerDay * 60 };
-  let progress: DayProgress = { ...morning, position: start };
+  const dayStart = { minuteOfDay: DAY_START_MINUTE, remainingDrivingMinutes: drivingHoursPerDay * 60 };
+  let progress: DayProgress = { ...dayStart, position: start };
   let day: Pick<PlanDay, 'date' | 'waypoints'> = { date: startDate, waypoints: [] };
   const days = [day];
 
@@ -64,7 +66,7 @@ export function createItinerary(
     addWaypoint('overnight', segments);
     day = { date: addCalendarDays(day.date, 1), waypoints: [] };
     days.push(day);
-    progress = { ...morning, position: progress.position };
+    progress = { ...dayStart, position: progress.position };
   }
 
   /** Ends as many days as the leg needs, and returns the segments that are left for the day of arrival. */
@@ -83,7 +85,7 @@ export function createItinerary(
   function limitStayMinutes(visitMinutes: number, startMinute: number): number {
     const availableMinutes = Math.max(MIN_SPLIT_VISIT_MINUTES, LATEST_VISIT_END_MINUTE - startMinute);
     if (visitMinutes <= availableMinutes + MAX_VISIT_OVERRUN_MINUTES) return visitMinutes;
-    return Math.floor(availableMinutes / 30) * 30;
+    return Math.floor(availableMinutes / SPLIT_VISIT_STEP_MINUTES) * SPLIT_VISIT_STEP_MINUTES;
   }
 
   addWaypoint('start');
@@ -94,13 +96,13 @@ export function createItinerary(
       const minStayMinutes = isSplittable ? MIN_SPLIT_VISIT_MINUTES : visitMinutes;
       const segments = addTravelDays(legSegments, minStayMinutes, onward);
       const arrivalMinute = progress.minuteOfDay + calculateRouteTotals(segments).durationMinutes;
-      let spentMinutes = isSplittable ? limitStayMinutes(visitMinutes, arrivalMinute) : visitMinutes;
-      addWaypoint('stop', segments, stop, spentMinutes);
-      while (spentMinutes < visitMinutes) {
-        const stayMinutes = limitStayMinutes(visitMinutes - spentMinutes, DAY_START_MINUTE);
+      let scheduledMinutes = isSplittable ? limitStayMinutes(visitMinutes, arrivalMinute) : visitMinutes;
+      addWaypoint('stop', segments, stop, scheduledMinutes);
+      while (scheduledMinutes < visitMinutes) {
+        const stayMinutes = limitStayMinutes(visitMinutes - scheduledMinutes, DAY_START_MINUTE);
         endDay();
         addWaypoint('stay', [], stop, stayMinutes);
-        spentMinutes += stayMinutes;
+        scheduledMinutes += stayMinutes;
       }
     },
     addFinish: (segments) => addWaypoint('finish', addTravelDays(segments)),

@@ -16,7 +16,9 @@ export interface RoadAccess {
 function isInsidePolygon({ lat, lng }: Coordinates, polygon: Coordinates[]): boolean {
   const crossedEdges = polygon.filter((start, index) => {
     const end = polygon[(index + 1) % polygon.length] ?? start;
-    if (start.lat > lat === end.lat > lat) return false;
+    const isStartNorth = start.lat > lat;
+    const isEndNorth = end.lat > lat;
+    if (isStartNorth === isEndNorth) return false;
     return lng < start.lng + ((lat - start.lat) / (end.lat - start.lat)) * (end.lng - start.lng);
   });
   return crossedEdges.length % 2 === 1;

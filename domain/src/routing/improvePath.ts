@@ -1,16 +1,10 @@
 import type { Computation } from './Computation';
+import type { SearchSpace } from './createSearchSpace';
 
 const MAX_MOVED_STOP_COUNT = 3;
 const DIRECTIONS = [1, -1];
 /** A smaller gain can be a floating-point error, which would make the search cycle. */
 const MIN_GAIN = 1e-7;
-
-export interface SearchSpace {
-  /** Must be symmetric. */
-  getCost: (origin: number, destination: number) => number;
-  /** The nearest stops of each stop, nearest first. */
-  neighbours: number[][];
-}
 
 /** A proposal to join `stop` to `neighbour` instead of to `successor`, which follows it in `direction`. */
 interface Candidate {
@@ -20,6 +14,7 @@ interface Candidate {
   successor: number;
   neighbour: number;
   neighbourIndex: number;
+  /** The cost of the edge to `successor` minus that of the edge to `neighbour`. */
   gain: number;
 }
 
@@ -55,11 +50,8 @@ const applyOrOpt: Move = (path, candidate, { getCost }) => {
       if (adjacent === undefined || adjacent === tail) continue;
       if (removalGain + getCost(neighbour, adjacent) - getCost(tail, adjacent) < MIN_GAIN) continue;
       path.splice(Math.min(stopIndex, stopIndex - direction * offset), section.length);
-      path.splice(
-        path.indexOf(neighbour) + Math.max(side, 0),
-        0,
-        ...(side > 0 ? section : section.reverse()),
-      );
+      const insertionIndex = path.indexOf(neighbour) + Math.max(side, 0);
+      path.splice(insertionIndex, 0, ...(side > 0 ? section : section.reverse()));
       return [stop, successor, tail, predecessor, neighbour, adjacent];
     }
   }
@@ -87,6 +79,7 @@ function applyFirstImprovement(path: number[], stop: number, space: SearchSpace)
 /** Improves `path` in place, outward from `initialStops`, until no move gains. Its two ends stay fixed. */
 export function* improvePath(path: number[], initialStops: number[], space: SearchSpace): Computation<void> {
   const pendingStops = new Set(initialStops);
+  // Iteration over a Set also visits the entries that are added during it.
   for (const stop of pendingStops) {
     pendingStops.delete(stop);
     applyFirstImprovement(path, stop, space).forEach((changedStop) => pendingStops.add(changedStop));

@@ -1,3 +1,4 @@
+export { getAirportCities, getTownLocation } from './airportCities';
 export type { Computation } from './Computation';
 export * from './createPlanStops';
 export { createRoadGraph } from './createRoadGraph';

@@ -35,7 +35,7 @@ test('puts the start at both ends of a round trip and visits every other stop on
   expect(order.slice(1, -1).sort()).toEqual([0, 1, 2, 4]);
 });
 
-test('handles a single stop', () => {
+test('returns a single stop as both ends', () => {
   expect(optimizeStopOrder([[0]], { startIndex: 0, endIndex: 0 })).toEqual([0, 0]);
 });
 

@@ -1,14 +1,12 @@
 import { runToCompletion, type Computation } from './Computation';
-import { improvePath, type SearchSpace } from './improvePath';
+import { createSearchSpace, type CostMatrix, type SearchSpace } from './createSearchSpace';
+import { improvePath } from './improvePath';
 
-const NEIGHBOUR_COUNT = 12;
 const PERTURBATIONS_PER_STOP = 10;
 /** Each perturbation takes time in proportion to the stop count, so their number is limited. */
 const MAX_PERTURBATION_COUNT = 2000;
 const RANDOM_MULTIPLIER = 48_271;
 const RANDOM_MODULUS = 2 ** 31 - 1;
-
-type CostMatrix = readonly ArrayLike<number>[];
 
 interface PathEnds {
   startIndex: number;
@@ -31,36 +29,11 @@ function assertValidEnds(stopCount: number, { startIndex, endIndex }: PathEnds):
   }
 }
 
-function readCost(costMatrix: CostMatrix, rowIndex: number, columnIndex: number): number {
-  const cost = costMatrix[rowIndex]?.[columnIndex];
-  if (cost !== undefined && Number.isFinite(cost)) return cost;
-  throw new RangeError(`costMatrix[${rowIndex}][${columnIndex}] must be a finite number, received ${cost}`);
-}
-
-function findNeighbours(stop: number, stopCosts: number[]): number[] {
-  // A typed array sorts without a comparator function, which is much faster than sorting every stop with one.
-  const maxCost = new Float64Array(stopCosts).sort()[NEIGHBOUR_COUNT] ?? Infinity;
-  const getCost = (otherStop: number): number => stopCosts[otherStop] ?? Infinity;
-  return [...stopCosts.keys()]
-    .filter((otherStop) => otherStop !== stop && getCost(otherStop) <= maxCost)
-    .sort((first, second) => getCost(first) - getCost(second) || first - second)
-    .slice(0, NEIGHBOUR_COUNT);
-}
-
-/** Stop `n` of the search space is row `matrixIndexes[n]`. Its costs are the sums of both directions. */
-function* createSearchSpace(costMatrix: CostMatrix, matrixIndexes: number[]): Computation<SearchSpace> {
-  const costs: number[][] = [];
-  const getCost = (origin: number, destination: number): number => costs[origin]?.[destination] ?? Infinity;
-  const neighbours: number[][] = [];
-  for (const [stop, rowIndex] of matrixIndexes.entries()) {
-    const stopCosts = matrixIndexes.map(
-      (index) => readCost(costMatrix, rowIndex, index) + readCost(costMatrix, index, rowIndex),
-    );
-    costs.push(stopCosts);
-    neighbours.push(findNeighbours(stop, stopCosts));
-    yield;
-  }
-  return { getCost, neighbours };
+function calculateOrderCost(costMatrix: CostMatrix, order: number[]): number {
+  return order.reduce((total, origin, index) => {
+    const destination = order[index + 1];
+    return destination === undefined ? total : total + (costMatrix[origin]?.[destination] ?? Infinity);
+  }, 0);
 }
 
 /** Builds a path from stop 0 to `lastStop` by inserting each stop where it adds the least cost. */
@@ -102,24 +75,19 @@ export function* searchStopOrder(costMatrix: CostMatrix, ends: PathEnds): Comput
   if (innerIndexes.length < 2) return matrixIndexes;
 
   const getOrder = (path: number[]): number[] => path.map((stop) => matrixIndexes[stop] ?? startIndex);
-  const calculateCost = (path: number[]): number =>
-    getOrder(path).reduce(
-      (total, rowIndex, index, order) => total + (costMatrix[rowIndex]?.[order[index + 1] ?? rowIndex] ?? 0),
-      0,
-    );
 
   const space = yield* createSearchSpace(costMatrix, matrixIndexes);
   const getRandomIndex = createRandomIndexGenerator();
   let bestPath = yield* createInsertionPath(matrixIndexes.length - 1, space);
   yield* improvePath(bestPath, bestPath, space);
-  let bestCost = calculateCost(bestPath);
+  let bestCost = calculateOrderCost(costMatrix, getOrder(bestPath));
 
   const perturbationCount = Math.min(PERTURBATIONS_PER_STOP * matrixIndexes.length, MAX_PERTURBATION_COUNT);
   for (let iteration = 0; iteration < perturbationCount; iteration++) {
     yield;
     const { perturbedPath, changedStops } = perturbPath(bestPath, getRandomIndex);
     runToCompletion(improvePath(perturbedPath, changedStops, space));
-    const cost = calculateCost(perturbedPath);
+    const cost = calculateOrderCost(costMatrix, getOrder(perturbedPath));
     if (cost > bestCost) continue;
     bestPath = perturbedPath;
     bestCost = cost;

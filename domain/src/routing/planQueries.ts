@@ -24,8 +24,9 @@ export function getDrivingDestinations(day: PlanDay): NamedCoordinates[] {
 
 /** Returns where to drive for `stop`: the stop itself, or the departure wharf when only a boat reaches it. */
 export function getParkingPoint(graph: RoadGraph, stop: PlanStop): NamedCoordinates {
-  const node = findRoadAccess(graph, stop)?.node;
-  const segments = (node && graph.outgoingSegments[node.index]) ?? [];
-  const isBoatOnly = segments.every(({ mode }) => mode === 'passengerBoat');
-  return (isBoatOnly && segments[0]?.destination) || stop;
+  const access = findRoadAccess(graph, stop);
+  if (!access) return stop;
+  const segments = graph.outgoingSegments[access.node.index] ?? [];
+  if (segments.some(({ mode }) => mode !== 'passengerBoat')) return stop;
+  return segments[0]?.destination ?? stop;
 }

@@ -51,14 +51,6 @@ describe('order', () => {
 
     expect(getPlannedItemIds(planItems(['taupo', 'hamilton']), items)).toEqual(['hamilton', 'taupo', 'piha']);
   });
-
-  test('starts today at the nearest international airport city by default', () => {
-    const stops = createStops(['milford-sound', 'wanaka']);
-
-    const options = resolveRoutePlanOptions(roadGraph, DEFAULT_ROUTE_PLAN_SETTINGS, stops, '2027-02-01');
-
-    expect(options).toMatchObject({ start: { name: 'Queenstown' }, startDate: '2027-02-01' });
-  });
 });
 
 describe('days', () => {
@@ -121,4 +113,17 @@ test.each([
   const [stop] = createStops([slug]);
 
   expect(getParkingPoint(roadGraph, stop).name).toBe(expectedName);
+});
+
+describe('default settings', () => {
+  const stops = createStops(['milford-sound', 'wanaka']);
+  const options = resolveRoutePlanOptions(roadGraph, DEFAULT_ROUTE_PLAN_SETTINGS, stops, '2027-02-01');
+
+  test('start at the nearest international airport city', () => {
+    expect(options.start.name).toBe('Queenstown');
+  });
+
+  test('start today', () => {
+    expect(options.startDate).toBe('2027-02-01');
+  });
 });

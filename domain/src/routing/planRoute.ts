@@ -93,7 +93,7 @@ export function* planRouteInSteps(
   options: RoutePlanOptions,
 ): Computation<RoutePlan> {
   const start = createEndpoint(graph, options.start);
-  const endLocation = (options.endKind === 'location' && options.end) || options.start;
+  const endLocation = options.endKind === 'location' && options.end ? options.end : options.start;
   const end = options.endKind === 'lastStop' ? null : createEndpoint(graph, endLocation);
 
   // Sorting makes the plan independent of the list's order, which the user can replace with the plan's.

@@ -1,28 +1,12 @@
 import { array, number, object, string, type InferType } from 'yup';
 import type { NamedCoordinates } from '../catalog';
-import { calculateDistanceKm, coordinatesSchema, dateField, uuidField, type Coordinates } from '../common';
-import { getRoadNode, type RoadGraph } from './createRoadGraph';
+import { coordinatesSchema, dateField, uuidField, type Coordinates } from '../common';
+import { findNearestAirportCity } from './airportCities';
+import type { RoadGraph } from './createRoadGraph';
 
 /** Every road segment takes less than this in a campervan, so each day makes progress within its limit. */
 export const MIN_DRIVING_HOURS_PER_DAY = 2;
 export const MAX_DRIVING_HOURS_PER_DAY = 10;
-
-const INTERNATIONAL_AIRPORT_CITY_NAMES = ['Auckland', 'Wellington', 'Christchurch', 'Queenstown'];
-const DOMESTIC_AIRPORT_CITY_NAMES = [
-  'Kerikeri',
-  'Hamilton',
-  'Tauranga',
-  'Rotorua',
-  'Gisborne',
-  'New Plymouth',
-  'Napier',
-  'Palmerston North',
-  'Nelson',
-  'Blenheim',
-  'Hokitika',
-  'Dunedin',
-  'Invercargill',
-];
 
 const locationSchema = coordinatesSchema.shape({ name: string().required() });
 
@@ -60,31 +44,12 @@ export const DEFAULT_ROUTE_PLAN_SETTINGS: RoutePlanSettings = {
   excludedPlaceIds: [],
 };
 
-export function getTownLocation(graph: RoadGraph, name: string): NamedCoordinates {
-  const { lat, lng } = getRoadNode(graph, name);
-  return { name, lat, lng };
-}
-
-export function getAirportCities(graph: RoadGraph): NamedCoordinates[] {
-  const cityNames = [...INTERNATIONAL_AIRPORT_CITY_NAMES, ...DOMESTIC_AIRPORT_CITY_NAMES];
-  return cityNames.map((name) => getTownLocation(graph, name));
-}
-
-/** Returns the international airport city nearest to `stops` in total. Their order has no effect. */
-function selectDefaultStart(graph: RoadGraph, stops: Coordinates[]): NamedCoordinates {
-  const calculateTotalKm = (city: Coordinates): number =>
-    stops.reduce((total, stop) => total + calculateDistanceKm(city, stop), 0);
-  return INTERNATIONAL_AIRPORT_CITY_NAMES.map((name) => getTownLocation(graph, name)).reduce(
-    (nearest, city) => (calculateTotalKm(city) < calculateTotalKm(nearest) ? city : nearest),
-  );
-}
-
 export function resolveRoutePlanOptions(
   graph: RoadGraph,
   settings: RoutePlanSettings,
   stops: Coordinates[],
   today: string,
 ): RoutePlanOptions {
-  const start = settings.start ?? selectDefaultStart(graph, stops);
+  const start = settings.start ?? findNearestAirportCity(graph, stops);
   return { ...settings, start, startDate: settings.startDate ?? today };
 }

@@ -28,13 +28,14 @@ interface PendingLeg {
 
 function countReachableSegments(progress: DayProgress, segments: RouteSegment[]): number {
   let { minuteOfDay, remainingDrivingMinutes } = progress;
-  const blockedIndex = segments.findIndex(({ mode, origin, durationMinutes }) => {
+  for (const [index, { mode, origin, durationMinutes }] of segments.entries()) {
     minuteOfDay += durationMinutes;
     if (mode === 'road') remainingDrivingMinutes -= durationMinutes;
+    // A boat from a landing without lodging is taken at any hour, because the day cannot end there.
     const isReturnBoat = mode === 'passengerBoat' && !origin.hasLodging;
-    return remainingDrivingMinutes < 0 || (minuteOfDay > LATEST_ARRIVAL_MINUTE && !isReturnBoat);
-  });
-  return blockedIndex === -1 ? segments.length : blockedIndex;
+    if (remainingDrivingMinutes < 0 || (minuteOfDay > LATEST_ARRIVAL_MINUTE && !isReturnBoat)) return index;
+  }
+  return segments.length;
 }
 
 /** Returns how many of the leg's segments to travel before the night, or null to complete the leg today. */
@@ -43,24 +44,30 @@ export function selectOvernightIndex(progress: DayProgress, leg: PendingLeg): nu
   const totals = calculateRouteTotals(segments);
   const reachableCount = countReachableSegments(progress, segments);
   const visitEndMinute = progress.minuteOfDay + totals.durationMinutes + minStayMinutes;
-  const afterVisits = {
+  const progressAfterVisits = {
     ...progress,
     minuteOfDay: visitEndMinute + onward.visitMinutes,
     remainingDrivingMinutes: progress.remainingDrivingMinutes - totals.drivingMinutes,
   };
   const canArrive = reachableCount === segments.length;
   const canVisit = canArrive && (minStayMinutes === 0 || visitEndMinute <= LATEST_VISIT_END_MINUTE);
-  if (canVisit && countReachableSegments(afterVisits, onward.segments) === onward.segments.length)
-    return null;
+  const canReachLodgingAfterVisit =
+    countReachableSegments(progressAfterVisits, onward.segments) === onward.segments.length;
+  if (canVisit && canReachLodgingAfterVisit) return null;
 
-  const isDayEmpty = progress.minuteOfDay === DAY_START_MINUTE;
+  // `lodgingIndex` counts the segments to the furthest town with lodging in today's range. It is 0 without one.
   const reachableSegments = segments.slice(0, reachableCount);
   const lodgingIndex = reachableSegments.findLastIndex(({ destination }) => destination.hasLodging) + 1;
   const minutesToLodging = calculateRouteTotals(segments.slice(0, lodgingIndex)).durationMinutes;
   const isShortMove = minutesToLodging < MIN_OVERNIGHT_MOVE_MINUTES;
+  const isDayEmpty = progress.minuteOfDay === DAY_START_MINUTE;
+  // The next day would start from almost the same position, so it would fit the leg no better.
   if (isDayEmpty && canArrive && isShortMove) return null;
-  if (!isDayEmpty && progress.position.hasLodging && isShortMove && lodgingIndex < segments.length) return 0;
-  if (lodgingIndex > 0 || (!isDayEmpty && progress.position.hasLodging)) return lodgingIndex;
+
+  const canEndDayAtPosition = !isDayEmpty && progress.position.hasLodging;
+  const isLodgingBeforeStop = lodgingIndex < segments.length;
+  if (canEndDayAtPosition && isShortMove && isLodgingBeforeStop) return 0;
+  if (lodgingIndex > 0 || canEndDayAtPosition) return lodgingIndex;
 
   // No town is in range, so the day ends wherever its limits are reached.
   if (canVisit) return null;

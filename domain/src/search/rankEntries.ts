@@ -3,7 +3,10 @@ export function rankEntries<Entry>(entries: Entry[], getRank: (entry: Entry) => 
   const entriesByRank: Entry[][] = [];
   for (const entry of entries) {
     const rank = getRank(entry);
-    if (rank !== null) (entriesByRank[rank] ??= []).push(entry);
+    if (rank === null) continue;
+    entriesByRank[rank] ??= [];
+    entriesByRank[rank].push(entry);
   }
+  // A rank without entries leaves a hole in the array, which `flat` skips.
   return entriesByRank.flat();
 }

@@ -1,4 +1,4 @@
-import { distance } from 'fastest-levenshtein';
+import { distance as calculateEditDistance } from 'fastest-levenshtein';
 import { rankEntries } from './rankEntries';
 import type { SearchIndex } from './searchPlaces';
 import { createQueryVariants } from './searchText';
@@ -39,7 +39,7 @@ function calculateClosestDistance(
       const phrase = words.slice(startIndex, endIndex).join(' ');
       if (phrase.length > query.length + maxDistance) break;
       if (phrase.length < query.length - maxDistance || !fragmentPattern.test(phrase)) continue;
-      closestDistance = Math.min(closestDistance, distance(query, phrase));
+      closestDistance = Math.min(closestDistance, calculateEditDistance(query, phrase));
     }
   }
   return closestDistance;

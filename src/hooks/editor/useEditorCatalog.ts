@@ -1,4 +1,4 @@
-import { selectLatestPlaces, type Category, type Place } from '@fantail/domain';
+import { selectLatestVersions, type Category, type Place } from '@fantail/domain';
 import { useMemo } from 'react';
 import { useCatalog } from '../catalog/useCatalog';
 import { useFetchedValue, type FetchedValue } from '../common/useFetchedValue';
@@ -9,7 +9,7 @@ export function useEditorPlaces(): { places: Place[]; drafts: FetchedValue<Place
   const publishedPlaces = useCatalog().places;
   const drafts = useFetchedValue(useEditorQueries().drafts);
   const places = useMemo(
-    () => selectLatestPlaces([...publishedPlaces, ...(drafts.value ?? [])]),
+    () => selectLatestVersions([...publishedPlaces, ...(drafts.value ?? [])]),
     [publishedPlaces, drafts.value],
   );
   return { places, drafts };

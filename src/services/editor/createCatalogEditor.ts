@@ -7,7 +7,7 @@ import {
   REORDER_CATEGORIES,
   SAVE_CATEGORY,
   SAVE_PLACE,
-  selectLatestPlaces,
+  selectLatestVersions,
   type CategoryList,
   type Place,
   type PlaceEdit,
@@ -62,7 +62,7 @@ export function createCatalogEditor(core: CoreServices, mediaStore: MediaStore):
       const storedEdit = storedEdits?.find((edit) => edit.placeId === placeId);
       if (storedEdit) return storedEdit;
       const drafts = (await queryStore.loadValue(getQueries().drafts)) ?? [];
-      const place = selectLatestPlaces([...publishedPlaces, ...drafts]).find(({ id }) => id === placeId);
+      const place = selectLatestVersions([...publishedPlaces, ...drafts]).find(({ id }) => id === placeId);
       return createPlaceEdit(placeId, place ?? null, core.device.createUuid());
     },
     async storePlaceEdit(edit) {
