@@ -24,7 +24,7 @@ function getStopLabels() {
 
 function getDailyDrivingMinutes() {
   return screen.getAllByText(/^\w{3} \d+ \w{3} · .* driving$/).map(({ props: { children: summary } }) => {
-    const [hours, minutes] = [/(\d+) hr/, /(\d+) min/].map((pattern) =>
+    const [hours, minutes] = [/(\d+)\shr/, /(\d+)\smin/].map((pattern) =>
       Number(pattern.exec(summary)?.[1] ?? 0),
     );
     return hours * 60 + minutes;
@@ -47,6 +47,7 @@ test('plans Auckland to Queenstown offline with one ferry, every stop once and n
     'Stop 3: Lake Tekapo',
     'Stop 4: Lake Pukaki',
   ]);
+  expect(Math.min(...getDailyDrivingMinutes())).toBeGreaterThan(0);
   expect(Math.max(...getDailyDrivingMinutes())).toBeLessThanOrEqual(300);
   expect(screen.getByText(/ignore closures and traffic/)).toBeOnTheScreen();
 });

@@ -7,6 +7,7 @@ import {
   createRestoreWrite,
   createUncheckWrite,
   createVisitDateWrite,
+  formatTargetTitle,
 } from '.';
 
 const NOW = new Date('2027-01-09T01:00:00.000Z');
@@ -50,4 +51,13 @@ test('a long community title is truncated between characters', () => {
   const { title } = createCommunityActivityTarget({ id: 'post', placeId: 'piha', text: '🥝'.repeat(100) });
 
   expect(title).toBe(`${'🥝'.repeat(59)}…`);
+});
+
+test.each([
+  ['Swim at dawn', '“Swim at dawn”'],
+  ['Take a torch into the bush, somewhere behind the village.', '“Take a torch into the bush…”'],
+])('quotes the community title "%s" as %s', (text, expectedText) => {
+  const target = createCommunityActivityTarget({ id: 'post', placeId: 'piha', text });
+
+  expect(formatTargetTitle(target)).toBe(expectedText);
 });

@@ -1,11 +1,14 @@
 import type { Activity, Place } from '../catalog';
 import { MAX_LIST_TITLE_LENGTH, type ListTarget } from './listSchemas';
 
-function createTitle(text: string): string {
+/** Keeps a toast that quotes a title to two lines. */
+const MAX_QUOTED_TITLE_LENGTH = 36;
+
+function createTitle(text: string, maxLength = MAX_LIST_TITLE_LENGTH): string {
   const singleLineText = text.replace(/\s+/g, ' ').trim();
-  if (singleLineText.length <= MAX_LIST_TITLE_LENGTH) return singleLineText;
+  if (singleLineText.length <= maxLength) return singleLineText;
   // A trailing high surrogate is half of a truncated emoji and is not valid Unicode.
-  return `${singleLineText.slice(0, MAX_LIST_TITLE_LENGTH - 1).replace(/[\ud800-\udbff]$/, '')}…`;
+  return `${singleLineText.slice(0, maxLength - 1).replace(/[\ud800-\udbff]$/, '')}…`;
 }
 
 /** The id depends only on the target, so neither a retry nor a second device can create a duplicate. */
@@ -34,7 +37,9 @@ export function createCommunityActivityTarget(post: {
   };
 }
 
-/** Returns the title for use inside a sentence. A community title is itself a sentence, so it is quoted. */
+/** Returns the title for use inside a sentence. A community title is itself a sentence, so its start is quoted. */
 export function formatTargetTitle({ title, isCommunityActivity }: ListTarget): string {
-  return isCommunityActivity ? `“${title}”` : title;
+  if (!isCommunityActivity) return title;
+  const excerpt = createTitle(title, MAX_QUOTED_TITLE_LENGTH);
+  return `“${excerpt === title ? title : excerpt.replace(/[.,]? \S*$/, '…')}”`;
 }

@@ -2,6 +2,7 @@ import { isItemInCatalog, listNoteField, MAX_LIST_NOTE_LENGTH, type ListItem } f
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { useWindowDimensions } from 'react-native';
 import { object } from 'yup';
 import { useServices } from '../../contexts/ServicesContext';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
@@ -24,6 +25,8 @@ export function ListItemForm({ item }: { item: ListItem }) {
   const openPlace = useOpenPlace();
   const showError = useErrorToast();
   const { removeFromList } = useListActions();
+  // On a short phone this keeps the top of the options in view.
+  const pictureHeight = useWindowDimensions().height / 4;
   const [initialNote] = useState(item.note);
   const { control, handleSubmit, formState } = useForm({
     resolver: yupResolver(noteFormSchema),
@@ -61,6 +64,7 @@ export function ListItemForm({ item }: { item: ListItem }) {
           pillLabel="View place"
           pillIconName="arrow-forward"
           onPress={() => openPlace(place.id, item.activityId ?? undefined)}
+          style={{ height: pictureHeight }}
         />
       )}
       <FormTextField
