@@ -122,3 +122,22 @@ test('never sends a request that was aborted in the queue', async () => {
   expect(await request).toBeInstanceOf(NetworkError);
   expect(createResponse).not.toHaveBeenCalled();
 });
+
+test('rejects a body that is shorter than its Content-Length', async () => {
+  const { createResponse, fetchPhoto } = createTestFetcher();
+  const headers = { 'Content-Type': 'image/jpeg', 'Content-Length': '100000' };
+  createResponse.mockResolvedValue(new Response(new Uint8Array(40_000), { headers }));
+
+  expect(await fetchPhoto('Bay')).toHaveProperty('name', 'NetworkError');
+});
+
+test('rejects a body that an abort has ended', async () => {
+  const { createResponse, fetchPhoto } = createTestFetcher();
+  const controller = new AbortController();
+  createResponse.mockImplementation(async () => {
+    controller.abort();
+    return new Response(new Uint8Array(40_000), { headers: { 'Content-Type': 'image/jpeg' } });
+  });
+
+  expect(await fetchPhoto('Bay', controller.signal)).toHaveProperty('name', 'NetworkError');
+});

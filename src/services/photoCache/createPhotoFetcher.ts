@@ -53,6 +53,14 @@ function isPhotoResponse({ ok, headers }: HttpResponse): boolean {
   return ok && isImage && Number(headers.get('Content-Length')) <= MAX_PHOTO_BYTES;
 }
 
+/** On Android, `arrayBuffer` resolves with the bytes received so far after an abort or a lost connection. */
+async function readCompleteBody(response: HttpResponse, signal: AbortSignal): Promise<Uint8Array> {
+  const bytes = new Uint8Array(await response.arrayBuffer());
+  if (signal.aborted || bytes.length < Number(response.headers.get('Content-Length')))
+    throw new NetworkError(`The response body was truncated after ${bytes.length} bytes`);
+  return bytes;
+}
+
 /** Resolves after `delayMs`, or as soon as `signal` aborts. */
 function waitForDelay(delayMs: number, signal: AbortSignal): Promise<void> {
   return new Promise((resolve) => {
@@ -91,8 +99,8 @@ export function createPhotoFetcher({ config, connectivity, device }: FetcherServ
     signal: AbortSignal,
   ): Promise<{ response: HttpResponse; bytes: Uint8Array }> {
     const response = await device.fetchUrl(url, { headers: getPhotoRequestHeaders(config), signal });
-    const buffer = isPhotoResponse(response) ? await response.arrayBuffer() : new ArrayBuffer(0);
-    return { response, bytes: new Uint8Array(buffer) };
+    const bytes = isPhotoResponse(response) ? await readCompleteBody(response, signal) : new Uint8Array();
+    return { response, bytes };
   }
 
   async function fetchWithRetries(url: string, queue: HostQueue, signal: AbortSignal): Promise<Uint8Array> {
