@@ -1,3 +1,4 @@
+import { setLocationState } from '../deviceActions';
 import type { ScenariosByName } from '../Scenario';
 
 export const SCENARIOS: ScenariosByName = {
@@ -13,8 +14,7 @@ export const SCENARIOS: ScenariosByName = {
 
   async search(driver) {
     await driver.openApp();
-    await driver.pressControl('Search places and things to do');
-    await driver.captureScreen('search');
+    await driver.captureAfterPress('Search places and things to do', 'search');
     await driver.fillField('Search New Zealand', 'egmont');
     await driver.captureScreen('search-alternate-name');
     await driver.fillField('Search New Zealand', 'quenstown');
@@ -22,8 +22,24 @@ export const SCENARIOS: ScenariosByName = {
     await driver.fillField('Search New Zealand', 'kayak');
     await driver.pressControl('Things to do', 'tab');
     await driver.captureScreen('search-things-to-do');
-    await driver.pressControl('Type: All types');
-    await driver.captureScreen('search-filter');
+    await driver.captureAfterPress('Type: All types', 'search-filter');
+  },
+
+  async nearby(driver) {
+    await driver.openApp();
+    await setLocationState(driver, { access: 'precise' });
+    await driver.openApp();
+    await driver.scrollToText('national parks');
+    await driver.captureAfterText('Near you', 'home-near-you');
+    await driver.captureAfterPress('See all places near you', 'search-nearest');
+    await driver.pressControl('Category: All categories');
+    await driver.pressControl('National Parks', 'radio');
+    await driver.fillField('Search New Zealand', 'egmont');
+    await driver.captureScreen('search-all-filters');
+    await driver.fillField('Search New Zealand', 'glow-worm');
+    await driver.captureScreen('search-only-things-to-do');
+    await driver.fillField('Search New Zealand', 'a very long way from anywhere '.repeat(9));
+    await driver.captureScreen('search-too-long');
   },
 
   async crash(driver) {
@@ -40,7 +56,6 @@ export const SCENARIOS: ScenariosByName = {
         },
       }));
     });
-    await driver.waitForText('wandered off the track');
-    await driver.captureScreen('crash-fallback');
+    await driver.captureAfterText('wandered off the track', 'crash-fallback');
   },
 };

@@ -14,16 +14,13 @@ export const SCENARIOS: ScenariosByName = {
 
     host.nextStatuses = [200, 200, 200, 200, 200, 200, 'stall'];
     await driver.pressControl('Download Northland');
-    await driver.waitForText(/^6 of/);
-    await driver.captureScreen('downloads-running');
+    await driver.captureAfterText(/^6 of/, 'downloads-running');
     await driver.pressControl('Cancel Northland');
 
     host.nextStatuses = [404, 404];
     await driver.pressControl('Download Auckland');
-    await driver.waitForText('no longer available');
-    await driver.captureScreen('downloads-dead-urls');
-    await driver.pressControl('Delete Auckland');
-    await driver.captureScreen('downloads-delete');
+    await driver.captureAfterText('no longer available', 'downloads-dead-urls');
+    await driver.captureAfterPress('Delete Auckland', 'downloads-delete');
     await driver.pressControl('Delete photos');
     await driver.scrollToText('Clear viewed photos');
     await driver.captureScreen('downloads-viewed');
@@ -39,11 +36,9 @@ export const SCENARIOS: ScenariosByName = {
       window.preview.services.device.fileStore.getFreeByteCount = async () => 0;
     });
     await driver.pressControl('Download Auckland');
-    await driver.waitForText('out of space');
-    await driver.captureScreen('downloads-failures');
+    await driver.captureAfterText('out of space', 'downloads-failures');
     await driver.setOffline(true);
-    await driver.pressControl('Resume Northland');
-    await driver.captureScreen('downloads-offline');
+    await driver.captureAfterPress('Resume Northland', 'downloads-offline');
   },
 
   async rateLimit(driver) {

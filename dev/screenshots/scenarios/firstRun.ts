@@ -10,12 +10,10 @@ export const SCENARIOS: ScenariosByName = {
     await driver.openApp();
     await driver.pressControl('Search places and things to do');
     await driver.fillField('Search New Zealand', 'Fiordland');
-    await driver.waitForText(/^\d places$/);
-    await driver.captureScreen('first-run-search');
+    await driver.captureAfterText(/^\d places$/, 'first-run-search');
     await driver.pressControl(`${PARK_NAME}, Southland`, 'link');
     await driver.pressControl('Add to List');
-    await driver.waitForText('Continue with Google');
-    await driver.captureScreen('first-run-sign-in');
+    await driver.captureAfterText('Continue with Google', 'first-run-sign-in');
     await driver.pressControl('Continue with Google');
     await driver.pressControl('Ben (traveller)');
     await driver.findControl('On My List').waitFor();
@@ -25,8 +23,7 @@ export const SCENARIOS: ScenariosByName = {
     await driver.pressControl('My List', 'tab');
     await driver.waitForText('0 of 1 done');
     await driver.pressControl(PARK_NAME, 'checkbox');
-    await driver.waitForText('Park 1 of 13');
-    await driver.captureScreen('first-run-stamp');
+    await driver.captureAfterText('Park 1 of 13', 'first-run-stamp');
     await driver.dismissSheet();
     await driver.findControl('Parks Visited: 1 of 13').waitFor();
     await driver.captureScreen('first-run-checked-off');

@@ -25,11 +25,9 @@ export const SCENARIOS: ScenariosByName = {
     await driver.setOffline(true);
     await driver.captureScreen('map-preview-offline');
     await driver.pressControl('Close preview');
-    await driver.pressControl('National Parks');
-    await driver.captureScreen('map-category');
+    await driver.captureAfterPress('National Parks', 'map-category');
     await driver.pressControl('All');
-    await driver.pressControl(/^\d\d places near/);
-    await driver.captureScreen('map-cluster-expanded');
+    await driver.captureAfterPress(/^\d\d places near/, 'map-cluster-expanded');
     await increaseZoom(driver, 1);
     await driver.captureScreen('map-zoomed');
   },
@@ -38,8 +36,7 @@ export const SCENARIOS: ScenariosByName = {
     const { page } = driver;
     await driver.openApp('/map');
     await page.evaluate(() => window.previewLocation.setState({ promptResult: 'denied' }));
-    await driver.pressControl('Show my location');
-    await driver.captureScreen('map-location-denied');
+    await driver.captureAfterPress('Show my location', 'map-location-denied');
     await page.evaluate(() =>
       window.previewLocation.setState({
         access: 'precise',
@@ -54,8 +51,7 @@ export const SCENARIOS: ScenariosByName = {
       window.previewLocation.setState({ position: { lat: -36.72, lng: 174.7, accuracyM: 8 } }),
     );
     await driver.openApp('/map');
-    await driver.pressControl('Show my location');
-    await driver.captureScreen('map-user-and-car');
+    await driver.captureAfterPress('Show my location', 'map-user-and-car');
     // The pan starts clear of every marker, because a browser clicks the element that a drag starts and ends on.
     await page.mouse.move(10, 170);
     await page.mouse.down();
@@ -69,8 +65,7 @@ export const SCENARIOS: ScenariosByName = {
 
   async list(driver) {
     await driver.openApp('/map');
-    await driver.pressControl('My List');
-    await driver.captureScreen('map-list-empty');
+    await driver.captureAfterPress('My List', 'map-list-empty');
     const { uid } = await driver.signIn();
     await seedListItems(driver.admin, uid, [
       'milford-sound',
@@ -79,15 +74,12 @@ export const SCENARIOS: ScenariosByName = {
       { slug: 'abel-tasman-national-park', doneAt: VISIT_TIME },
       { slug: 'taranaki-maunga', doneAt: VISIT_TIME },
     ]);
-    await driver.pressControl('5 places');
-    await driver.captureScreen('map-place-list');
+    await driver.captureAfterPress('5 places', 'map-place-list');
     await driver.pressControl(/^Westland/, 'radio');
     await driver.captureScreen('map-list-checked-off');
-    await driver.pressControl(/^Directions to/);
-    await driver.captureScreen('map-directions-access-point');
+    await driver.captureAfterPress(/^Directions to/, 'map-directions-access-point');
     await driver.pressControl('Cancel');
-    await driver.pressControl(/^(Detailed|Offline) map$/);
-    await driver.captureScreen('map-source');
+    await driver.captureAfterPress(/^(Detailed|Offline) map$/, 'map-source');
   },
 
   async miniMap(driver) {
@@ -96,14 +88,12 @@ export const SCENARIOS: ScenariosByName = {
     await driver.pressControl(/^View Mount Aspiring/, 'link');
     await driver.scrollToText(/^Access from/, 400);
     await driver.captureScreen('mini-map');
-    await driver.pressControl(/on the map$/);
-    await driver.captureScreen('map-from-mini-map');
+    await driver.captureAfterPress(/on the map$/, 'map-from-mini-map');
     await driver.page.evaluate(() => {
       window.preview.services.device.system.openUrl = () => Promise.reject(new Error('No URL handler'));
     });
     await driver.pressControl(/^Directions to/);
     await driver.pressControl('Open Maps');
-    await driver.waitForText('No map app opened');
-    await driver.captureScreen('map-directions-fallback');
+    await driver.captureAfterText('No map app opened', 'map-directions-fallback');
   },
 };

@@ -41,8 +41,10 @@ export const SCENARIOS: ScenariosByName = {
     await driver.captureScreen('my-list-loading');
     await driver.setOffline(true);
     await driver.captureScreen('my-list-not-downloaded');
-    await driver.pressControl('Offline');
-    await driver.captureScreen('unsent-changes-empty');
+    await driver.captureAfterPress('Offline', 'unsent-changes-empty');
+    await driver.pressControl('Back');
+    await driver.pressControl('Profile', 'tab');
+    await driver.captureAfterPress('Passport', 'passport-not-downloaded');
   },
 
   async items(driver) {
@@ -50,22 +52,19 @@ export const SCENARIOS: ScenariosByName = {
     await driver.captureScreen('my-list');
     await driver.pressControl(/^Milford Sound/, 'checkbox');
     await driver.captureScreen('my-list-park-offer');
-    await driver.pressControl('Not now');
-    await driver.captureScreen('my-list-checked-off');
+    await driver.captureAfterPress('Not now', 'my-list-checked-off');
     await driver.pressControl('Undo');
     await driver.pressControl('Taranaki Maunga', 'link');
     await driver.captureScreen('list-item');
     await driver.fillField('Your note', 'Pouākai tarn at dawn, then the goblin forest. '.repeat(12));
-    await driver.pressControl('Save');
-    await driver.pressControl('Close');
-    await driver.captureScreen('list-item-discard');
+    await driver.captureAfterPress('Save', 'list-item-note-too-long');
+    await driver.captureAfterPress('Close', 'list-item-discard');
   },
 
   async editing(driver) {
     const { page } = driver;
     const uid = await openFilledList(driver);
-    await driver.pressControl('List options');
-    await driver.captureScreen('my-list-options');
+    await driver.captureAfterPress('List options', 'my-list-options');
     await driver.dismissSheet();
 
     await dragFirstRowDown(driver);
@@ -79,8 +78,7 @@ export const SCENARIOS: ScenariosByName = {
     await driver.captureScreen('my-list-reordered');
 
     await driver.pressControl('Abel Tasman National Park', 'link');
-    await driver.pressControl('Change visit date');
-    await driver.captureScreen('list-item-visit-date');
+    await driver.captureAfterPress('Change visit date', 'list-item-visit-date');
     await driver.fillField('Date', '2026-12-26');
     await driver.pressControl('Use this date');
     await driver.waitForText('26 Dec 2026');
@@ -102,8 +100,7 @@ export const SCENARIOS: ScenariosByName = {
     await driver.pressControl(/Cathedral Cove/, 'checkbox');
     await driver.captureScreen('my-list-offline');
     await driver.pressControl('Undo');
-    await driver.pressControl('Offline · 2 changes waiting');
-    await driver.captureScreen('unsent-changes');
+    await driver.captureAfterPress('Offline · 2 changes waiting', 'unsent-changes');
     await driver.admin.firestore.doc(`deletedAccounts/${uid}`).set({});
     await driver.setOffline(false);
     await driver.findControl('Retry').waitFor();

@@ -10,8 +10,7 @@ const EXTERNAL_URL_PATTERN = /^https:/;
 export const SCENARIOS: ScenariosByName = {
   async page(driver) {
     await driver.openApp(`/places/${PLACE.id}`);
-    await driver.waitForText('Today');
-    await driver.captureScreen('place');
+    await driver.captureAfterText('Today', 'place');
     await driver.pressControl(/Read\smore$/);
     await driver.scrollToText(/Show\sless/, 440);
     await driver.captureScreen('place-description');
@@ -42,8 +41,7 @@ export const SCENARIOS: ScenariosByName = {
     await driver.signIn();
     await driver.pressControl('Check Off');
     await driver.pressControl('Not now');
-    await driver.waitForText('Today');
-    await driver.captureScreen('place-checked-off');
+    await driver.captureAfterText('Today', 'place-checked-off');
     await driver.pressControl(/^Add Take a torch/);
     await driver.scrollToText('Make the most of it');
     await driver.captureScreen('place-community-things-to-do');
@@ -51,38 +49,31 @@ export const SCENARIOS: ScenariosByName = {
     await driver.scrollToText('Arrive early', 400);
     await driver.captureScreen('place-community-tips');
     await driver.pressControl('Things to Do', 'tab');
-    await driver.pressControl(/^Take a torch/);
-    await driver.captureScreen('place-community-activity');
+    await driver.captureAfterPress(/^Take a torch/, 'place-community-activity');
   },
 
   async photos(driver) {
     await driver.openApp(`/places/${PLACE.id}`);
     await serveCatalogPhotos(driver);
-    await driver.waitForText(/CC BY-SA/);
-    await driver.captureScreen('place-photo');
-    await driver.pressControl(/^View photo 1 of/);
-    await driver.captureScreen('photo-viewer');
+    await driver.captureAfterText(/CC BY-SA/, 'place-photo');
+    await driver.captureAfterPress(/^View photo 1 of/, 'photo-viewer');
     await driver.page.mouse.dblclick(160, 300, { delay: 40 });
     await driver.captureScreen('photo-viewer-zoomed');
     const stalledRoutes: Route[] = [];
     await driver.page.route(/\/catalog-photo\?/, (route) => stalledRoutes.push(route));
     await driver.pressControl('Next photo');
-    await driver.pressControl('Next photo');
-    await driver.captureScreen('photo-viewer-loading');
+    await driver.captureAfterPress('Next photo', 'photo-viewer-loading');
     await Promise.all(stalledRoutes.map((route) => route.fulfill({ status: 404 })));
-    await driver.waitForText('Couldn’t load this photo');
-    await driver.captureScreen('photo-viewer-failed');
+    await driver.captureAfterText('Couldn’t load this photo', 'photo-viewer-failed');
   },
 
   async article(driver) {
     await driver.page.route(EXTERNAL_URL_PATTERN, (route) => route.abort());
     await driver.openApp(`/places/${PLACE.id}`);
     await driver.page.getByText('Wikipedia').click();
-    await driver.waitForText('Couldn’t load this page');
-    await driver.captureScreen('article-failed');
+    await driver.captureAfterText('Couldn’t load this page', 'article-failed');
     await driver.page.route(EXTERNAL_URL_PATTERN, () => undefined);
-    await driver.pressControl('Try again');
-    await driver.captureScreen('article-loading');
+    await driver.captureAfterPress('Try again', 'article-loading');
     await driver.setOffline(true);
     await driver.captureScreen('article-offline');
     await driver.page.route(EXTERNAL_URL_PATTERN, (route) =>
@@ -101,8 +92,7 @@ export const SCENARIOS: ScenariosByName = {
     }, PLACE.id);
     await driver.page.getByRole('link', { name: PLACE.name }).first().click();
     await driver.page.getByText('Wikipedia').click();
-    await driver.waitForText('This link isn’t secure');
-    await driver.captureScreen('article-insecure');
+    await driver.captureAfterText('This link isn’t secure', 'article-insecure');
   },
 
   async unavailable(driver) {

@@ -6,6 +6,7 @@ import { getPlace } from '../../seed/getPlace';
 import { seedListItems, type SeedItem } from '../../seed/seedListItems';
 import { seedTrip } from '../../seed/seedTrip';
 import type { PreviewDriver } from '../createPreviewDriver';
+import { setLocationState } from '../deviceActions';
 import type { ScenariosByName } from '../Scenario';
 
 const VISITED_ITEMS = [
@@ -35,35 +36,29 @@ export const SCENARIOS: ScenariosByName = {
   async routePlan(driver) {
     await openList(driver, ['milford-sound', 'lake-tekapo', 'arrowtown', 'aoraki-mount-cook', 'blue-pools']);
     await driver.pressControl('Plan route');
-    await driver.pressControl(/^Start: /);
-    await driver.captureScreen('route-start');
+    await driver.captureAfterPress(/^Start: /, 'route-start');
+    await setLocationState(driver, { promptResult: 'denied' });
+    await driver.captureAfterPress('My current position', 'route-start-location-denied');
+    await driver.pressControl('Settings');
     await driver.pressControl('Christchurch, airport city');
-    await driver.pressControl(/^Finish: /);
-    await driver.captureScreen('route-finish');
-    await driver.pressControl('One way');
-    await driver.captureScreen('route-plan');
+    await driver.captureAfterPress(/^Finish: /, 'route-finish');
+    await driver.captureAfterPress('One way', 'route-plan');
     await driver.scrollToText('Day 2', 20);
     await driver.captureScreen('route-plan-days');
-    await driver.pressControl(/^Stop 3/);
-    await driver.captureScreen('route-stop');
+    await driver.captureAfterPress(/^Stop 3/, 'route-stop');
   },
 
   async routeOptions(driver) {
     await openList(driver, ['taupo', 'cape-reinga', 'cathedral-cove', 'rotorua', 'waitomo-caves']);
     await driver.pressControl('Plan route');
-    await driver.pressControl('Open the full map');
-    await driver.captureScreen('route-map');
+    await driver.captureAfterPress('Open the full map', 'route-map');
     await driver.pressControl('Back');
-    await driver.pressControl('Plan options');
-    await driver.captureScreen('route-options');
-    await driver.pressControl('Driving');
-    await driver.captureScreen('route-driving-hours');
+    await driver.captureAfterPress('Plan options', 'route-options');
+    await driver.captureAfterPress('Driving', 'route-driving-hours');
     await driver.pressControl('Up to 3 hours', 'radio');
-    await driver.pressControl('Vehicle: Car');
-    await driver.captureScreen('route-vehicle');
+    await driver.captureAfterPress('Vehicle: Car', 'route-vehicle');
     await driver.pressControl('Campervan', 'radio');
-    await driver.pressControl('Use this order in My List');
-    await driver.captureScreen('route-order-applied');
+    await driver.captureAfterPress('Use this order in My List', 'route-order-applied');
   },
 
   async routeWarnings(driver) {
@@ -85,8 +80,7 @@ export const SCENARIOS: ScenariosByName = {
         })),
       { ...getPlace('raglan'), name: 'Pitt Island', lat: -44.28, lng: -176.22 },
     );
-    await driver.pressControl('Plan route');
-    await driver.captureScreen('route-notices');
+    await driver.captureAfterPress('Plan route', 'route-notices');
     await driver.scrollToText('Day 1', 20);
     await driver.captureScreen('route-ferry-and-sunset');
     await driver.scrollToText('Not in this plan');
@@ -104,15 +98,12 @@ export const SCENARIOS: ScenariosByName = {
     );
     await driver.setOffline(true);
     const session = await driver.page.context().newCDPSession(driver.page);
-    await driver.findControl('Plan route').waitFor();
+    await driver.captureAfterText('Plan route', 'my-list-whole-catalog');
     await session.send('Emulation.setCPUThrottlingRate', { rate: 20 });
-    await driver.pressControl('Plan route');
-    await driver.captureScreen('route-planning');
+    await driver.captureAfterPress('Plan route', 'route-planning');
     await session.send('Emulation.setCPUThrottlingRate', { rate: 1 });
-    await driver.waitForText('Day 1');
-    await driver.captureScreen('route-whole-catalog');
-    await driver.pressControl('Open the full map');
-    await driver.captureScreen('route-whole-catalog-map');
+    await driver.captureAfterText('Day 1', 'route-whole-catalog');
+    await driver.captureAfterPress('Open the full map', 'route-whole-catalog-map');
   },
 
   async routeByBoat(driver) {
@@ -130,16 +121,14 @@ export const SCENARIOS: ScenariosByName = {
       ['mount-eden', 'karekare', 'piha', 'bethells-beach'].map(createShortestActivityItem),
     );
     await driver.pressControl('Plan route');
-    await driver.pressControl('Directions for day 1');
-    await driver.captureScreen('route-directions');
+    await driver.captureAfterPress('Directions for day 1', 'route-directions');
   },
 
   async dataExport(driver) {
     await openList(driver, VISITED_ITEMS);
     await driver.setOffline(true);
     await driver.pressControl('Profile', 'tab');
-    await driver.pressControl('Export my data');
-    await driver.captureScreen('export-offline');
+    await driver.captureAfterPress('Export my data', 'export-offline');
   },
 
   async passport(driver) {
@@ -149,29 +138,24 @@ export const SCENARIOS: ScenariosByName = {
       ...VISITED_ITEMS,
     ]);
     await seedTrip(driver.admin, uid);
-    await driver.pressControl('Passport');
-    await driver.captureScreen('passport');
+    await driver.captureAfterPress('Passport', 'passport');
     await driver.scrollToText('By category', 330);
     await driver.captureScreen('passport-categories');
     await driver.pressControl('Back');
     await driver.pressControl(/^Aoraki/, 'checkbox');
-    await driver.waitForText('Park 4 of 13');
-    await driver.captureScreen('stamp-sheet');
-    await driver.pressControl('Change date');
-    await driver.captureScreen('stamp-date');
+    await driver.captureAfterText('Park 4 of 13', 'stamp-sheet');
+    await driver.captureAfterPress('Change date', 'stamp-date');
     await driver.pressControl('Use this date');
     await driver.pressControl('Close');
     await driver.pressControl('Passport');
-    await driver.pressControl('Share passport');
-    await driver.captureScreen('passport-share');
+    await driver.captureAfterPress('Share passport', 'passport-share');
   },
 
   async passportStates(driver) {
     await driver.openApp('/profile');
     const { uid } = await driver.signIn();
     await driver.pressControl('Passport');
-    await driver.waitForText('Find your first place');
-    await driver.captureScreen('passport-empty');
+    await driver.captureAfterText('Find your first place', 'passport-empty');
     const { nationalParks } = createCatalog(BUNDLED_CONTENT);
     await seedListItems(
       driver.admin,
@@ -181,7 +165,6 @@ export const SCENARIOS: ScenariosByName = {
     await driver.waitForText('13 of 13');
     await driver.scrollToText('Park stamps', 12);
     await driver.captureScreen('passport-complete');
-    await driver.pressControl('Share passport');
-    await driver.captureScreen('passport-complete-share');
+    await driver.captureAfterPress('Share passport', 'passport-complete-share');
   },
 };

@@ -36,7 +36,6 @@ export const SCENARIOS: ScenariosByName = {
       route.fulfill({ json: { result: createExpiredResponse() } }),
     );
     await driver.setOffline(false);
-    await driver.waitForText('Last updated');
-    await driver.captureScreen('weather-expired');
+    await driver.captureAfterText('Last updated', 'weather-expired');
   },
 };

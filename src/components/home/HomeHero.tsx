@@ -56,6 +56,7 @@ export function HomeHero() {
         <AppText
           color="textSecondary"
           numberOfLines={1}
+          adjustsFontSizeToFit
           maxFontSizeMultiplier={1.4}
           style={styles.searchLabel}
         >

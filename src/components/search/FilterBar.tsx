@@ -42,7 +42,7 @@ export function FilterBar({ filters, onChange, leadingChip, trailingChip, countL
         aria-live="polite"
         variant="secondary"
         color="textSecondary"
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={1.3}
         style={styles.count}
       >
         {getQueryHint(filters.query) ?? countLabel}
