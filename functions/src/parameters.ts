@@ -20,7 +20,7 @@ export const PARAMETERS = {
     description: 'The S3 address of the media bucket, with its name',
   }),
   pagesBaseUrl: defineString('PAGES_BASE_URL', {
-    description: 'The public address of servePages, with no trailing slash',
+    description: 'The public address of servePages',
   }),
   weatherApiKey: defineString('WEATHER_API_KEY', {
     description: 'The key of the weather server, if it needs one',

@@ -1,4 +1,5 @@
 import { FORECAST_DAY_COUNT } from '@fantail/domain';
+import { removeTrailingSlashes } from '../common/removeTrailingSlashes';
 import { parseOpenMeteoBody } from './parseOpenMeteoBody';
 import type { WeatherProvider } from './WeatherProvider';
 
@@ -31,7 +32,7 @@ export function createOpenMeteoProvider({
       if (apiKey) parameters.set('apikey', apiKey);
 
       // The URL is parsed before the query is added, so that a parse error cannot contain `apiKey`.
-      const url = new URL(`${baseUrl.replace(/\/$/, '')}/v1/forecast`);
+      const url = new URL(`${removeTrailingSlashes(baseUrl)}/v1/forecast`);
       url.search = String(parameters);
 
       const response = await fetch(url, { signal: AbortSignal.timeout(timeoutMs) });

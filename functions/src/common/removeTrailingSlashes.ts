@@ -1,0 +1,3 @@
+export function removeTrailingSlashes(url: string): string {
+  return url.replace(/\/+$/, '');
+}
