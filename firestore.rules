@@ -11,9 +11,13 @@ service cloud.firestore {
       return request.auth != null && request.auth.uid == uid;
     }
 
+    function isDeletedAccount(uid) {
+      return exists(getDocumentPath('deletedAccounts', uid));
+    }
+
     // An ID token outlives its account by up to an hour. The tombstone refuses writes with such a token.
     function isActiveOwner(uid) {
-      return isOwner(uid) && !exists(getDocumentPath('deletedAccounts', uid));
+      return isOwner(uid) && !isDeletedAccount(uid);
     }
 
     // The stored role is checked too, so a revoked editor's ID token is refused.
@@ -107,6 +111,18 @@ service cloud.firestore {
             && isRevision(item.noteRevision);
         }
 
+        function isCheckOffRemoved(tripId) {
+          let event = get(/databases/$(database)/documents/trips/$(tripId)/events/$(itemId)).data;
+          return event.isRemoved && event.revision >= request.resource.data.stateRevision;
+        }
+
+        // An item leaves a trip only after its event's tombstone, so followers cannot keep an undone check-off.
+        function isTripChangeOrdered(previousTripId) {
+          return previousTripId in [null, request.resource.data.tripId]
+            || !exists(getDocumentPath('trips', previousTripId))
+            || isCheckOffRemoved(previousTripId);
+        }
+
         allow read: if isOwner(uid);
         allow create: if isActiveOwner(uid) && isValidListItem(request.resource.data);
         allow update: if isActiveOwner(uid)
@@ -115,7 +131,8 @@ service cloud.firestore {
           && isRevisionOrdered('removalRevision', ['isRemoved'])
           && isRevisionOrdered('stateRevision', ['state', 'doneAt', 'tripId'])
           && isRevisionOrdered('positionRevision', ['position'])
-          && isRevisionOrdered('noteRevision', ['note']);
+          && isRevisionOrdered('noteRevision', ['note'])
+          && isTripChangeOrdered(resource.data.tripId);
       }
 
       match /blockedUsers/{blockedUid} {
@@ -123,6 +140,7 @@ service cloud.firestore {
           return hasExactKeys(blockedUser, ['id', 'displayName', 'createdAt'])
             && blockedUser.id == blockedUid
             && blockedUid != uid
+            && !isDeletedAccount(blockedUid)
             && isText(blockedUser.displayName, 2, 40)
             && isDateTime(blockedUser.createdAt);
         }
@@ -155,7 +173,7 @@ service cloud.firestore {
         function isValidEvent(event) {
           return hasExactKeys(event, [
               'id', 'tripId', 'kind', 'placeId', 'activityId', 'text', 'photoKey',
-              'occurredAt', 'createdAt', 'isRemoved', 'revision'
+              'occurredAt', 'createdAt', 'receivedAt', 'isRemoved', 'revision'
             ])
             && isUuid(eventId)
             && event.id == eventId
@@ -167,6 +185,7 @@ service cloud.firestore {
             && (event.photoKey == null || isOwnUpload(event.photoKey))
             && isDateTime(event.occurredAt)
             && isDateTime(event.createdAt)
+            && event.receivedAt == request.time
             && event.isRemoved is bool
             && (!event.isRemoved || (event.text == null && event.photoKey == null))
             && isRevision(event.revision);

@@ -1,7 +1,8 @@
 import { createUpdateEvent, type Trip, type TripEvent } from '@fantail/domain';
+import { FieldValue } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
 import { createTrip, writeNewTrip } from '../../functions/src/trips/createTrip';
-import { syncVisitedPlace } from '../../functions/src/trips/syncVisitedPlace';
+import { getEventCollection } from '../../functions/src/trips/tripReferences';
 import type { EmulatorAdmin } from './emulatorAdmin';
 import { getPlace } from './getPlace';
 
@@ -21,7 +22,20 @@ function createSeedEvent(tripId: string, { slug, ...fields }: SeedEvent): TripEv
   return { ...update, id: placeId, kind: 'check_off', ...fields };
 }
 
-/** Writes a trip with its events and its place summary. */
+/** Writes one event or tombstone as the app does, so the server receives it now. */
+export async function seedTripEvent(
+  { firestore }: Pick<EmulatorAdmin, 'firestore'>,
+  tripId: string,
+  seedEvent: SeedEvent,
+): Promise<TripEvent> {
+  const event = createSeedEvent(tripId, seedEvent);
+  await getEventCollection(firestore, tripId)
+    .doc(event.id)
+    .set({ ...event, receivedAt: FieldValue.serverTimestamp() });
+  return event;
+}
+
+/** Writes a trip with its events. Each was received at its `createdAt`, or now if that is in the future. */
 export async function seedTrip(
   { firestore }: Pick<EmulatorAdmin, 'firestore'>,
   uid: string,
@@ -34,10 +48,10 @@ export async function seedTrip(
   const events = seedEvents.map((seedEvent) => createSeedEvent(trip.id, seedEvent));
   await firestore.runTransaction(async (transaction) => {
     writeNewTrip(firestore, transaction, trip);
-    events.forEach((event) => transaction.set(firestore.doc(`trips/${trip.id}/events/${event.id}`), event));
+    for (const event of events) {
+      const receivedAt = new Date(Math.min(Date.parse(event.createdAt), Date.now()));
+      transaction.set(getEventCollection(firestore, trip.id).doc(event.id), { ...event, receivedAt });
+    }
   });
-  for (const placeId of new Set(events.flatMap((event) => event.placeId ?? []))) {
-    await syncVisitedPlace(firestore, trip.id, placeId);
-  }
   return trip;
 }

@@ -5,6 +5,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { setGlobalOptions, type GlobalOptions } from 'firebase-functions/v2/options';
 import { createAccountFunctions } from './accounts/createAccountFunctions';
 import type { FunctionContext, ServerAdapters } from './common/FunctionContext';
+import { createDeletionFunctions } from './deletion/createDeletionFunctions';
 import { createEditorFunctions } from './editor/createEditorFunctions';
 import { createMediaFunctions } from './media/createMediaFunctions';
 import { createPageFunctions } from './pages/createPageFunctions';
@@ -12,14 +13,15 @@ import { createPostFunctions } from './posts/createPostFunctions';
 import { createTripFunctions } from './trips/createTripFunctions';
 import { createWeatherFunctions } from './weather/createWeatherFunctions';
 
-const MAX_INSTANCE_COUNT = 10;
+/** Bounds the cost of a flood of requests. The limits apply to each function separately. */
+const SCALING_OPTIONS = { maxInstances: 10, concurrency: 20 };
 
 /** Returns every Cloud Function by its deployed name. */
 export function createFunctions(
   createAdapters: () => ServerAdapters,
   secrets: GlobalOptions['secrets'] = [],
 ): Record<string, unknown> {
-  setGlobalOptions({ region: FUNCTIONS_REGION, maxInstances: MAX_INSTANCE_COUNT, secrets });
+  setGlobalOptions({ region: FUNCTIONS_REGION, secrets, ...SCALING_OPTIONS });
   const app = initializeApp();
 
   let context: FunctionContext | undefined;
@@ -35,6 +37,7 @@ export function createFunctions(
 
   return {
     ...createAccountFunctions(getContext),
+    ...createDeletionFunctions(getContext),
     ...createEditorFunctions(getContext),
     ...createMediaFunctions(getContext),
     ...createPageFunctions(getContext),

@@ -2,13 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { createPost } from '../../functions/src/posts/createPost';
 import { admin, createTestUser, readDocument } from '../support/admin';
 import { createTestContext } from '../support/createTestContext';
-import {
-  callCreatePost,
-  callDeletePost,
-  createOffsetClockContext,
-  createPostRequest,
-} from '../support/postCalls';
+import { callCreatePost, callDeletePost, createPostRequest } from '../support/postCalls';
 import { createMediaKey, createTestUpload } from '../support/uploads';
+import { offsetClock } from './testContexts';
 
 const context = createTestContext();
 let uid: string;
@@ -136,8 +132,8 @@ describe('rate limit', () => {
   });
 
   test('frees each slot an hour after it was used', async () => {
-    await createPosts(1, createOffsetClockContext(-61));
-    await createPosts(19, createOffsetClockContext(-30));
+    await createPosts(1, offsetClock(context, -61));
+    await createPosts(19, offsetClock(context, -30));
 
     await expect(callCreatePost(uid)).resolves.toMatchObject({ status: 'visible' });
     await expect(callCreatePost(uid)).rejects.toThrow('Slow down');

@@ -3,10 +3,9 @@ import { countPostsAwaitingReview } from '@fantail/domain';
 import { seedPost } from '../../dev/seed/seedPost';
 import { getModerationQueue } from '../../functions/src/editor/getModerationQueue';
 import { moderatePost } from '../../functions/src/editor/moderatePost';
-import { setUserSuspension } from '../../functions/src/editor/setUserSuspension';
 import { createTestUser, readDocument } from '../support/admin';
 import { createTestContext } from '../support/createTestContext';
-import { createCatalogProject, EDITOR_UID } from '../support/editorFixtures';
+import { createCatalogProject } from '../support/editorFixtures';
 import {
   callCreatePost,
   callDeletePost,
@@ -121,46 +120,5 @@ describe('moderatePost', () => {
     await callDeletePost(post);
 
     await expect(sendDecision(post, null)).rejects.toThrow('The author has deleted this post.');
-  });
-});
-
-describe('setUserSuspension', () => {
-  test('stops an author from posting', async () => {
-    const { uid } = await createTestUser();
-
-    await setUserSuspension(context, { userId: uid, isSuspended: true }, EDITOR_UID);
-
-    await expect(callCreatePost(uid)).rejects.toMatchObject({ code: 'permission-denied' });
-  });
-
-  test('of an author with an invisible name keeps the moderation queue valid', async () => {
-    const { uid } = await createTestUser();
-    await context.firestore.doc(`users/${uid}`).update({ displayName: '\u200b\u200b' });
-
-    await setUserSuspension(context, { userId: uid, isSuspended: true }, EDITOR_UID);
-
-    expect((await getModerationQueue(context)).suspendedUsers).toContainEqual({
-      id: uid,
-      displayName: 'Traveller',
-      avatarUrl: null,
-    });
-  });
-
-  test('lets a reinstated author post', async () => {
-    const { uid } = await createTestUser();
-    await setUserSuspension(context, { userId: uid, isSuspended: true }, EDITOR_UID);
-
-    await setUserSuspension(context, { userId: uid, isSuspended: false }, EDITOR_UID);
-
-    expect((await callCreatePost(uid)).status).toBe('visible');
-  });
-
-  test.each([
-    ['a deleted account', randomUUID(), 'not-found'],
-    ['the caller', EDITOR_UID, 'failed-precondition'],
-  ])('refuses %s', async (_subject, userId, code) => {
-    await expect(setUserSuspension(context, { userId, isSuspended: true }, EDITOR_UID)).rejects.toMatchObject(
-      { code },
-    );
   });
 });

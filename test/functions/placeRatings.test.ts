@@ -1,14 +1,12 @@
 import type { Post } from '@fantail/domain';
 import { randomUUID } from 'node:crypto';
 import { createLogin } from '../../dev/seed/createLogin';
-import { getEmulatorAdmin } from '../../dev/seed/emulatorAdmin';
 import { setPostStatus } from '../../functions/src/posts/postDocuments';
-import { createIsolatedProjectId } from '../support/admin';
-import { createTestContext } from '../support/createTestContext';
 import { callCreatePost, callDeletePost, callUpdatePost } from '../support/postCalls';
+import { createIsolatedContext } from './testContexts';
 
-const { firestore } = getEmulatorAdmin(createIsolatedProjectId());
-const context = createTestContext({ firestore });
+const context = createIsolatedContext();
+const { firestore } = context;
 let placeId: string;
 let uid: string;
 

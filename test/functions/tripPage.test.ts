@@ -1,12 +1,11 @@
-import { createUpdateEvent } from '@fantail/domain';
-import { FieldValue, Query } from 'firebase-admin/firestore';
-import { randomUUID } from 'node:crypto';
 import { BUNDLED_CONTENT } from '../../content';
+import { countOperations } from '../../dev/benchmark/server/countOperations';
 import { getPlace } from '../../dev/seed/getPlace';
-import { seedTrip } from '../../dev/seed/seedTrip';
+import { seedTrip, seedTripEvent } from '../../dev/seed/seedTrip';
 import { deleteTrip } from '../../functions/src/trips/deleteTrip';
 import { readSharedTrip } from '../../functions/src/trips/readSharedTrip';
 import { rotateShareToken } from '../../functions/src/trips/rotateShareToken';
+import { updatePlace } from '../support/editorFixtures';
 import { startTripPageServer, TRAVELLER, type TripPageServer } from '../support/startTripPageServer';
 import { createTestUpload } from '../support/uploads';
 
@@ -34,18 +33,6 @@ function createUpdates(count: number, fields = {}) {
   }));
 }
 
-/** Returns the number of documents that Firestore delivers for one request. */
-async function countPageReads(url: string) {
-  const querySpy = jest.spyOn(Query.prototype, 'get');
-  const getAllSpy = jest.spyOn(server.context.firestore, 'getAll');
-  await fetchText(url);
-  const querySnapshots = await Promise.all(querySpy.mock.results.map((result) => result.value));
-  const documentLists = await Promise.all(getAllSpy.mock.results.map((result) => result.value));
-  querySpy.mockRestore();
-  getAllSpy.mockRestore();
-  return [...querySnapshots.flatMap((snapshot) => snapshot.docs), ...documentLists.flat()].length;
-}
-
 async function readAllTexts(token: string, cursor: string | null = null): Promise<(string | null)[]> {
   const trip = await readSharedTrip(server.context, { token, cursor });
   const olderTexts = trip?.nextCursor ? await readAllTexts(token, trip.nextCursor) : [];
@@ -66,9 +53,7 @@ describe('content', () => {
   test('dates the last contact by an event that follows one from a clock that was ahead', async () => {
     const events = [{ text: 'Wrong clock', occurredAt: '2099-01-01T00:00:00.000Z' }];
     const { id: tripId, shareToken: token } = await seedTrip(server.context, TRAVELLER.uid, { events });
-    const fields = { id: randomUUID(), tripId, text: 'Correct clock', placeId: null, photoKey: null };
-    const event = createUpdateEvent(fields, new Date());
-    await server.context.firestore.doc(`trips/${tripId}/events/${event.id}`).set(event);
+    const event = await seedTripEvent(server.context, tripId, { text: 'Correct clock' });
 
     const sharedTrip = await readSharedTrip(server.context, { token, cursor: null });
 
@@ -146,18 +131,17 @@ describe('privacy', () => {
   });
 
   test('omits a place that is unpublished after the visit', async () => {
-    const { id: placeId } = getPlace('raglan');
+    const place = getPlace('raglan');
     const { url } = await server.createSharedTrip({
       events: [{ slug: 'raglan' }, { slug: 'raglan', text: 'Good surf' }],
     });
+    await fetchText(url);
 
-    await server.context.firestore
-      .doc('catalog/manifest')
-      .update({ [`places.${placeId}`]: FieldValue.delete() });
+    await updatePlace(server.context, place, {}, 'draft');
 
     const pageText = await fetchText(url);
     expect(pageText).toContain('Good surf');
-    expect(pageText).not.toMatch(new RegExp(`raglan|${placeId}`, 'i'));
+    expect(pageText).not.toMatch(new RegExp(`raglan|${place.id}`, 'i'));
   });
 
   test('sends the same page for a stopped, replaced, deleted, unknown or malformed token', async () => {
@@ -185,8 +169,20 @@ describe('cost', () => {
       '50 events under 200 tombstones',
       [...createUpdates(50), ...createUpdates(200, { isRemoved: true, occurredAt: THURSDAY })],
     ],
-  ])('reads 26 documents for %s', async (_description, events) => {
-    expect(await countPageReads((await server.createSharedTrip({ events })).url)).toBe(26);
+  ])('reads 26 documents for %s that have been viewed before', async (_description, events) => {
+    const { url } = await server.createSharedTrip({ events });
+    await fetchText(url);
+
+    expect(await countOperations(() => fetchText(url))).toEqual({ readCount: 26, writeCount: 0 });
+  });
+
+  test.each([
+    ['a malformed token', 0, 'short'],
+    ['an unknown token', 1, 'A'.repeat(22)],
+  ])('answers %s with a read count of %d', async (_description, readCount, token) => {
+    const counts = await countOperations(() => fetchText(`${server.context.config.pagesBaseUrl}/t/${token}`));
+
+    expect(counts).toEqual({ readCount, writeCount: 0 });
   });
 
   test('stays within 100 kB with every place visited and text that escapes to six times its length', async () => {

@@ -1,27 +1,20 @@
 import { randomUUID } from 'node:crypto';
-import { getEmulatorAdmin } from '../../dev/seed/emulatorAdmin';
 import { createUploadUrl } from '../../functions/src/media/createUploadUrl';
 import { deleteUnattachedUpload } from '../../functions/src/media/deleteUpload';
 import { deleteUserUploads } from '../../functions/src/media/deleteUserUploads';
 import { removeUnattachedUploads } from '../../functions/src/media/removeUnattachedUploads';
 import { attachUploads } from '../../functions/src/media/uploadRecords';
-import { createIsolatedProjectId } from '../support/admin';
-import { createTestContext } from '../support/createTestContext';
-import { createOffsetClockContext } from '../support/postCalls';
 import { createMediaKey, createTestUpload } from '../support/uploads';
+import { createIsolatedContext, offsetClock } from './testContexts';
 
-const { firestore } = getEmulatorAdmin(createIsolatedProjectId());
-const context = createTestContext({ firestore });
+const context = createIsolatedContext();
+const { firestore } = context;
 const { hasObject } = context.mediaBucket;
 let uid: string;
 
 beforeEach(() => {
   uid = randomUUID();
 });
-
-function getContextAfterHours(hourCount: number) {
-  return { ...createOffsetClockContext(hourCount * 60), firestore };
-}
 
 function signKey(key: string, signContext = context) {
   return createUploadUrl(signContext, { data: { key, byteCount: 6 }, caller: { uid, role: null } });
@@ -53,12 +46,20 @@ test('refuses the 151st new key in an hour', async () => {
   await expect(signKey(createMediaKey())).rejects.toThrow('Slow down — try again later');
 });
 
-test('lets the owner delete an unattached upload but not an attached one', async () => {
-  const keys = [await createTestUpload(context, uid), await createAttachedUpload('posts/1')];
+test('lets the owner delete an unattached upload', async () => {
+  const key = await createTestUpload(context, uid);
 
-  await Promise.all(keys.map((key) => deleteUnattachedUpload(context, key, uid)));
+  await deleteUnattachedUpload(context, key, uid);
 
-  expect(await Promise.all(keys.map(hasObject))).toEqual([false, true]);
+  expect(await hasObject(key)).toBe(false);
+});
+
+test('keeps an attached upload that its owner asks to delete', async () => {
+  const key = await createAttachedUpload('posts/1');
+
+  await deleteUnattachedUpload(context, key, uid);
+
+  expect(await hasObject(key)).toBe(true);
 });
 
 test('deletes a user’s uploads, except those in the guide', async () => {
@@ -78,7 +79,7 @@ describe('the scheduled removal', () => {
   test('removes an upload that has been unattached for a day', async () => {
     const key = await createTestUpload(context, uid);
 
-    await removeUnattachedUploads(getContextAfterHours(25));
+    await removeUnattachedUploads(offsetClock(context, 25 * 60));
 
     expect(await hasObject(key)).toBe(false);
     expect((await firestore.doc(`uploads/${key}`).get()).exists).toBe(false);
@@ -86,9 +87,9 @@ describe('the scheduled removal', () => {
 
   test('keeps an upload that a retry asked for within the last day', async () => {
     const key = await createTestUpload(context, uid);
-    await signKey(key, getContextAfterHours(2));
+    await signKey(key, offsetClock(context, 2 * 60));
 
-    await removeUnattachedUploads(getContextAfterHours(25));
+    await removeUnattachedUploads(offsetClock(context, 25 * 60));
 
     expect(await hasObject(key)).toBe(true);
   });

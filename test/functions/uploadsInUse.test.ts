@@ -2,7 +2,6 @@ import { createPlaceEdit } from '@fantail/domain';
 import { randomUUID } from 'node:crypto';
 import { BUNDLED_CONTENT } from '../../content';
 import { createLogin } from '../../dev/seed/createLogin';
-import { getEmulatorAdmin } from '../../dev/seed/emulatorAdmin';
 import { getPlace } from '../../dev/seed/getPlace';
 import { seedTrip } from '../../dev/seed/seedTrip';
 import { setAvatar } from '../../functions/src/accounts/setAvatar';
@@ -10,15 +9,14 @@ import { savePlace } from '../../functions/src/editor/savePlace';
 import { removeUnattachedUploads } from '../../functions/src/media/removeUnattachedUploads';
 import { syncEventPhoto } from '../../functions/src/trips/eventPhotos';
 import { importCatalog } from '../../tools/catalogImport/importCatalog';
-import { createIsolatedProjectId } from '../support/admin';
-import { createTestContext } from '../support/createTestContext';
-import { callCreatePost, createOffsetClockContext } from '../support/postCalls';
+import { callCreatePost } from '../support/postCalls';
 import { createTestUpload } from '../support/uploads';
+import { createIsolatedContext, offsetClock } from './testContexts';
 
 const MINUTES_PER_YEAR = 365 * 24 * 60;
 
-const { firestore } = getEmulatorAdmin(createIsolatedProjectId());
-const context = createTestContext({ firestore });
+const context = createIsolatedContext();
+const { firestore } = context;
 const place = getPlace('piha');
 
 beforeAll(() => importCatalog(firestore, { ...BUNDLED_CONTENT, places: [place] }));
@@ -55,7 +53,7 @@ test.each([
   const unusedKey = await createTestUpload(context, uid);
   await attachUpload(uid, usedKey);
 
-  await removeUnattachedUploads({ ...createOffsetClockContext(MINUTES_PER_YEAR), firestore });
+  await removeUnattachedUploads(offsetClock(context, MINUTES_PER_YEAR));
 
   expect(await Promise.all([usedKey, unusedKey].map(context.mediaBucket.hasObject))).toEqual([true, false]);
 });

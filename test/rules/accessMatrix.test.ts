@@ -1,4 +1,14 @@
-import { BLOCKED_USER, LIST_ITEM, PLACE_ID, TRIP, TRIP_EVENT, TRIP_ID, USER } from './documents';
+import { readFileSync } from 'node:fs';
+import {
+  BLOCKED_USER,
+  EVENT_WRITE_FIELDS,
+  LIST_ITEM,
+  PLACE_ID,
+  TRIP,
+  TRIP_EVENT,
+  TRIP_ID,
+  USER,
+} from './documents';
 import { getDatabase, isAllowed, seedDocuments } from './rulesEnvironment';
 
 const EVERYONE = ['signedOut', 'other', 'owner', 'editor'];
@@ -11,6 +21,7 @@ const SERVER_COLLECTIONS = [
   'catalogImports',
   'deletedAccounts',
   'deletedPosts',
+  'deletionJobs',
   `trips/${TRIP_ID}/summaries`,
   'users/owner/tripPointers',
   'rateLimits',
@@ -75,6 +86,7 @@ const MATRIX = [
   {
     path: `trips/${TRIP_ID}/events/${PLACE_ID}`,
     data: TRIP_EVENT,
+    writeFields: EVENT_WRITE_FIELDS,
     changes: { isRemoved: true, revision: 6 },
     allowed: { get: OWNER, list: OWNER, create: OWNER, update: OWNER },
   },
@@ -85,8 +97,8 @@ const OPERATIONS = {
   get: (reference) => reference.get(),
   list: ({ parent }, { data, filterKey }) =>
     (filterKey ? parent.where(filterKey, '==', data[filterKey]) : parent).get(),
-  create: (reference, { data }) => reference.set(data),
-  update: (reference, { changes }) => reference.update(changes),
+  create: (reference, { data, writeFields }) => reference.set({ ...data, ...writeFields }),
+  update: (reference, { changes, writeFields }) => reference.update({ ...changes, ...writeFields }),
   delete: (reference) => reference.delete(),
 };
 
@@ -96,6 +108,7 @@ async function measureAccess({
   data = { userId: 'owner', ownerId: 'owner' },
   changes = { title: 'Changed' },
   filterKey,
+  writeFields,
 }) {
   const actorsByOperation = structuredClone(NO_ACCESS);
   for (const [operationName, runOperation] of Object.entries(OPERATIONS)) {
@@ -105,7 +118,7 @@ async function measureAccess({
         [`trips/${TRIP_ID}`]: TRIP,
         [path]: operationName === 'create' ? null : data,
       });
-      const request = runOperation(getDatabase(actor).doc(path), { data, changes, filterKey });
+      const request = runOperation(getDatabase(actor).doc(path), { data, changes, filterKey, writeFields });
       if (await isAllowed(request)) actorsByOperation[operationName].push(actor);
     }
   }
@@ -114,4 +127,12 @@ async function measureAccess({
 
 test.each(MATRIX)('grants exactly the expected access to $path', async (row) => {
   expect(await measureAccess(row)).toEqual({ ...NO_ACCESS, ...row.allowed });
+});
+
+test('MATRIX covers every collection that the rules match', () => {
+  const matches = readFileSync('firestore.rules', 'utf8').matchAll(/match \S*\/(\w+)\/[^/\s]+ \{/g);
+  const collectionIds = [...matches].map(([, collectionId]) => collectionId);
+
+  expect(collectionIds).toContain('events');
+  expect(MATRIX.map(({ path }) => path.split('/').at(-2))).toEqual(expect.arrayContaining(collectionIds));
 });

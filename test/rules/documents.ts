@@ -1,4 +1,5 @@
 import { createCheckOffWrite, createListItem, createPlaceTarget } from '@fantail/domain';
+import { serverTimestamp } from 'firebase/firestore';
 
 export const PLACE_ID = '11111111-1111-4111-8111-111111111111';
 export const TRIP_ID = '22222222-2222-4222-8222-222222222222';
@@ -23,3 +24,5 @@ export const LIST_ITEM = {
 };
 export const TRIP = { id: TRIP_ID, userId: 'owner', active: true, shareToken: 'token' };
 export const TRIP_EVENT = { ...createCheckOffWrite(newItem, TRIP_ID, CREATION_TIME).tripEvent, revision: 5 };
+/** The field that a client adds to each write of an event. */
+export const EVENT_WRITE_FIELDS = { receivedAt: serverTimestamp() };

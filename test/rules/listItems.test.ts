@@ -1,4 +1,4 @@
-import { LIST_ITEM, PLACE_ID, TRIP_ID } from './documents';
+import { LIST_ITEM, PLACE_ID, TRIP, TRIP_ID } from './documents';
 import { getDatabase, isAllowed, seedDocuments } from './rulesEnvironment';
 
 const ITEM_PATH = `users/owner/listItems/${PLACE_ID}`;
@@ -51,4 +51,32 @@ test.each([
   await seedDocuments({ [ITEM_PATH]: LIST_ITEM });
 
   expect(await isAllowed(getDatabase('owner').doc(ITEM_PATH).update(changes))).toBe(expectedResult);
+});
+
+describe('an item that was checked off on a trip', () => {
+  const SHARED_ITEM = { ...LIST_ITEM, ...DONE_FIELDS, tripId: TRIP_ID };
+
+  test.each([
+    ['no event', false, TRIP, null],
+    ['a visible event', false, TRIP, { isRemoved: false, revision: 6 }],
+    ['an older tombstone', false, TRIP, { isRemoved: true, revision: 5 }],
+    ['its tombstone', true, TRIP, { isRemoved: true, revision: 6 }],
+    ['a deleted trip', true, null, null],
+  ])('with %s can leave the trip: %s', async (_description, expectedResult, trip, event) => {
+    await seedDocuments({
+      [ITEM_PATH]: SHARED_ITEM,
+      [`trips/${TRIP_ID}`]: trip,
+      [`trips/${TRIP_ID}/events/${PLACE_ID}`]: event,
+    });
+    const changes = { state: 'todo', doneAt: null, tripId: null, stateRevision: 6 };
+
+    expect(await isAllowed(getDatabase('owner').doc(ITEM_PATH).update(changes))).toBe(expectedResult);
+  });
+
+  test('needs no tombstone for a change of its note', async () => {
+    await seedDocuments({ [ITEM_PATH]: SHARED_ITEM, [`trips/${TRIP_ID}`]: TRIP });
+    const changes = { note: 'Low tide', noteRevision: 6 };
+
+    expect(await isAllowed(getDatabase('owner').doc(ITEM_PATH).update(changes))).toBe(true);
+  });
 });

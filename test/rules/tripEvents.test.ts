@@ -1,4 +1,4 @@
-import { TRIP, TRIP_EVENT } from './documents';
+import { EVENT_WRITE_FIELDS, TRIP, TRIP_EVENT } from './documents';
 import { getDatabase, isAllowed, seedDocuments } from './rulesEnvironment';
 
 const TRIP_PATH = `trips/${TRIP.id}`;
@@ -7,7 +7,7 @@ const EVENT_PATH = `${TRIP_PATH}/events/${TRIP_EVENT.id}`;
 function writeEvent(fields = {}) {
   return getDatabase('owner')
     .doc(EVENT_PATH)
-    .set({ ...TRIP_EVENT, ...fields });
+    .set({ ...TRIP_EVENT, ...EVENT_WRITE_FIELDS, ...fields });
 }
 
 beforeEach(() =>
@@ -28,6 +28,7 @@ test.each([
   ["another user's upload", { photoKey: 'foreign.jpg' }],
   ['a missing upload', { photoKey: 'missing.jpg' }],
   ['1001 characters', { text: 'a'.repeat(1001) }],
+  ['a receivedAt from the device’s clock', { receivedAt: new Date(0) }],
   ['an extra field', { lat: -41 }],
   ['an unknown kind', { kind: 'position' }],
   ['a check-off without a place', { placeId: null }],
@@ -47,4 +48,10 @@ test.each([
   await seedDocuments(documents);
 
   expect(await isAllowed(writeEvent())).toBe(expectedResult);
+});
+
+test('denies the owner a read of an event whose trip is deleted', async () => {
+  await seedDocuments({ [TRIP_PATH]: null, [EVENT_PATH]: TRIP_EVENT });
+
+  expect(await isAllowed(getDatabase('owner').doc(EVENT_PATH).get())).toBe(false);
 });

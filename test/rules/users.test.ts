@@ -32,3 +32,11 @@ test.each([
     await isAllowed(getDatabase('owner').doc(`users/owner/blockedUsers/${blockedUser.id}`).set(blockedUser)),
   ).toBe(false);
 });
+
+test('denies a block that arrives after the blocked user has deleted their account', async () => {
+  await seedDocuments({ 'deletedAccounts/blocked': {} });
+
+  expect(
+    await isAllowed(getDatabase('owner').doc('users/owner/blockedUsers/blocked').set(BLOCKED_USER)),
+  ).toBe(false);
+});

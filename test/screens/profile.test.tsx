@@ -163,7 +163,7 @@ describe('account deletion', () => {
 
     expect(await screen.findByText('Make Fantail yours')).toBeOnTheScreen();
     await expect(admin.auth.getUser(uid)).rejects.toMatchObject({ code: 'auth/user-not-found' });
-    expect(await readCollection(`users/${uid}/listItems`)).toEqual([]);
+    await waitFor(async () => expect(await readCollection(`users/${uid}/listItems`)).toEqual([]));
     expect(JSON.stringify([...phone.storage.values])).not.toContain(uid);
     expect(phone.crashReporter.recordError).not.toHaveBeenCalled();
   });

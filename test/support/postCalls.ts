@@ -8,11 +8,7 @@ import { reportPost } from '../../functions/src/posts/reportPost';
 import { updatePost } from '../../functions/src/posts/updatePost';
 import { createTestUser } from './admin';
 import { createTestContext } from './createTestContext';
-
-/** Returns a context whose clock differs from the real time by `offsetMinutes`. */
-export function createOffsetClockContext(offsetMinutes: number) {
-  return createTestContext({ getNow: () => new Date(Date.now() + offsetMinutes * 60_000) });
-}
+import { createTestUpload } from './uploads';
 
 export function createPostRequest(fields: Partial<CreatePostRequest> = {}): CreatePostRequest {
   return {
@@ -38,6 +34,13 @@ export async function callCreatePost(
   });
   assert(post);
   return post;
+}
+
+/** Creates a post with one photo, by a new user. */
+export async function createPhotoPost() {
+  const { uid } = await createTestUser();
+  const photoKey = await createTestUpload(createTestContext(), uid);
+  return { post: await callCreatePost(uid, { photoKeys: [photoKey] }), photoKey };
 }
 
 export function callUpdatePost(

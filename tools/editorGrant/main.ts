@@ -2,7 +2,8 @@ import { parseArgs } from 'node:util';
 import { emailField } from '@fantail/domain';
 import { getAuth, type Auth, type UserRecord } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
-import { findAuthUser, writeUserRole } from '../../functions/src/editor/userRoles';
+import { ignoreMissingUser } from '../../functions/src/accounts/ignoreMissingUser';
+import { writeUserRole } from '../../functions/src/editor/userRoles';
 import { initializeProject, runOperatorCommand } from '../operatorCommand';
 
 const USAGE = `Usage: npm run editor:grant -- EMAIL [--project ID]
@@ -12,7 +13,7 @@ Gives the editor role to the account with the address EMAIL, and creates the acc
   --project ID  The Firebase project. Default: FIREBASE_PROJECT_ID`;
 
 async function ensureAuthUser(auth: Auth, email: string): Promise<UserRecord> {
-  const existingUser = await findAuthUser(auth.getUserByEmail(email));
+  const existingUser = await auth.getUserByEmail(email).catch(ignoreMissingUser);
   if (existingUser) return existingUser;
   console.log(`No account has the address ${email}. Creating one.`);
   // The new account has no credential, so only the owner of the address can sign in to it.

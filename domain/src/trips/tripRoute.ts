@@ -4,9 +4,12 @@ import type { VisitedPlace } from './sharedTripSchemas';
 export function getTripRoute(visitedPlaces: VisitedPlace[]): VisitedPlace[] {
   return visitedPlaces
     .flatMap((place) =>
-      [place.firstVisitedAt, place.lastVisitedAt].map((visitedAt) => ({ place, visitedAt })),
+      [place.firstVisitedAt, place.lastVisitedAt].map((visitedAt) => ({
+        place,
+        timeMs: Date.parse(visitedAt),
+      })),
     )
-    .sort((first, second) => Date.parse(first.visitedAt) - Date.parse(second.visitedAt))
+    .sort((first, second) => first.timeMs - second.timeMs)
     .map(({ place }) => place)
     .filter((place, index, route) => place !== route[index - 1]);
 }

@@ -8,7 +8,9 @@ import { Timestamp, type DocumentReference } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/v2/https';
 import { createHash, randomBytes, randomInt, scryptSync, timingSafeEqual } from 'node:crypto';
 import { mixed, number, object, string } from 'yup';
+import { CONTENDED_TRANSACTION_OPTIONS } from '../common/contendedTransactionOptions';
 import type { CallRequest } from '../common/createCallable';
+import { deleteQueryResults } from '../common/deleteQueryResults';
 import type { FunctionContext } from '../common/FunctionContext';
 
 const MAX_ATTEMPT_COUNT = 5;
@@ -59,28 +61,24 @@ export async function redeemSignInCode(
   const reference = getCodeReference(context, data.email);
 
   // A refusal is returned rather than thrown, because throwing would roll back attemptCount.
-  const result = await context.firestore.runTransaction(
-    async (transaction) => {
-      const snapshot = await transaction.get(reference);
-      if (!snapshot.exists) return 'incorrect';
-      const { uid, salt, codeHash, attemptCount, expiresAt } = signInCodeSchema.validateSync(snapshot.data());
-      if (attemptCount >= MAX_ATTEMPT_COUNT) return 'locked';
-      if (expiresAt.toDate() <= context.getNow()) return 'expired';
-      if (!timingSafeEqual(hashCode(data.code, salt), Buffer.from(codeHash, 'hex'))) {
-        transaction.update(reference, { attemptCount: attemptCount + 1 });
-        return attemptCount + 1 >= MAX_ATTEMPT_COUNT ? 'locked' : 'incorrect';
-      }
-      transaction.delete(reference);
-      return { customToken: await context.auth.createCustomToken(uid) };
-    },
-    { maxAttempts: 10 },
-  );
+  const result = await context.firestore.runTransaction(async (transaction) => {
+    const snapshot = await transaction.get(reference);
+    if (!snapshot.exists) return 'incorrect';
+    const { uid, salt, codeHash, attemptCount, expiresAt } = signInCodeSchema.validateSync(snapshot.data());
+    if (attemptCount >= MAX_ATTEMPT_COUNT) return 'locked';
+    if (expiresAt.toDate() <= context.getNow()) return 'expired';
+    if (!timingSafeEqual(hashCode(data.code, salt), Buffer.from(codeHash, 'hex'))) {
+      transaction.update(reference, { attemptCount: attemptCount + 1 });
+      return attemptCount + 1 >= MAX_ATTEMPT_COUNT ? 'locked' : 'incorrect';
+    }
+    transaction.delete(reference);
+    return { customToken: await context.auth.createCustomToken(uid) };
+  }, CONTENDED_TRANSACTION_OPTIONS);
 
   if (typeof result === 'string') throw new HttpsError('permission-denied', REFUSAL_MESSAGES[result]);
   return result;
 }
 
-export async function deleteSignInCodes({ firestore }: FunctionContext, uid: string): Promise<void> {
-  const { docs } = await firestore.collection('signInCodes').where('uid', '==', uid).get();
-  await Promise.all(docs.map(({ ref }) => ref.delete()));
+export function deleteSignInCodes({ firestore }: FunctionContext, uid: string): Promise<void> {
+  return deleteQueryResults(firestore.collection('signInCodes').where('uid', '==', uid));
 }

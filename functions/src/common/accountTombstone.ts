@@ -6,6 +6,10 @@ export function getAccountTombstoneReference(firestore: Firestore, uid: string):
   return firestore.doc(`deletedAccounts/${uid}`);
 }
 
+export async function isAccountDeleted(firestore: Firestore, uid: string): Promise<boolean> {
+  return (await getAccountTombstoneReference(firestore, uid).get()).exists;
+}
+
 export function createDeletedAccountError(): HttpsError {
   return new HttpsError('permission-denied', 'This account has been deleted');
 }

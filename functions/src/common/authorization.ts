@@ -1,5 +1,5 @@
 import { HttpsError } from 'firebase-functions/v2/https';
-import { createDeletedAccountError, getAccountTombstoneReference } from './accountTombstone';
+import { createDeletedAccountError, isAccountDeleted } from './accountTombstone';
 import type { Caller } from './createCallable';
 import type { FunctionContext } from './FunctionContext';
 
@@ -12,8 +12,7 @@ export function requireAuthentication(caller: Caller | null): string {
 /** Returns the caller's uid. An ID token outlives its account by up to an hour, so the tombstone is checked. */
 export async function requireUser({ firestore }: FunctionContext, caller: Caller | null): Promise<string> {
   const uid = requireAuthentication(caller);
-  const tombstone = await getAccountTombstoneReference(firestore, uid).get();
-  if (tombstone.exists) throw createDeletedAccountError();
+  if (await isAccountDeleted(firestore, uid)) throw createDeletedAccountError();
   return uid;
 }
 

@@ -1,5 +1,5 @@
 import type { CallableContract, Validator } from '@fantail/domain';
-import { HttpsError, onCall, type CallableOptions, type CallableRequest } from 'firebase-functions/v2/https';
+import { HttpsError, onCall, type CallableRequest } from 'firebase-functions/v2/https';
 import { ValidationError } from 'yup';
 import type { ContextGetter, FunctionContext } from './FunctionContext';
 
@@ -46,9 +46,8 @@ export function createCallable<Request, Response>(
   getContext: ContextGetter,
   contract: CallableContract<Request, Response>,
   handler: CallHandler<Request, NoInfer<Response>>,
-  options: CallableOptions = {},
 ): ReturnType<typeof onCall> {
-  return onCall(options, ({ data, auth }) =>
+  return onCall(({ data, auth }) =>
     handler(getContext(), {
       data: validateRequest(contract.requestSchema, data),
       caller: getCaller(auth),

@@ -8,7 +8,12 @@ import {
   type Place,
   placeDocumentSchema,
 } from '@fantail/domain';
-import { FieldValue, type Firestore, type Transaction } from 'firebase-admin/firestore';
+import {
+  FieldValue,
+  type DocumentSnapshot,
+  type Firestore,
+  type Transaction,
+} from 'firebase-admin/firestore';
 
 export interface PlaceChange {
   place: Place;
@@ -27,18 +32,24 @@ export function getNextUpdatedAt(previousEntry: { updatedAt: string } | null, no
   return new Date(getNextRevision(previousTimeMs, now)).toISOString();
 }
 
+export async function readPlaceWithArticles(
+  transaction: Transaction,
+  snapshot: DocumentSnapshot,
+): Promise<Place> {
+  const { docs } = await transaction.get(snapshot.ref.collection('articles'));
+  return joinPlaceArticles(
+    placeDocumentSchema.validateSync(snapshot.data()),
+    docs.map((article) => articleDocumentSchema.validateSync(article.data())),
+  );
+}
+
 export async function readPlace(
   firestore: Firestore,
   transaction: Transaction,
   placeId: string,
 ): Promise<Place | null> {
   const snapshot = await transaction.get(firestore.doc(`places/${placeId}`));
-  if (!snapshot.exists) return null;
-  const { docs } = await transaction.get(snapshot.ref.collection('articles'));
-  return joinPlaceArticles(
-    placeDocumentSchema.validateSync(snapshot.data()),
-    docs.map((article) => articleDocumentSchema.validateSync(article.data())),
-  );
+  return snapshot.exists ? readPlaceWithArticles(transaction, snapshot) : null;
 }
 
 export async function readCategories(firestore: Firestore, transaction: Transaction): Promise<Category[]> {

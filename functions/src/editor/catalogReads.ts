@@ -1,6 +1,6 @@
 import type { CategoryList, Place } from '@fantail/domain';
 import type { FunctionContext } from '../common/FunctionContext';
-import { readCategories, readPlace } from './catalogDocuments';
+import { readCategories, readPlace, readPlaceWithArticles } from './catalogDocuments';
 
 /** Reads from one snapshot of the database, without locks. */
 const READ_ONLY_OPTIONS = { readOnly: true } as const;
@@ -17,11 +17,10 @@ export function getLatestPlace(
 
 export function listDraftPlaces({ firestore }: FunctionContext): Promise<{ places: Place[] }> {
   return firestore.runTransaction(async (transaction) => {
-    const { docs } = await transaction.get(
-      firestore.collection('places').where('status', '==', 'draft').select(),
-    );
-    const places = await Promise.all(docs.map(({ id }) => readPlace(firestore, transaction, id)));
-    return { places: places.filter((place) => place !== null) };
+    const { docs } = await transaction.get(firestore.collection('places').where('status', '==', 'draft'));
+    return {
+      places: await Promise.all(docs.map((snapshot) => readPlaceWithArticles(transaction, snapshot))),
+    };
   }, READ_ONLY_OPTIONS);
 }
 

@@ -1,17 +1,10 @@
 import type { EditorList, SetUserRoleRequest, User } from '@fantail/domain';
-import { FirebaseAuthError, type UserRecord } from 'firebase-admin/auth';
+import type { UserRecord } from 'firebase-admin/auth';
 import { HttpsError } from 'firebase-functions/v2/https';
 import { ensureUserProfile } from '../accounts/ensureUserProfile';
+import { ignoreMissingUser } from '../accounts/ignoreMissingUser';
 import type { FunctionContext } from '../common/FunctionContext';
 import { readUserSummaries } from './readUserSummaries';
-
-/** Resolves with null when `lookup` finds no user. */
-export function findAuthUser(lookup: Promise<UserRecord>): Promise<UserRecord | null> {
-  return lookup.catch((error: unknown) => {
-    if (error instanceof FirebaseAuthError && error.hasCode('user-not-found')) return null;
-    throw error;
-  });
-}
 
 /** Writes the custom claim first, because the app refreshes its ID token when the stored role changes. */
 export async function writeUserRole(
@@ -33,7 +26,10 @@ export async function writeUserRole(
 export async function listEditors({ auth, firestore }: FunctionContext): Promise<EditorList> {
   const users = await readUserSummaries(firestore.collection('users').where('role', '==', 'editor'));
   const editors = await Promise.all(
-    users.map(async (user) => ({ ...user, email: (await findAuthUser(auth.getUser(user.id)))?.email ?? '' })),
+    users.map(async (user) => ({
+      ...user,
+      email: (await auth.getUser(user.id).catch(ignoreMissingUser))?.email ?? '',
+    })),
   );
   return { editors };
 }
@@ -44,7 +40,7 @@ export async function setUserRole(
   { email, role }: SetUserRoleRequest,
   editorUid: string,
 ): Promise<EditorList> {
-  const authUser = await findAuthUser(context.auth.getUserByEmail(email));
+  const authUser = await context.auth.getUserByEmail(email).catch(ignoreMissingUser);
   if (!authUser) throw new HttpsError('not-found', 'Nobody has signed in to Fantail with that address yet.');
   if (authUser.uid === editorUid)
     throw new HttpsError('failed-precondition', 'Only another editor can change your role.');

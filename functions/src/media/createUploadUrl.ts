@@ -3,7 +3,7 @@ import { HttpsError } from 'firebase-functions/v2/https';
 import { requireUser } from '../common/authorization';
 import type { CallRequest } from '../common/createCallable';
 import type { FunctionContext } from '../common/FunctionContext';
-import { checkRateLimit, CONTENDED_TRANSACTION_OPTIONS, type RateLimit } from '../common/rateLimit';
+import { runRateLimitedTransaction, type RateLimit } from '../common/rateLimit';
 import { createUnattachedFields, getUploadReference, parseUploadRecord } from './uploadRecords';
 
 /** An hour's posts can have 100 photos. The remainder is for trip updates and avatars. */
@@ -11,11 +11,10 @@ const UPLOAD_RATE_LIMIT: RateLimit = { name: 'uploads', maxCount: 150, windowMs:
 
 /** Creates the upload record or postpones its removal. Resolves with false when the upload is already attached. */
 function reserveKey(context: FunctionContext, key: string, uid: string): Promise<boolean> {
-  return context.firestore.runTransaction(async (transaction) => {
+  return runRateLimitedTransaction(context, UPLOAD_RATE_LIMIT, uid, async (transaction, recordUsage) => {
     const reference = getUploadReference(context, key);
     const record = parseUploadRecord(await transaction.get(reference));
     if (record === null) {
-      const recordUsage = await checkRateLimit(context, transaction, UPLOAD_RATE_LIMIT, uid);
       recordUsage();
     } else if (record.ownerId === null) {
       throw new HttpsError('unavailable', 'That photo can’t be uploaded just now');
@@ -26,7 +25,7 @@ function reserveKey(context: FunctionContext, key: string, uid: string): Promise
     }
     transaction.set(reference, { ownerId: uid, ...createUnattachedFields(context) });
     return true;
-  }, CONTENDED_TRANSACTION_OPTIONS);
+  });
 }
 
 export async function createUploadUrl(

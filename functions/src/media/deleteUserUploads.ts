@@ -3,7 +3,7 @@ import type { FunctionContext } from '../common/FunctionContext';
 import { processQueryPages } from '../common/processQueryPages';
 import { deleteUploads, parseUploadRecord } from './uploadRecords';
 
-/** Deletes every photo that `uid` uploaded, except those in the guide, which only lose their owner. Repeatable. */
+/** Deletes every photo that `uid` uploaded, except those in the guide, which only lose their owner. */
 export function deleteUserUploads(context: FunctionContext, uid: string): Promise<void> {
   async function deleteUserUpload(snapshot: QueryDocumentSnapshot): Promise<void> {
     const isCatalogPhoto = parseUploadRecord(snapshot)?.attachedTo?.startsWith('places/');

@@ -5,11 +5,12 @@ import { ensureUserProfile } from '../accounts/ensureUserProfile';
 import { requireAuthentication } from '../common/authorization';
 import type { CallRequest } from '../common/createCallable';
 import type { FunctionContext } from '../common/FunctionContext';
-import { checkRateLimit, CONTENDED_TRANSACTION_OPTIONS, type RateLimit } from '../common/rateLimit';
+import { runRateLimitedTransaction, type RateLimit } from '../common/rateLimit';
 import { attachUploads } from '../media/uploadRecords';
 import { assertAcceptableText } from './assertAcceptableText';
 import { getAuthorFields } from './getAuthorFields';
-import { getPostReference, prepareRatingUpdate, readPost } from './postDocuments';
+import { getPostReference, readPost } from './postDocuments';
+import { prepareRatingUpdate } from './prepareRatingUpdate';
 import { readActiveUser } from './readActiveUser';
 
 const POST_RATE_LIMIT: RateLimit = { name: 'posts', maxCount: 20, windowMs: 3_600_000 };
@@ -32,14 +33,12 @@ async function storeNewPost(
     ...getAuthorFields(author),
   };
   const updateRating = await prepareRatingUpdate(context, transaction, post);
-  const recordUsage = await checkRateLimit(context, transaction, POST_RATE_LIMIT, uid);
   await attachUploads(context, transaction, {
     keys: post.photoKeys,
     ownerId: uid,
     documentPath: reference.path,
   });
   updateRating();
-  recordUsage();
   transaction.create(reference, post);
   return post;
 }
@@ -53,12 +52,20 @@ export async function createPost(
   assertAcceptableText(data.text);
   await ensureUserProfile(context, uid);
 
-  const post = await context.firestore.runTransaction(async (transaction) => {
-    const storedPost = await readPost(context, transaction, data.id);
-    if (storedPost?.userId === uid) return storedPost;
-    if (storedPost) throw new HttpsError('permission-denied', 'That post belongs to someone else');
-    const tombstone = await transaction.get(context.firestore.doc(`deletedPosts/${data.id}`));
-    return tombstone.exists ? null : storeNewPost(context, transaction, data, uid);
-  }, CONTENDED_TRANSACTION_OPTIONS);
+  const post = await runRateLimitedTransaction(
+    context,
+    POST_RATE_LIMIT,
+    uid,
+    async (transaction, recordUsage) => {
+      const storedPost = await readPost(context, transaction, data.id);
+      if (storedPost?.userId === uid) return storedPost;
+      if (storedPost) throw new HttpsError('permission-denied', 'That post belongs to someone else');
+      const tombstone = await transaction.get(context.firestore.doc(`deletedPosts/${data.id}`));
+      if (tombstone.exists) return null;
+      const newPost = await storeNewPost(context, transaction, data, uid);
+      recordUsage();
+      return newPost;
+    },
+  );
   return { post };
 }

@@ -6,15 +6,19 @@ import type { CallRequest } from '../common/createCallable';
 import type { FunctionContext } from '../common/FunctionContext';
 import { deleteUnattachedUpload } from '../media/deleteUpload';
 import { deleteUploads, releaseUploads } from '../media/uploadRecords';
-import { getPostReference, prepareRatingUpdate, readPost } from './postDocuments';
+import { getPostReference, readPost } from './postDocuments';
+import { prepareRatingUpdate } from './prepareRatingUpdate';
 
 const TOMBSTONE_TTL_MS = 365 * 24 * 3_600_000;
 
-/** Deletes a post with its reports and photos. A tombstone stops a late `createPost` from restoring it. */
-export async function deleteOwnPost(context: FunctionContext, postId: string, uid: string): Promise<void> {
+/**
+ * Deletes a post with its reports, and returns the keys of its photos, which the caller deletes. A tombstone stops a
+ * late `createPost` from restoring the post.
+ */
+export function deleteOwnPost(context: FunctionContext, postId: string, uid: string): Promise<string[]> {
   const { firestore, getNow } = context;
   const reference = getPostReference(context, postId);
-  const photoKeys = await firestore.runTransaction(async (transaction) => {
+  return firestore.runTransaction(async (transaction) => {
     const post = await readPost(context, transaction, postId);
     if (post) {
       if (post.userId !== uid)
@@ -30,7 +34,6 @@ export async function deleteOwnPost(context: FunctionContext, postId: string, ui
     transaction.set(firestore.doc(`deletedPosts/${postId}`), { expiresAt });
     return post?.photoKeys ?? [];
   });
-  await deleteUploads(context, photoKeys);
 }
 
 export async function deletePost(
@@ -38,7 +41,8 @@ export async function deletePost(
   { data, caller }: CallRequest<DeletePostRequest>,
 ): Promise<object> {
   const uid = await requireUser(context, caller);
-  await deleteOwnPost(context, data.id, uid);
+  const photoKeys = await deleteOwnPost(context, data.id, uid);
+  await deleteUploads(context, photoKeys);
   await Promise.all(data.unsentPhotoKeys.map((key) => deleteUnattachedUpload(context, key, uid)));
   return {};
 }

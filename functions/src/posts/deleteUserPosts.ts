@@ -1,9 +1,10 @@
 import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import { deleteQueryResults } from '../common/deleteQueryResults';
 import type { FunctionContext } from '../common/FunctionContext';
 import { processQueryPages } from '../common/processQueryPages';
 import { deleteOwnPost } from './deletePost';
 
-/** Deletes the posts of `uid` with their photos, ratings and reports, and the reports by `uid`. Repeatable. */
+/** Deletes the posts of `uid` with their ratings and reports, and the reports by `uid`. Deletes no photo. */
 export async function deleteUserPosts(context: FunctionContext, uid: string): Promise<void> {
   const { firestore } = context;
   await processQueryPages(firestore.collection('posts').where('userId', '==', uid), async (posts) => {
@@ -14,7 +15,5 @@ export async function deleteUserPosts(context: FunctionContext, uid: string): Pr
     // Recommendations of one place read each other, so concurrent transactions would contend.
     for (const { id } of posts.filter(isRecommendation)) await deleteOwnPost(context, id, uid);
   });
-  await processQueryPages(firestore.collectionGroup('reports').where('reporterId', '==', uid), (reports) =>
-    Promise.all(reports.map(({ ref }) => ref.delete())),
-  );
+  await deleteQueryResults(firestore.collectionGroup('reports').where('reporterId', '==', uid));
 }

@@ -1,5 +1,5 @@
 import { DEFAULT_DISPLAY_NAME, type Post, type User } from '@fantail/domain';
-import { findAbusiveText } from './assertAcceptableText';
+import { findAbusiveText } from './findAbusiveText';
 
 /** Returns the public copy of a profile. Its owner writes `displayName` directly, so the name is filtered here. */
 export function getAuthorFields({

@@ -11,7 +11,7 @@ import { ensureUserProfile } from '../accounts/ensureUserProfile';
 import { requireAuthentication } from '../common/authorization';
 import type { CallRequest } from '../common/createCallable';
 import type { FunctionContext } from '../common/FunctionContext';
-import { checkRateLimit, CONTENDED_TRANSACTION_OPTIONS, type RateLimit } from '../common/rateLimit';
+import { runRateLimitedTransaction, type RateLimit } from '../common/rateLimit';
 import { getPostReference, readPost, setPostStatus } from './postDocuments';
 import { readActiveUser } from './readActiveUser';
 
@@ -40,13 +40,12 @@ export async function reportPost(
   const reference = getPostReference(context, postId);
   const reports = reference.collection('reports');
 
-  await context.firestore.runTransaction(async (transaction) => {
+  await runRateLimitedTransaction(context, REPORT_RATE_LIMIT, uid, async (transaction, recordUsage) => {
     await readActiveUser(context, transaction, uid);
     const post = await readPost(context, transaction, postId);
     if (post?.userId === uid) throw new HttpsError('permission-denied', 'You can’t report your own post');
     if (post?.status !== 'visible' || (await transaction.get(reports.doc(uid))).exists) return;
 
-    const recordUsage = await checkRateLimit(context, transaction, REPORT_RATE_LIMIT, uid);
     const reportCount = post.reportCount + 1;
     if (reportCount < REPORT_COUNT_THRESHOLD) {
       transaction.update(reference, { reportCount });
@@ -62,6 +61,6 @@ export async function reportPost(
     const report: PostReport = { postId, reporterId: uid, reason, createdAt: context.getNow().toISOString() };
     transaction.create(reports.doc(uid), report);
     recordUsage();
-  }, CONTENDED_TRANSACTION_OPTIONS);
+  });
   return {};
 }

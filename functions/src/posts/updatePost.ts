@@ -5,7 +5,8 @@ import type { CallRequest } from '../common/createCallable';
 import type { FunctionContext } from '../common/FunctionContext';
 import { attachUploads, deleteUploads, releaseUploads } from '../media/uploadRecords';
 import { assertAcceptableText } from './assertAcceptableText';
-import { getPostReference, prepareRatingUpdate, readPost } from './postDocuments';
+import { getPostReference, readPost } from './postDocuments';
+import { prepareRatingUpdate } from './prepareRatingUpdate';
 import { readActiveUser } from './readActiveUser';
 
 function applyEdit(

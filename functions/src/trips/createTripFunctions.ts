@@ -14,7 +14,7 @@ import { readSharedTrip } from './readSharedTrip';
 import { rotateShareToken } from './rotateShareToken';
 import { startTrip } from './startTrip';
 import { stopTrip } from './stopTrip';
-import { syncTripEvent } from './syncTripEvent';
+import { syncEventPhotos } from './syncEventPhotos';
 import { updateTrip } from './updateTrip';
 
 export function createTripFunctions(getContext: ContextGetter): Record<string, unknown> {
@@ -23,13 +23,13 @@ export function createTripFunctions(getContext: ContextGetter): Record<string, u
     [UPDATE_TRIP.name]: createCallable(getContext, UPDATE_TRIP, updateTrip),
     [STOP_TRIP.name]: createCallable(getContext, STOP_TRIP, stopTrip),
     [ROTATE_SHARE_TOKEN.name]: createCallable(getContext, ROTATE_SHARE_TOKEN, rotateShareToken),
-    [DELETE_TRIP.name]: createCallable(getContext, DELETE_TRIP, deleteTrip, { timeoutSeconds: 300 }),
+    [DELETE_TRIP.name]: createCallable(getContext, DELETE_TRIP, deleteTrip),
     [GET_SHARED_TRIP.name]: createCallable(getContext, GET_SHARED_TRIP, async (context, { data }) => ({
       trip: await readSharedTrip(context, data),
     })),
-    syncTripEvent: onDocumentWritten(
+    syncEventPhotos: onDocumentWritten(
       { document: 'trips/{tripId}/events/{eventId}', retry: true },
-      ({ data: change, params }) => change && syncTripEvent(getContext(), params.tripId, change),
+      ({ data: change, params }) => change && syncEventPhotos(getContext(), params.tripId, change),
     ),
   };
 }

@@ -1,35 +1,24 @@
-import type { DocumentReference } from 'firebase-admin/firestore';
 import { requireUser } from '../common/authorization';
 import type { CallRequest } from '../common/createCallable';
 import type { FunctionContext } from '../common/FunctionContext';
-import { processQueryPages } from '../common/processQueryPages';
-import { deleteEventPhoto } from './eventPhotos';
+import { enqueueDeletionJob } from '../deletion/deletionJobs';
 import { parseOwnedTrip } from './parseOwnedTrip';
 import { getTripReference } from './tripReferences';
 
-/** Invalidates the link first and deletes the trip document last, so an interrupted deletion can be repeated. */
-export async function deleteTripData(
-  context: FunctionContext,
-  tripReference: DocumentReference,
-): Promise<void> {
-  const { firestore } = context;
-  await firestore.runTransaction(async (transaction) => {
-    if (!(await transaction.get(tripReference)).get('active')) return;
-    transaction.update(tripReference, { active: false, endedAt: context.getNow().toISOString() });
+/** Without the trip document the link is invalid and the rules deny access to the events, which a job purges. */
+export function deleteOwnTrip(context: FunctionContext, tripId: string, uid: string): Promise<void> {
+  const reference = getTripReference(context.firestore, tripId);
+  return context.firestore.runTransaction(async (transaction) => {
+    if (!parseOwnedTrip(await transaction.get(reference), uid)) return;
+    transaction.delete(reference);
+    enqueueDeletionJob(context, transaction, { kind: 'trip', targetId: tripId });
   });
-  await processQueryPages(tripReference.collection('events').where('photoKey', '>', ''), (events) =>
-    Promise.all(events.map((event) => deleteEventPhoto(context, event.ref.path, event.get('photoKey')))),
-  );
-  await firestore.recursiveDelete(tripReference.collection('events'));
-  await firestore.recursiveDelete(tripReference);
 }
 
 export async function deleteTrip(
   context: FunctionContext,
   { data, caller }: CallRequest<{ tripId: string }>,
 ): Promise<object> {
-  const uid = await requireUser(context, caller);
-  const reference = getTripReference(context.firestore, data.tripId);
-  if (parseOwnedTrip(await reference.get(), uid)) await deleteTripData(context, reference);
+  await deleteOwnTrip(context, data.tripId, await requireUser(context, caller));
   return {};
 }

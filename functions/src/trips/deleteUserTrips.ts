@@ -1,8 +1,8 @@
 import type { FunctionContext } from '../common/FunctionContext';
-import { deleteTripData } from './deleteTrip';
+import { deleteOwnTrip } from './deleteTrip';
 
-/** Deletes every trip of `uid` with its events and photos. Repeatable. */
+/** Deletes every trip of `uid`. Each gets its own deletion job. */
 export async function deleteUserTrips(context: FunctionContext, uid: string): Promise<void> {
   const trips = await context.firestore.collection('trips').where('userId', '==', uid).get();
-  await Promise.all(trips.docs.map((trip) => deleteTripData(context, trip.ref)));
+  await Promise.all(trips.docs.map(({ id }) => deleteOwnTrip(context, id, uid)));
 }

@@ -1,6 +1,6 @@
 import { tripEventSchema, type TripEvent } from '@fantail/domain';
-import type { Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
-import { getVisibleEventsQuery } from './tripReferences';
+import type { Firestore } from 'firebase-admin/firestore';
+import { getEventCollection } from './tripReferences';
 
 const MAX_PAGE_EVENT_COUNT = 20;
 /** HTML escaping can turn one character into six bytes. This limit keeps any page under 100 kB. */
@@ -16,8 +16,6 @@ interface Cursor {
 interface EventPage {
   events: TripEvent[];
   nextCursor: string | null;
-  /** Every document that was read for the page. */
-  snapshots: QueryDocumentSnapshot[];
 }
 
 function parseCursor(text: string | null): Cursor | null {
@@ -45,15 +43,13 @@ export async function readEventPage(
   cursorText: string | null,
 ): Promise<EventPage> {
   const cursor = parseCursor(cursorText);
-  const orderedEvents = getVisibleEventsQuery(firestore, tripId).orderBy('occurredAt', 'desc');
+  const orderedEvents = getEventCollection(firestore, tripId)
+    .where('isRemoved', '==', false)
+    .orderBy('occurredAt', 'desc');
   const query = cursor ? orderedEvents.startAt(cursor.occurredAt).offset(cursor.offset) : orderedEvents;
   const snapshot = await query.limit(MAX_PAGE_EVENT_COUNT + 1).get();
   const candidates = snapshot.docs.map((document) => tripEventSchema.validateSync(document.data()));
   const events = selectPageEvents(candidates);
   const nextEvent = candidates[events.length];
-  return {
-    events,
-    nextCursor: nextEvent ? formatNextCursor(cursor, events, nextEvent) : null,
-    snapshots: snapshot.docs,
-  };
+  return { events, nextCursor: nextEvent ? formatNextCursor(cursor, events, nextEvent) : null };
 }

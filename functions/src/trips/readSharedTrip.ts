@@ -8,12 +8,13 @@ import {
   tripSchema,
   type VisitedPlace,
 } from '@fantail/domain';
-import type { Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import type { Firestore } from 'firebase-admin/firestore';
+import { isAccountDeleted } from '../common/accountTombstone';
 import type { FunctionContext } from '../common/FunctionContext';
 import { readEventPage } from './readEventPage';
-import { readPublishedPlaces } from './readPublishedPlaces';
 import { parseShareToken } from './shareToken';
-import { getVisibleEventsQuery } from './tripReferences';
+import { getVisitedPlaces } from './summary/getVisitedPlaces';
+import { refreshTripSummary } from './summary/refreshTripSummary';
 
 async function findActiveTrip(firestore: Firestore, shareToken: string): Promise<Trip | null> {
   const query = firestore.collection('trips').where('shareToken', '==', shareToken).limit(1);
@@ -21,15 +22,11 @@ async function findActiveTrip(firestore: Firestore, shareToken: string): Promise
   return snapshot?.get('active') ? tripSchema.validateSync(snapshot.data()) : null;
 }
 
-/**
- * An event's `createdAt` comes from the device's clock, so it is limited to the time of its commit. An event from
- * a clock that was ahead keeps the highest `createdAt`, so `eventSnapshots` must include more than that one.
- */
-function getLastHeardAt(trip: Trip, eventSnapshots: QueryDocumentSnapshot[]): string {
-  const sentTimesMs = eventSnapshots.map((snapshot) =>
-    Math.min(Date.parse(snapshot.get('createdAt')), snapshot.updateTime.toMillis()),
-  );
-  return new Date(Math.max(Date.parse(trip.updatedAt), ...sentTimesMs)).toISOString();
+/** Returns null for a deleted account, whose trips exist until its deletion job has run. */
+async function readTravellerName(firestore: Firestore, uid: string): Promise<string | null> {
+  const profile = await firestore.doc(`users/${uid}`).get();
+  if (profile.exists) return profile.get('displayName');
+  return (await isAccountDeleted(firestore, uid)) ? null : DEFAULT_DISPLAY_NAME;
 }
 
 /** A check-off at an unpublished place is left out. An update there is shared without its place. */
@@ -56,17 +53,19 @@ export async function readSharedTrip(
   const trip = shareToken === null ? null : await findActiveTrip(firestore, shareToken);
   if (!trip) return null;
 
-  const [traveller, { events, nextCursor, snapshots }, lastSentEvent] = await Promise.all([
-    firestore.doc(`users/${trip.userId}`).get(),
+  const [summary, travellerName, { events, nextCursor }] = await Promise.all([
+    refreshTripSummary(context, trip.id),
+    readTravellerName(firestore, trip.userId),
     readEventPage(firestore, trip.id, cursor),
-    getVisibleEventsQuery(firestore, trip.id).orderBy('createdAt', 'desc').limit(1).get(),
   ]);
-  const visitedPlaces = await readPublishedPlaces(firestore, trip.id, events);
+  if (travellerName === null) return null;
+
+  const visitedPlaces = getVisitedPlaces(summary);
   return {
     title: trip.title,
-    travellerName: traveller.get('displayName') ?? DEFAULT_DISPLAY_NAME,
+    travellerName,
     startedAt: trip.startedAt,
-    lastHeardAt: getLastHeardAt(trip, [...lastSentEvent.docs, ...snapshots]),
+    lastHeardAt: new Date(Math.max(Date.parse(trip.updatedAt), summary.lastSentTimeMs)).toISOString(),
     noSignalUntilDate: trip.noSignalUntilDate,
     visitedPlaces,
     events: createSharedEvents(context, events, visitedPlaces),

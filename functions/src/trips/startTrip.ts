@@ -3,6 +3,7 @@ import { HttpsError } from 'firebase-functions/v2/https';
 import { requireUser } from '../common/authorization';
 import type { CallRequest } from '../common/createCallable';
 import type { FunctionContext } from '../common/FunctionContext';
+import { getDeletionJobReference } from '../deletion/deletionJobs';
 import { createTrip, writeNewTrip } from './createTrip';
 import { getStopFields } from './stopTrip';
 import { parseOwnedTrip } from './parseOwnedTrip';
@@ -28,6 +29,11 @@ export async function startTrip(
     const latestTripId: unknown = (await transaction.get(pointerReference)).get('tripId');
     const existingTrip = parseOwnedTrip(await transaction.get(tripReference), uid);
     if (existingTrip) return existingTrip;
+    // A new trip with this id would inherit the deleted trip's events, and then be purged with them.
+    const deletionJob = await transaction.get(
+      getDeletionJobReference(firestore, { kind: 'trip', targetId: tripId }),
+    );
+    if (deletionJob.exists) throw new HttpsError('failed-precondition', 'This trip has been deleted');
     if (tripCount >= MAX_TRIP_COUNT) {
       throw new HttpsError(
         'resource-exhausted',

@@ -1,4 +1,4 @@
-import type { DocumentReference, Firestore, Query } from 'firebase-admin/firestore';
+import type { CollectionReference, DocumentReference, Firestore } from 'firebase-admin/firestore';
 
 export function getTripReference(firestore: Firestore, tripId: string): DocumentReference {
   return firestore.doc(`trips/${tripId}`);
@@ -9,12 +9,11 @@ export function getPointerReference(firestore: Firestore, uid: string): Document
   return firestore.doc(`users/${uid}/tripPointers/latest`);
 }
 
-/** The document whose `visitedPlaces` field maps a place id to its `VisitedPlace`. */
+/** The document that holds the trip's `TripSummary`. */
 export function getSummaryReference(firestore: Firestore, tripId: string): DocumentReference {
   return firestore.doc(`trips/${tripId}/summaries/places`);
 }
 
-/** Excludes tombstones in the query, so that they cost no reads. */
-export function getVisibleEventsQuery(firestore: Firestore, tripId: string): Query {
-  return firestore.collection(`trips/${tripId}/events`).where('isRemoved', '==', false);
+export function getEventCollection(firestore: Firestore, tripId: string): CollectionReference {
+  return firestore.collection(`trips/${tripId}/events`);
 }

@@ -26,7 +26,8 @@ export function DeletionSummary() {
         </View>
       ))}
       <AppText variant="secondary" color="textSecondary">
-        The guide and Find My Car keep working without an account.
+        Posts and photos can take a few minutes to disappear. The guide and Find My Car keep working without
+        an account.
       </AppText>
     </Card>
   );

@@ -7,7 +7,8 @@ import { runWithTimeout } from '../network/runWithTimeout';
 import type { PhotoCache } from '../photoCache/createPhotoCache';
 import { removeLocalAccount } from './localAccountRemoval';
 
-const DELETION_TIMEOUT_MS = 120_000;
+/** The call can wait 10 seconds for Apple to revoke its token. */
+const DELETION_TIMEOUT_MS = 60_000;
 
 export interface AccountDeletion {
   /** Deletes the signed-in account from the server and the device. It can be repeated after a failure. */

@@ -36,6 +36,7 @@ export async function fetchAccountData(services: Services, uid: string): Promise
       ...data,
       placeName: catalog.store.getState().catalog.placesById.get(data.placeId)?.name,
       photoUrls: photoKeys?.map((key) => mediaStore.urlFor(key)),
+      receivedAt: data.receivedAt?.toDate(),
     };
   }
 

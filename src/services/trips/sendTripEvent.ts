@@ -1,8 +1,8 @@
-import { tripEventSchema, type TripEvent } from '@fantail/domain';
-import { doc, getDocFromServer, setDoc, type DocumentReference } from 'firebase/firestore';
+import type { TripEvent } from '@fantail/domain';
+import { doc, getDocFromServer, serverTimestamp, setDoc, type DocumentReference } from 'firebase/firestore';
 import type { CoreServices } from '../createCoreServices';
 import { hasErrorCode, RejectionError, WRITE_DENIED_MESSAGE } from '../errors';
-import { addFeedEvent, getTripFeedQuery } from './tripFeedQuery';
+import { addFeedEvent, getTripFeedQuery, parseTripEvent } from './tripFeedQuery';
 
 function rethrowUnlessDenied(error: unknown): null {
   if (hasErrorCode(error, 'permission-denied')) return null;
@@ -11,13 +11,16 @@ function rethrowUnlessDenied(error: unknown): null {
 
 /** Resolves with the server's version of the event, which can be newer, or with null when its trip is deleted. */
 async function commitEvent(reference: DocumentReference, event: TripEvent): Promise<TripEvent | null> {
-  const isCommitted = await setDoc(reference, event).then(() => true, rethrowUnlessDenied);
+  const isCommitted = await setDoc(reference, { ...event, receivedAt: serverTimestamp() }).then(
+    () => true,
+    rethrowUnlessDenied,
+  );
   if (isCommitted) return event;
 
   // The rules deny a write without a higher revision, and deny even a read once the trip is deleted.
   const snapshot = await getDocFromServer(reference).catch(rethrowUnlessDenied);
   if (snapshot === null) return null;
-  if (snapshot.get('revision') >= event.revision) return tripEventSchema.validateSync(snapshot.data());
+  if (snapshot.get('revision') >= event.revision) return parseTripEvent(snapshot);
   throw new RejectionError(WRITE_DENIED_MESSAGE);
 }
 

@@ -8,6 +8,7 @@ import {
   query,
   startAfter,
   where,
+  type DocumentSnapshot,
   type Firestore,
 } from 'firebase/firestore';
 import { array, boolean, object, type InferType } from 'yup';
@@ -32,6 +33,11 @@ export type EventPage = Omit<TripFeed, 'tombstones'>;
 
 export const EMPTY_TRIP_FEED: TripFeed = { events: [], hasOlderEvents: false, tombstones: [] };
 
+/** Drops `receivedAt`, which only the server uses. */
+export function parseTripEvent(snapshot: DocumentSnapshot): TripEvent {
+  return tripEventSchema.validateSync(snapshot.data(), { stripUnknown: true });
+}
+
 /** Fetches the events that follow `cursorEvent` in newest-first order, or the first page without one. */
 export async function fetchEventPage(
   firestore: Firestore,
@@ -50,7 +56,7 @@ export async function fetchEventPage(
     throw hasErrorCode(error, 'permission-denied') ? new RejectionError('This trip has been deleted') : error;
   });
   return {
-    events: docs.slice(0, FEED_PAGE_SIZE).map((document) => tripEventSchema.validateSync(document.data())),
+    events: docs.slice(0, FEED_PAGE_SIZE).map(parseTripEvent),
     hasOlderEvents: docs.length > FEED_PAGE_SIZE,
   };
 }

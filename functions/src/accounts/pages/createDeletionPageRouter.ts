@@ -1,7 +1,7 @@
 import { Router, urlencoded } from 'express';
 import { HttpsError } from 'firebase-functions/v2/https';
 import type { ContextGetter, FunctionContext } from '../../common/FunctionContext';
-import { checkRateLimit, type RateLimit } from '../../common/rateLimit';
+import { runRateLimitedTransaction, type RateLimit } from '../../common/rateLimit';
 import { createMessagePage } from '../../pages/createMessagePage';
 import { createPageHandler } from '../../pages/createPageHandler';
 import { html } from '../../pages/html';
@@ -46,10 +46,9 @@ const CONFIRMATION_FORM: EmailForm = {
 /** Counts one link for `uid`. Resolves with false when `LINK_RATE_LIMIT` is reached. */
 async function reserveLink(context: FunctionContext, uid: string): Promise<boolean> {
   try {
-    await context.firestore.runTransaction(async (transaction) => {
-      const recordUsage = await checkRateLimit(context, transaction, LINK_RATE_LIMIT, uid);
-      recordUsage();
-    });
+    await runRateLimitedTransaction(context, LINK_RATE_LIMIT, uid, async (_transaction, recordUsage) =>
+      recordUsage(),
+    );
     return true;
   } catch (error) {
     if (error instanceof HttpsError) return false;
@@ -73,7 +72,7 @@ async function confirmDeletion(context: FunctionContext, email: string, uid: str
   await deleteUser(context, uid);
   return createMessagePage(context.config, {
     title: 'Your account has been deleted',
-    message: `The account for ${email} is gone. Uninstall Fantail to remove any copy on your phone. If you signed in with Apple, also remove Fantail in your Apple Account settings.`,
+    message: `The account for ${email} is gone. Your posts and photos can take a few minutes to disappear. Uninstall Fantail to remove any copy on your phone. If you signed in with Apple, also remove Fantail in your Apple Account settings.`,
     illustrationId: ILLUSTRATION_ID,
   });
 }
