@@ -111,6 +111,9 @@ export const SCENARIOS: ScenariosByName = {
     await driver.page.mouse.wheel(0, 10_000);
     await driver.scrollToText('Couldn’t load older posts');
     await driver.captureScreen('posts-older-offline');
+    await driver.page.route(FIRESTORE_URL_PATTERN, () => undefined);
+    await driver.setOffline(false);
+    await driver.captureAfterPress('Try again', 'posts-older-loading');
     await driver.pressControl('Back');
     await driver.pressControl('Back');
     await driver.pressControl('Profile', 'tab');

@@ -12,12 +12,19 @@ import { createLogin } from '../../seed/createLogin';
 import { createSampleTrip } from '../../seed/createSampleTrip';
 import { getPlace } from '../../seed/getPlace';
 import { seedListItems } from '../../seed/seedListItems';
-import { seedTrip } from '../../seed/seedTrip';
+import { seedTrip, seedTripEvent } from '../../seed/seedTrip';
 import type { PreviewDriver } from '../createPreviewDriver';
 import { pickGalleryPhotos } from '../deviceActions';
 import type { ScenariosByName } from '../Scenario';
 
 const { pagesBaseUrl } = createDevAppConfig(LOOPBACK_HOST);
+const LONG_TITLE = 'The very long way round Aotearoa with Nana, Koro and the dog';
+
+/** Reports a lost and then a restored connection, which refetches the open trip. */
+async function restoreConnection(driver: PreviewDriver): Promise<void> {
+  await driver.setOffline(true);
+  await driver.setOffline(false);
+}
 
 async function openSampleTrip(driver: PreviewDriver): Promise<Trip> {
   await driver.openApp('/trip');
@@ -46,7 +53,7 @@ export const SCENARIOS: ScenariosByName = {
     await driver.page.unrouteAll();
     await driver.setOffline(false);
     await driver.captureAfterPress('Start trip', 'trip-start-invalid');
-    await driver.fillField('Trip name', 'The very long way round Aotearoa with Nana, Koro and the dog');
+    await driver.fillField('Trip name', LONG_TITLE);
     await driver.pressControl('Start trip');
     await driver.captureAfterText('Your private link', 'trip-started');
     await driver.captureAfterPress('Past trips', 'past-trips-empty');
@@ -172,8 +179,42 @@ export const SCENARIOS: ScenariosByName = {
     await driver.scrollToText('Trip feed', 10);
     await driver.captureScreen('follow-trip-feed');
     await driver.admin.firestore.doc(`trips/${trip.id}`).update({ active: false });
-    await driver.setOffline(true);
-    await driver.setOffline(false);
+    await restoreConnection(driver);
     await driver.captureAfterText('This trip is no longer shared', 'follow-trip-stopped');
+  },
+
+  async followFeed(driver) {
+    const { uid } = await createLogin(driver.admin, { displayName: 'Aroha Te Rangimārie Featherstonehaugh' });
+    const trip = await seedTrip(driver.admin, uid, { title: LONG_TITLE });
+    const shareUrl = getShareUrl(pagesBaseUrl, trip.shareToken);
+    await driver.page.goto(shareUrl);
+    await driver.captureScreen('page-trip-empty');
+    await driver.page.route(
+      /getSharedTrip/,
+      async (route) => {
+        await driver.captureScreen('follow-trip-loading');
+        await route.continue();
+      },
+      { times: 1 },
+    );
+    await driver.openApp(`/t/${trip.shareToken}`);
+    await driver.captureAfterText('Nothing to report', 'follow-trip-empty');
+    await driver.page.route(/getSharedTrip/, (route) => route.abort());
+    await restoreConnection(driver);
+    await driver.captureAfterText('Couldn’t check for news', 'follow-trip-stale');
+    await Promise.all(
+      Array.from({ length: 21 }, () =>
+        seedTripEvent(driver.admin, trip.id, { text: 'Made it to the next hut.' }),
+      ),
+    );
+    await driver.page.unrouteAll();
+    await restoreConnection(driver);
+    await driver.scrollToText('Earlier in the trip');
+    await driver.captureScreen('follow-trip-paging');
+    await driver.page.goto(shareUrl);
+    await driver.scrollToText('Earlier in the trip');
+    await driver.captureScreen('page-trip-paging');
+    await driver.pressControl('Earlier in the trip', 'link');
+    await driver.captureAfterText('Where it all began', 'page-trip-last-page');
   },
 };
