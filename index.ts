@@ -19,8 +19,9 @@ const crashReporter = createCrashlyticsReporter();
 const services = createServices({
   config: appConfig,
   crashReporter,
+  createFirebaseClient: () =>
+    createFirebaseClient(firebaseOptions, createAuthPersistence(AsyncStorage, crashReporter)),
   device: createDeviceAdapters(),
-  firebase: createFirebaseClient(firebaseOptions, createAuthPersistence(AsyncStorage, crashReporter)),
   identityProviders: {
     apple: Platform.OS === 'ios' ? appleIdentityProvider : null,
     google: createGoogleIdentityProvider(googleClientIds),

@@ -29,11 +29,9 @@ const services = createServices({
     hasGoogleMapsKey: Constants.expoConfig?.extra?.hasGoogleMapsKey[Platform.OS] === true,
   },
   crashReporter: consoleCrashReporter,
+  createFirebaseClient: () =>
+    createEmulatorClient({ host, persistence: createAuthPersistence(AsyncStorage, consoleCrashReporter) }),
   device: redirectLoopbackRequests(createDeviceAdapters(), host),
-  firebase: createEmulatorClient({
-    host,
-    persistence: createAuthPersistence(AsyncStorage, consoleCrashReporter),
-  }),
   identityProviders: { apple: Platform.OS === 'ios' ? apple : null, google },
   storage: AsyncStorage,
 });

@@ -6,9 +6,11 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { AppShell } from './AppShell';
 import { NativeViewsContext, type NativeViews } from './contexts/NativeViewsContext';
 import { ServicesContext } from './contexts/ServicesContext';
+import { preloadAppFonts } from './hooks/common/useAppFonts';
 import type { Services } from './services/createServices';
 
 void preventAutoHideAsync();
+preloadAppFonts();
 
 interface AppProps {
   services: Services;

@@ -15,43 +15,43 @@ import { PreviewCameraViewfinder } from './PreviewCameraViewfinder';
 import { PreviewDatePicker } from './PreviewDatePicker';
 import { PreviewTileMap } from './PreviewTileMap';
 
-const device = createPreviewDeviceAdapters();
-// The benchmark selects an emulator project that holds its generated data.
-const projectId = new URLSearchParams(window.location.search).get('projectId') ?? undefined;
+async function startPreview(): Promise<void> {
+  const { hostname, search } = window.location;
+  // The benchmark selects an emulator project that holds its generated data.
+  const projectId = new URLSearchParams(search).get('projectId') ?? undefined;
+  const device = await createPreviewDeviceAdapters();
 
-const services = createServices({
-  config: { ...createDevAppConfig(window.location.hostname), hasGoogleMapsKey: true },
-  crashReporter: consoleCrashReporter,
-  device,
-  firebase: createEmulatorClient({
-    host: window.location.hostname,
-    persistence: browserLocalPersistence,
-    projectId,
-  }),
-  identityProviders: createFakeIdentityProviders(requestTestLogin),
-  storage: AsyncStorage,
-});
+  const services = createServices({
+    config: { ...createDevAppConfig(hostname), hasGoogleMapsKey: true },
+    crashReporter: consoleCrashReporter,
+    createFirebaseClient: () =>
+      createEmulatorClient({ host: hostname, persistence: browserLocalPersistence, projectId }),
+    device,
+    identityProviders: createFakeIdentityProviders(requestTestLogin),
+    storage: AsyncStorage,
+  });
 
-const nativeViews: NativeViews = {
-  ArticleView: PreviewArticleView,
-  CameraViewfinder: PreviewCameraViewfinder,
-  DatePicker: PreviewDatePicker,
-  TileMap: PreviewTileMap,
-};
+  const nativeViews: NativeViews = {
+    ArticleView: PreviewArticleView,
+    CameraViewfinder: PreviewCameraViewfinder,
+    DatePicker: PreviewDatePicker,
+    TileMap: PreviewTileMap,
+  };
 
-window.preview = {
-  services,
-  signIn: (login) =>
-    services.accounts.signInWithProvider(createFakeIdentityProviders(async () => login).google),
-};
+  window.preview = {
+    services,
+    signIn: (login) =>
+      services.accounts.signInWithProvider(createFakeIdentityProviders(async () => login).google),
+  };
 
-function PreviewApp() {
-  return (
-    <>
-      <App services={services} nativeViews={nativeViews} />
-      <TestLoginPicker />
-    </>
-  );
+  registerRootComponent(function PreviewApp() {
+    return (
+      <>
+        <App services={services} nativeViews={nativeViews} />
+        <TestLoginPicker />
+      </>
+    );
+  });
 }
 
-void device.fileStore.restoration.then(() => registerRootComponent(PreviewApp));
+void startPreview();

@@ -3,6 +3,7 @@ import { initializeApp, type FirebaseOptions } from 'firebase/app';
 import { initializeAuth, type Auth, type Persistence } from 'firebase/auth';
 import { getFirestore, type Firestore } from 'firebase/firestore';
 import { getFunctions, type Functions } from 'firebase/functions';
+import memoizeOne from 'memoize-one';
 
 export interface FirebaseClient {
   auth: Auth;
@@ -20,5 +21,21 @@ export function createFirebaseClient(
     auth: initializeAuth(app, { persistence }),
     firestore: getFirestore(app),
     functions: getFunctions(app, FUNCTIONS_REGION),
+  };
+}
+
+/** Calls `createClient` on first access, so that the Firebase SDK is not evaluated before the first screen. */
+export function createLazyFirebaseClient(createClient: () => FirebaseClient): FirebaseClient {
+  const getClient = memoizeOne(createClient);
+  return {
+    get auth() {
+      return getClient().auth;
+    },
+    get firestore() {
+      return getClient().firestore;
+    },
+    get functions() {
+      return getClient().functions;
+    },
   };
 }

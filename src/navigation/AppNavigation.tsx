@@ -1,6 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { hideAsync } from 'expo-splash-screen';
-import { useMemo, useState } from 'react';
+import { startTransition, useEffect, useMemo, useState } from 'react';
 import { SignInEffects } from '../components/signIn/SignInEffects';
 import { FeedbackProvider } from '../components/feedback/FeedbackProvider';
 import { ListProvider } from '../components/myList/ListProvider';
@@ -12,7 +12,7 @@ import { createLinkingOptions } from './linking';
 import { RootNavigator } from './RootNavigator';
 
 export function AppNavigation() {
-  const { config } = useServices();
+  const { config, lifecycle } = useServices();
   const { colors, isDark } = useTheme();
   const [isReady, setIsReady] = useState(false);
   const linking = useMemo(() => createLinkingOptions(config.pagesBaseUrl), [config]);
@@ -24,9 +24,14 @@ export function AppNavigation() {
     };
   }, [colors, isDark]);
 
+  useEffect(() => {
+    if (isReady) lifecycle.completeLaunch();
+  }, [isReady, lifecycle]);
+
   function handleReady(): void {
-    setIsReady(true);
     void hideAsync();
+    // A transition renders after the first screen is displayed.
+    startTransition(() => setIsReady(true));
   }
 
   return (

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { accountScreens } from './routes/accountRoutes';
 import { deviceScreens } from './routes/deviceRoutes';
 import { editorScreens } from './routes/editorRoutes';
@@ -10,7 +11,7 @@ import { Stack } from './Stack';
 import { TabNavigator } from './TabNavigator';
 
 /** Routes use `getComponent`, so that with inline requires a screen's modules load when it first opens. */
-export function RootNavigator() {
+export const RootNavigator = memo(function RootNavigator() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
@@ -24,4 +25,4 @@ export function RootNavigator() {
       {editorScreens}
     </Stack.Navigator>
   );
-}
+});

@@ -9,8 +9,8 @@ import type { KeyValueStorage } from './storage/KeyValueStorage';
 export interface Adapters {
   config: AppConfig;
   crashReporter: CrashReporter;
+  createFirebaseClient(): FirebaseClient;
   device: DeviceAdapters;
-  firebase: FirebaseClient;
   identityProviders: IdentityProviders;
   storage: KeyValueStorage;
 }

@@ -1,3 +1,4 @@
+import { createLazyFirebaseClient, type FirebaseClient } from '../config/firebaseClient';
 import type { Adapters } from './Adapters';
 import { createSession, type Session } from './auth/createSession';
 import { createLifecycle, type Lifecycle } from './createLifecycle';
@@ -11,6 +12,7 @@ import { createQueueRegistry, type QueueRegistry } from './writeQueue/createQueu
 export interface CoreServices extends Adapters {
   callFunction: FunctionCaller;
   connectivity: Connectivity;
+  firebase: FirebaseClient;
   lifecycle: Lifecycle;
   localStore: LocalStore;
   queryStore: QueryStore;
@@ -19,17 +21,28 @@ export interface CoreServices extends Adapters {
 }
 
 export function createCoreServices(adapters: Adapters): CoreServices {
-  const { crashReporter, firebase, storage } = adapters;
+  const { crashReporter, device, storage } = adapters;
+  const firebase = createLazyFirebaseClient(adapters.createFirebaseClient);
   const lifecycle = createLifecycle();
   const localStore = createLocalStore(storage, crashReporter);
-  const connectivity = createConnectivity(adapters, lifecycle);
-  const session = createSession(adapters, localStore, lifecycle);
+  const connectivity = createConnectivity({ crashReporter, device, firebase, lifecycle });
+  const session = createSession({ crashReporter, firebase, lifecycle, localStore });
   const queryStore = createQueryStore(localStore, connectivity);
   const writeQueues = createQueueRegistry({ connectivity, crashReporter, lifecycle, localStore, session });
-  const callFunction = createFunctionCaller(firebase.functions, connectivity);
+  const callFunction = createFunctionCaller(firebase, connectivity);
 
   connectivity.onResume(() => void queryStore.queryClient.refetchQueries({ type: 'active', stale: true }));
   lifecycle.onDispose(() => queryStore.queryClient.clear());
 
-  return { ...adapters, callFunction, connectivity, lifecycle, localStore, queryStore, session, writeQueues };
+  return {
+    ...adapters,
+    callFunction,
+    connectivity,
+    firebase,
+    lifecycle,
+    localStore,
+    queryStore,
+    session,
+    writeQueues,
+  };
 }

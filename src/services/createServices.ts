@@ -11,6 +11,7 @@ import { createMediaStore, type MediaStore } from './media/createMediaStore';
 import { createPhotoCache, type PhotoCache } from './photoCache/createPhotoCache';
 import { deleteUnreferencedPhotos } from './photos/deleteUnreferencedPhotos';
 import { createPostService, type PostService } from './posts/createPostService';
+import { THEME_PREFERENCE_QUERY } from './preferences/themePreference';
 import { createTripService, type TripService } from './trips/createTripService';
 
 export interface Services extends CoreServices {
@@ -32,6 +33,8 @@ export function createServices(adapters: Adapters): Services {
   const mediaStore = createMediaStore(core);
   const photoCache = createPhotoCache(core);
   const trips = createTripService(core, mediaStore);
+  // The first screen needs the theme, so its read starts before the first render.
+  core.queryStore.loadValue(THEME_PREFERENCE_QUERY).catch(core.crashReporter.recordError);
   deleteUnreferencedPhotos(core).catch(core.crashReporter.recordError);
   return {
     ...core,

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { getApps } from 'firebase/app';
 import { CategoryRow } from '../../src/components/home/CategoryRow';
 import { renderApp } from '../support/renderApp';
 import { pressControl } from '../support/userActions';
@@ -29,4 +30,10 @@ test('returns to Home from the fallback screen', async () => {
   await pressControl('Start again');
 
   expect(await screen.findByText('Where to next?')).toBeOnTheScreen();
+});
+
+test('starts Firebase when no screen can render', async () => {
+  await renderApp({ networkMode: 'offline', shouldCompleteLaunch: false });
+
+  expect(getApps()).toHaveLength(1);
 });

@@ -30,6 +30,8 @@ export interface TestPhoneOptions {
   networkMode?: keyof typeof NETWORK_MODES;
   projectId?: string;
   config?: Partial<AppConfig>;
+  /** When false, synchronization starts only after the app renders, as on a phone. */
+  shouldCompleteLaunch?: boolean;
 }
 
 export type TestPhone = Awaited<ReturnType<typeof createTestPhone>>;
@@ -46,6 +48,7 @@ export async function createTestPhone({
   networkMode = 'online',
   projectId,
   config,
+  shouldCompleteLaunch = true,
 }: TestPhoneOptions = {}) {
   const proxies = {
     auth: await startTcpProxy(DEV_PORTS.auth),
@@ -66,14 +69,17 @@ export async function createTestPhone({
 
   function startServices(): Services {
     const persistence = createAuthPersistence(storage, crashReporter);
-    return createServices({
+    const services = createServices({
       config: { ...createDevAppConfig(LOOPBACK_HOST), ...config },
       crashReporter,
+      createFirebaseClient: () =>
+        createEmulatorClient({ host: LOOPBACK_HOST, persistence, ports, appName, projectId }),
       device,
-      firebase: createEmulatorClient({ host: LOOPBACK_HOST, persistence, ports, appName, projectId }),
       identityProviders: createFakeIdentityProviders(selectLogin),
       storage,
     });
+    if (shouldCompleteLaunch) services.lifecycle.completeLaunch();
+    return services;
   }
 
   async function stopServices() {

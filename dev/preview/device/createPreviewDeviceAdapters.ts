@@ -3,7 +3,7 @@ import type { DeviceAdapters } from '../../../src/services/device/DeviceAdapters
 import { systemActions } from '../../../src/services/device/systemActions';
 import { createLoopbackFetch } from '../../fakes/createLoopbackFetch';
 import { browserNetworkMonitor } from './browserNetworkMonitor';
-import { createPreviewFileStore, type PreviewFileStore } from './createPreviewFileStore';
+import { createPreviewFileStore } from './createPreviewFileStore';
 import { createPreviewLocationProvider } from './createPreviewLocationProvider';
 import { previewPhotoProvider } from './previewPhotoProvider';
 
@@ -12,13 +12,14 @@ async function downloadUri(uri: string, fileName: string): Promise<void> {
   Object.assign(document.createElement('a'), { href: uri, download: fileName }).click();
 }
 
-export function createPreviewDeviceAdapters(): DeviceAdapters & { fileStore: PreviewFileStore } {
+export async function createPreviewDeviceAdapters(): Promise<DeviceAdapters> {
   const fetchUrl = createLoopbackFetch(() => navigator.onLine);
+  const fileStore = await createPreviewFileStore(fetchUrl);
   return {
     createUuid: randomUUID,
     // A User-Agent header would require a CORS preflight.
     fetchUrl: (url, { signal }) => fetchUrl(url, { signal }),
-    fileStore: createPreviewFileStore(fetchUrl),
+    fileStore,
     location: createPreviewLocationProvider(),
     network: browserNetworkMonitor,
     photos: previewPhotoProvider,

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { SectionHeader, type SectionHeaderProps } from '../common/SectionHeader';
 
@@ -20,6 +20,7 @@ export function CardCarousel<Item>({
   cardWidth = DEFAULT_CARD_WIDTH,
   ...headerProps
 }: CardCarouselProps<Item>) {
+  const windowWidth = useWindowDimensions().width;
   if (items.length === 0) return null;
   return (
     <View style={styles.section}>
@@ -29,7 +30,7 @@ export function CardCarousel<Item>({
         data={items}
         keyExtractor={getKey}
         renderItem={({ item }) => <View style={[styles.cell, { width: cardWidth }]}>{renderCard(item)}</View>}
-        initialNumToRender={3}
+        initialNumToRender={Math.ceil(windowWidth / cardWidth)}
         windowSize={3}
         decelerationRate="fast"
         snapToInterval={cardWidth + SPACING.gap}

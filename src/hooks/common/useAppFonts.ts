@@ -1,4 +1,4 @@
-import { useFonts } from 'expo-font';
+import { loadAsync, useFonts } from 'expo-font';
 import { Feather, Ionicons } from '../../constants/iconSets';
 import { FONT_FAMILIES } from '../../constants/theme';
 
@@ -9,6 +9,11 @@ const FONT_SOURCES = {
   ...Feather.font,
   ...Ionicons.font,
 };
+
+/** Starts loading before the first render. `useAppFonts` handles a failure. */
+export function preloadAppFonts(): void {
+  void Promise.allSettled([loadAsync(FONT_SOURCES)]);
+}
 
 /** Returns true once loading of the bundled fonts has ended. After a failure the system font is used. */
 export function useAppFonts(): boolean {

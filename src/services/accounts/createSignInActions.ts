@@ -27,7 +27,7 @@ export interface SignInActions {
 
 export function createSignInActions(core: CoreServices): SignInActions {
   const { callFunction, config, connectivity, crashReporter, queryStore } = core;
-  const { auth } = core.firebase;
+  const { firebase } = core;
   const signInPageUrl = config.pagesBaseUrl + SIGN_IN_PAGE_PATH;
 
   return {
@@ -45,14 +45,14 @@ export function createSignInActions(core: CoreServices): SignInActions {
           .updateValue(PROVIDER_NAME_QUERY, () => providerName)
           .catch(crashReporter.recordError);
       }
-      await runAuthRequest(connectivity, () => signInWithCredential(auth, credential));
+      await runAuthRequest(connectivity, () => signInWithCredential(firebase.auth, credential));
     },
     async sendEmailLink(email) {
       const previousRequest = await queryStore.loadValue(EMAIL_LINK_REQUEST_QUERY);
       if (previousRequest?.email === email && getResendDelaySeconds(previousRequest.sentAt, new Date()) > 0)
         return;
       await runAuthRequest(connectivity, () =>
-        sendSignInLinkToEmail(auth, email, { url: signInPageUrl, handleCodeInApp: true }),
+        sendSignInLinkToEmail(firebase.auth, email, { url: signInPageUrl, handleCodeInApp: true }),
       );
       // Without the stored request the link still works: the app asks for the address again.
       await queryStore
@@ -61,11 +61,11 @@ export function createSignInActions(core: CoreServices): SignInActions {
     },
     signInWithLink(email, oobCode) {
       const link = `${signInPageUrl}?mode=signIn&apiKey=${auth.config.apiKey}&oobCode=${encodeURIComponent(oobCode)}`;
-      return runAuthRequest(connectivity, () => signInWithEmailLink(auth, email, link));
+      return runAuthRequest(connectivity, () => signInWithEmailLink(firebase.auth, email, link));
     },
     async signInWithCode(email, code) {
       const { customToken } = await callFunction(REDEEM_SIGN_IN_CODE, { email, code });
-      await runAuthRequest(connectivity, () => signInWithCustomToken(auth, customToken));
+      await runAuthRequest(connectivity, () => signInWithCustomToken(firebase.auth, customToken));
     },
   };
 }

@@ -2,10 +2,8 @@ import { uidField } from '@fantail/domain';
 import { onAuthStateChanged, signOut } from 'firebase/auth';
 import { boolean, object, type InferType } from 'yup';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Adapters } from '../Adapters';
-import type { Lifecycle } from '../createLifecycle';
+import type { CoreServices } from '../createCoreServices';
 import { RejectionError } from '../errors';
-import type { LocalStore } from '../storage/createLocalStore';
 import { getDeviceKey } from '../storage/storageKeys';
 
 const SESSION_KEY = getDeviceKey('session');
@@ -29,11 +27,12 @@ export interface Session {
   signOut(): Promise<void>;
 }
 
-export function createSession(
-  { firebase, crashReporter }: Adapters,
-  localStore: LocalStore,
-  lifecycle: Lifecycle,
-): Session {
+export function createSession({
+  crashReporter,
+  firebase,
+  lifecycle,
+  localStore,
+}: Pick<CoreServices, 'crashReporter' | 'firebase' | 'lifecycle' | 'localStore'>): Session {
   const store = createStore<SessionState>(() => ({ isLoaded: false, uid: null, authenticatedUid: null }));
   let isSignOutPending = false;
 
@@ -65,8 +64,10 @@ export function createSession(
     await storeSession({ uid, isSignOutPending });
   }
 
-  lifecycle.onDispose(
-    onAuthStateChanged(firebase.auth, (user) => void setAuthenticatedUid(user?.uid ?? null)),
+  lifecycle.runAfterLaunch(() =>
+    lifecycle.onDispose(
+      onAuthStateChanged(firebase.auth, (user) => void setAuthenticatedUid(user?.uid ?? null)),
+    ),
   );
 
   return {

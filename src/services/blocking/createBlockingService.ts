@@ -27,16 +27,12 @@ export function getBlockedUsersQuery(uid: string): StoredQuery<BlockedUser[]> {
 }
 
 export function createBlockingService(core: CoreServices): BlockingService {
-  const {
-    firebase: { firestore },
-    queryStore,
-    session,
-  } = core;
+  const { firebase, queryStore, session } = core;
 
   async function sendWrite(write: BlockWrite, { uid, isRetry, assertActive }: SendContext): Promise<void> {
-    if (isRetry) await waitForPendingWrites(firestore);
+    if (isRetry) await waitForPendingWrites(firebase.firestore);
     assertActive();
-    const reference = doc(firestore, 'users', uid, 'blockedUsers', write.user.id);
+    const reference = doc(firebase.firestore, 'users', uid, 'blockedUsers', write.user.id);
     try {
       await (write.isBlocked ? setDoc(reference, write.user) : deleteDoc(reference));
     } catch (error) {
@@ -59,7 +55,7 @@ export function createBlockingService(core: CoreServices): BlockingService {
 
   session.runWhileAuthenticated((uid) =>
     mirrorCollection(core, {
-      source: collection(firestore, 'users', uid, 'blockedUsers'),
+      source: collection(firebase.firestore, 'users', uid, 'blockedUsers'),
       itemSchema: blockedUserSchema,
       destination: getBlockedUsersQuery(uid),
     }),

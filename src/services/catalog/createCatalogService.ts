@@ -36,7 +36,7 @@ export interface CatalogService {
 
 /** Serves the bundled guide at once, and keeps it equal to the server's by listening to the manifest. */
 export function createCatalogService(
-  { connectivity, crashReporter, device, firebase: { firestore }, lifecycle }: CoreServices,
+  { connectivity, crashReporter, device, firebase, lifecycle }: CoreServices,
   bundledContent: CatalogContent,
 ): CatalogService {
   const store = createStore<CatalogState>(() => ({
@@ -69,7 +69,7 @@ export function createCatalogService(
     try {
       for (let startIndex = 0; startIndex < placeIds.length; startIndex += MAX_PLACE_BATCH_SIZE) {
         const batchIds = placeIds.slice(startIndex, startIndex + MAX_PLACE_BATCH_SIZE);
-        publishChanges({ changedPlaces: await fetchPublishedPlaces(firestore, batchIds) });
+        publishChanges({ changedPlaces: await fetchPublishedPlaces(firebase.firestore, batchIds) });
       }
     } finally {
       if (store.getState().catalog !== initialCatalog) await saveOverlay();
@@ -89,7 +89,7 @@ export function createCatalogService(
       manifest,
     );
     if (removedPlaceIds.length > 0) await saveChanges({ removedPlaceIds });
-    if (hasOutdatedCategories) await saveChanges({ categories: await fetchCategories(firestore) });
+    if (hasOutdatedCategories) await saveChanges({ categories: await fetchCategories(firebase.firestore) });
     await downloadPlaces(outdatedPlaceIds);
   }
 
@@ -115,20 +115,16 @@ export function createCatalogService(
     scheduleSynchronization();
   }
 
+  function subscribeToManifest(onError: (error: Error) => void): () => void {
+    const reference = doc(firebase.firestore, CATALOG_MANIFEST_PATH);
+    return onSnapshot(reference, { includeMetadataChanges: true }, setManifestSnapshot, onError);
+  }
+
   runSerially(restoreOverlay)
     .catch(crashReporter.recordError)
     .finally(() => store.setState({ isLoaded: true }));
   connectivity.onResume(scheduleSynchronization);
-  lifecycle.onDispose(
-    listenWithRetry(crashReporter, (onError) =>
-      onSnapshot(
-        doc(firestore, CATALOG_MANIFEST_PATH),
-        { includeMetadataChanges: true },
-        setManifestSnapshot,
-        onError,
-      ),
-    ),
-  );
+  lifecycle.runAfterLaunch(() => lifecycle.onDispose(listenWithRetry(crashReporter, subscribeToManifest)));
   lifecycle.onDispose(() => {
     manifestSnapshot = undefined;
     clearTimeout(retryTimer);

@@ -17,12 +17,12 @@ test.each([
 ])(
   'two stalls %d ms apart on the device’s clock reopen the streams %d time(s)',
   (offsetMs, expectedCount) => {
-    const adapters = {
+    const connectivity = createConnectivity({
       device: { network: createFakeNetworkMonitor() },
       firebase: {},
       crashReporter: { recordError: jest.fn() },
-    };
-    const connectivity = createConnectivity(adapters, createLifecycle());
+      lifecycle: createLifecycle(),
+    });
 
     connectivity.recoverFromStall();
     jest.setSystemTime(Date.now() + offsetMs);

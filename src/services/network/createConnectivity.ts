@@ -1,7 +1,6 @@
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Adapters } from '../Adapters';
-import type { Lifecycle } from '../createLifecycle';
+import type { CoreServices } from '../createCoreServices';
 import { NetworkError } from '../errors';
 import { REQUEST_TIMEOUT_MS } from './runWithTimeout';
 
@@ -15,10 +14,12 @@ export interface Connectivity {
   recoverFromStall(): void;
 }
 
-export function createConnectivity(
-  { device, firebase, crashReporter }: Adapters,
-  lifecycle: Lifecycle,
-): Connectivity {
+export function createConnectivity({
+  crashReporter,
+  device,
+  firebase,
+  lifecycle,
+}: Pick<CoreServices, 'crashReporter' | 'device' | 'firebase' | 'lifecycle'>): Connectivity {
   const store = createStore(() => ({ isOnline: true }));
   const resumeListeners = new Set<() => void>();
   let lastRecoveryTimeMs = 0;
@@ -35,7 +36,7 @@ export function createConnectivity(
 
   function setOnline(isOnline: boolean): void {
     if (isOnline === store.getState().isOnline) return;
-    setFirestoreEnabled(isOnline);
+    lifecycle.runAfterLaunch(() => setFirestoreEnabled(isOnline));
     store.setState({ isOnline });
     notifyResumeListeners();
   }

@@ -1,6 +1,7 @@
 import type { CallableContract } from '@fantail/domain';
 import { FirebaseError } from 'firebase/app';
-import { httpsCallable, type Functions } from 'firebase/functions';
+import { httpsCallable } from 'firebase/functions';
+import type { FirebaseClient } from '../../config/firebaseClient';
 import { NetworkError, RejectionError, isNetworkError } from '../errors';
 import type { Connectivity } from './createConnectivity';
 import { REQUEST_TIMEOUT_MS, runWithTimeout } from './runWithTimeout';
@@ -21,10 +22,10 @@ function convertCallError(error: unknown): unknown {
   return new RejectionError(error.message, code);
 }
 
-export function createFunctionCaller(functions: Functions, connectivity: Connectivity): FunctionCaller {
+export function createFunctionCaller(firebase: FirebaseClient, connectivity: Connectivity): FunctionCaller {
   return async (contract, request, timeoutMs = REQUEST_TIMEOUT_MS) => {
     connectivity.assertOnline();
-    const callable = httpsCallable(functions, contract.name, { timeout: timeoutMs });
+    const callable = httpsCallable(firebase.functions, contract.name, { timeout: timeoutMs });
     // The SDK's own timeout starts only after the ID token refresh, which can stall.
     const { data } = await runWithTimeout(callable(request), timeoutMs).catch((error: unknown) => {
       throw convertCallError(error);
