@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { getEmulatorAdmin } from '../../dev/seed/emulatorAdmin';
 import { getPlace } from '../../dev/seed/getPlace';
 import { seedPost } from '../../dev/seed/seedPost';
+import { getProfileQuery } from '../../src/services/accounts/profileQuery';
 import {
   admin,
   createIsolatedProjectId,
@@ -159,8 +160,11 @@ describe('community items', () => {
   });
 
   test('shows the initials of the user beside their unsent tip', async () => {
-    const phone = await renderPlace({ user: await createTestUser({ displayName: 'Zoe Quinn' }) });
-    await waitFor(() => expect(JSON.stringify([...phone.storage.values])).toContain('Zoe Quinn'));
+    const user = await createTestUser({ displayName: 'Zoe Quinn' });
+    const phone = await renderPlace({ user });
+    await waitFor(async () =>
+      expect(await phone.services.queryStore.loadValue(getProfileQuery(user.uid))).not.toBeNull(),
+    );
     phone.setNetworkMode('offline');
     await phone.services.posts.createPost(PLACE.id, {
       kind: 'tip',
