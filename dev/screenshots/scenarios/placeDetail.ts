@@ -41,6 +41,7 @@ export const SCENARIOS: ScenariosByName = {
     await driver.signIn();
     await driver.pressControl('Check Off');
     await driver.pressControl('Not now');
+    await driver.findControl('Not now').waitFor({ state: 'detached' });
     await driver.captureAfterText('Today', 'place-checked-off');
     await driver.pressControl(/^Add Take a torch/);
     await driver.scrollToText('Make the most of it');

@@ -16,12 +16,12 @@ export function SectionHeader({ title, subtitle, iconName, action, style }: Sect
   return (
     <View style={[styles.header, style]}>
       {iconName && <Icon name={iconName} />}
-      <View style={styles.text}>
+      <View style={[styles.text, !subtitle && styles.titleOnly]}>
         <AppText role="heading" variant="section" maxFontSizeMultiplier={1.5}>
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="secondary" color="textSecondary">
+          <AppText variant="secondary" color="textSecondary" maxFontSizeMultiplier={1.5}>
             {subtitle}
           </AppText>
         ) : null}
@@ -36,4 +36,6 @@ export function SectionHeader({ title, subtitle, iconName, action, style }: Sect
 const styles = StyleSheet.create({
   header: { minHeight: SIZES.touchTarget, flexDirection: 'row', alignItems: 'center', gap: 8 },
   text: { flex: 1 },
+  // Keeps a large or wrapped title apart from the content below it.
+  titleOnly: { paddingVertical: 8 },
 });

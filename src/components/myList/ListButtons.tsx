@@ -41,7 +41,8 @@ export function ListButtons({ target, onAction }: ListButtonsProps) {
         onPress={addOrOpenItem}
       />
       <Button
-        label={isDone ? 'Checked Off' : 'Check Off'}
+        label={isDone ? 'Done' : 'Check Off'}
+        accessibilityLabel={isDone ? 'Done, move back to To Do' : undefined}
         iconName="checkmark-circle"
         variant={isDone ? 'success' : 'primary'}
         onPress={toggleDone}

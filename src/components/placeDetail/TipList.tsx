@@ -32,7 +32,7 @@ export function TipList({ place, posts, isPreview }: TipListProps) {
       <View style={styles.text}>
         <ExpandableText text={post.text} maxCollapsedLength={MAX_COLLAPSED_TIP_LENGTH} />
         <View style={styles.footer}>
-          <View style={styles.text}>
+          <View style={styles.byline}>
             <PostByline post={post} />
           </View>
           <PostMenuButton post={post} />
@@ -55,6 +55,7 @@ export function TipList({ place, posts, isPreview }: TipListProps) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.gap, paddingVertical: SPACING.gap },
   text: { flex: 1, alignSelf: 'center' },
+  byline: { flex: 1, paddingVertical: 10 },
   footer: {
     flexDirection: 'row',
     alignItems: 'center',

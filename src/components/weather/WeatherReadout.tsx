@@ -17,7 +17,7 @@ export function WeatherReadout({ reading, now, isNight }: WeatherReadoutProps) {
   const currentDate = getNewZealandDate(now);
   return (
     <View style={styles.readout}>
-      <View accessible>
+      <View accessible style={styles.current}>
         <View style={styles.temperature}>
           <Icon name={isNight ? nightIconName : iconName} size={30} color="onAccent" />
           <AppText variant="display" color="onAccent">
@@ -46,5 +46,7 @@ const styles = StyleSheet.create({
     gap: 6,
   },
   temperature: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  forecast: { flexDirection: 'row', gap: SPACING.gap },
+  // `current` takes the spare width, so `forecast` grows only when it wraps to its own line.
+  current: { flexGrow: 1000 },
+  forecast: { flexGrow: 1, flexDirection: 'row', justifyContent: 'space-around', gap: SPACING.gap },
 });
