@@ -8,12 +8,13 @@ import { useOpenPlace } from '../../hooks/catalog/useOpenPlace';
 import { useAndroidBack } from '../../hooks/common/useAndroidBack';
 import { useListItem } from '../../hooks/list/useListItems';
 import { useDirections } from '../../hooks/map/useDirections';
-import { formatStraightLineDistance, joinDetails } from '../../utils/formatters';
+import { formatStraightLineDistance } from '../../utils/formatters';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
 import { Pill } from '../common/Pill';
 import { Touchable } from '../common/Touchable';
+import { formatCategoryAndRegion } from '../places/categoryAppearance';
 import { DoneBadge } from '../places/DoneBadge';
 import { PlaceThumbnail } from '../places/PlaceThumbnail';
 
@@ -30,7 +31,7 @@ export function PlacePreviewCard({ place, userLocation, onClose }: PlacePreviewC
   const isCheckedOff = useListItem(place.id)?.state === 'done';
   const openPlace = useOpenPlace();
   const { openPlaceDirections } = useDirections();
-  const detailLines = [joinDetails(category?.singularName, place.region)];
+  const detailLines = [formatCategoryAndRegion(place, category)];
   if (userLocation) detailLines.push(formatStraightLineDistance(calculateDistanceKm(userLocation, place)));
 
   useAndroidBack(useIsFocused(), onClose);

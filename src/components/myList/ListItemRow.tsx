@@ -1,8 +1,9 @@
 import { formatNewZealandDate, isItemInCatalog, type Catalog, type ListItem } from '@fantail/domain';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable } from 'react-native';
 import { SHADOWS, SIZES, SPACING } from '../../constants/theme';
+import { createThemedStyles } from '../../contexts/ThemeContext';
 import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { useCheckOff } from '../../hooks/list/useCheckOff';
 import { useListActions } from '../../hooks/list/useListActions';
@@ -10,6 +11,7 @@ import { useListItem } from '../../hooks/list/useListItems';
 import { joinDetails } from '../../utils/formatters';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
+import { formatCategoryAndRegion } from '../places/categoryAppearance';
 import { PlaceRow } from '../places/PlaceRow';
 
 const MOVE_ACTIONS = [
@@ -29,9 +31,7 @@ function describeItem(item: ListItem, catalog: Catalog): string {
   const visitDate = item.doneAt && formatNewZealandDate(item.doneAt);
   if (!place || !isItemInCatalog(item, catalog)) return joinDetails('No longer in the guide', visitDate);
   if (item.activityId !== null) return joinDetails(visitDate, place.name);
-  // A park's name already states its category.
-  if (place.name.endsWith('National Park')) return visitDate ?? place.region;
-  return visitDate ?? joinDetails(catalog.categoriesById.get(place.categoryId)?.singularName, place.region);
+  return visitDate ?? formatCategoryAndRegion(place, catalog.categoriesById.get(place.categoryId));
 }
 
 export const ListItemRow = memo(function ListItemRow({
@@ -40,6 +40,7 @@ export const ListItemRow = memo(function ListItemRow({
   onDragStart,
   onMove,
 }: ListItemRowProps) {
+  const styles = useStyles();
   const navigation = useNavigation();
   const catalog = useCatalog();
   const item = useListItem(itemId);
@@ -87,8 +88,9 @@ export const ListItemRow = memo(function ListItemRow({
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   row: { marginHorizontal: SPACING.gutter, marginBottom: SPACING.gap },
-  draggedRow: { boxShadow: SHADOWS.floating, transform: [{ scale: 1.02 }] },
+  // The outline marks the row in the dark theme, where a shadow is invisible.
+  draggedRow: { boxShadow: `0 0 0 1px ${colors.primary}, ${SHADOWS.floating}`, transform: [{ scale: 1.02 }] },
   control: { width: SIZES.touchTarget, minHeight: 56, alignItems: 'center', justifyContent: 'center' },
-});
+}));

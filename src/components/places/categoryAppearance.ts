@@ -1,6 +1,7 @@
-import type { Category } from '@fantail/domain';
+import type { Category, Place } from '@fantail/domain';
 import { interpolateColor } from 'react-native-reanimated';
 import type { Theme } from '../../constants/theme';
+import { joinDetails } from '../../utils/formatters';
 import { isIconName, type IconName } from '../common/Icon';
 import type { Option } from '../common/OptionSheet';
 
@@ -16,6 +17,11 @@ export function getCategoryIconColor({ color }: Pick<Category, 'color'>, { isDar
   return isDark
     ? interpolateColor(DARK_THEME_WHITE_FRACTION, [0, 1], [color, '#ffffff'], 'RGB', { gamma: 1 })
     : color;
+}
+
+/** Formats as "Bay · Southland". The category is omitted after a name that ends in "National Park". */
+export function formatCategoryAndRegion(place: Place, category: Category | undefined): string {
+  return joinDetails(!place.name.endsWith('National Park') && category?.singularName, place.region);
 }
 
 export function createCategoryOption(category: Category, theme: Theme): Option<string> {

@@ -21,7 +21,7 @@ const LOCAL_ZOOM = 9;
 const FILTER_BAR_HEIGHT = 56;
 const TOP_CONTROLS_HEIGHT = 130;
 const SIDE_CONTROLS_WIDTH = 80;
-const PREVIEW_CARD_HEIGHT = 170;
+const PREVIEW_CARD_HEIGHT = 190;
 
 export interface MapCameraControls {
   mapRef: RefObject<MapHandle | null>;
