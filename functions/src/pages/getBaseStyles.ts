@@ -3,6 +3,9 @@ import { getPagePath } from './getPagePath';
 
 const FONT_WEIGHT_NAMES = { 500: 'Medium', 700: 'Bold', 800: 'ExtraBold' };
 
+/** Matches a phone with enlarged text, because `em` in a query is the browser's default font size. */
+export const LARGE_TEXT_QUERY = '@media (max-width: 19em)';
+
 const BASE_STYLES = `
 :root {
   color-scheme: light dark;
@@ -43,6 +46,10 @@ a { color: var(--primary-text); }
 }
 .button.tinted { background: var(--primary-tint); color: var(--primary-text); }
 .button:active { opacity: 0.82; }
+${LARGE_TEXT_QUERY} {
+  h1 { font-size: 1.25rem; }
+  h2, .site-header { font-size: 1.0625rem; }
+}
 `;
 
 export function getBaseStyles(config: ServerConfig): string {

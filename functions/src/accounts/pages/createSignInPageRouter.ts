@@ -9,7 +9,7 @@ import type { EmailForm } from './createEmailFormPage';
 import { createEmailLinkRouter } from './createEmailLinkRouter';
 
 const CODE_STYLES = `
-output { color: var(--primary); font-size: 2.25rem; font-weight: 800; letter-spacing: 0.06em; word-spacing: 0.2em; text-align: center; user-select: all; }
+output { color: var(--primary); font-size: min(2.25rem, 12vw); font-weight: 800; letter-spacing: 0.06em; word-spacing: 0.2em; text-align: center; user-select: all; }
 `;
 
 function getSignInForm(oobCode: string): EmailForm {

@@ -61,8 +61,10 @@ export function renderTripPage(
     body: html`<header class="hero">
         <img src="${getPagePath(config, illustrationPath)}" alt="" />
         <p class="day-number">Day ${getTripDayNumber(trip.startedAt, getNewZealandDate(now))}</p>
-        <h1>${trip.title}</h1>
-        <p>${trip.travellerName} in Aotearoa New Zealand</p>
+        <hgroup>
+          <h1>${trip.title}</h1>
+          <p>${trip.travellerName} in Aotearoa New Zealand</p>
+        </hgroup>
       </header>
       <div class="stack overview">${renderTripStatus(trip, now)} ${renderTripMap(trip.visitedPlaces)}</div>
       <div class="stack" id="feed">

@@ -1,22 +1,26 @@
+import { LARGE_TEXT_QUERY } from '../../pages/getBaseStyles';
+
 export const TRIP_PAGE_STYLES = `
 :root { --sea: #d8ebf6; --land: #f3f7e9; --coast: #b5d2e0; --sea-text: #45596a; --info: #1f5fc4; --info-tint: #e3ecfb; }
 @media (prefers-color-scheme: dark) {
   :root { --sea: #152436; --land: #33433d; --coast: #47606a; --sea-text: #a9bccd; --info: #8fb8ff; --info-tint: #1d2a47; }
 }
 main { align-items: start; }
+#feed { scroll-margin-top: 16px; }
 
 .hero {
-  position: relative; isolation: isolate; display: flex; flex-direction: column; min-height: 260px; padding: 18px 20px;
+  position: relative; isolation: isolate; display: flex; flex-direction: column; min-height: 260px;
   border-radius: 24px; overflow: hidden; background: #5b2a66; color: #fff; text-shadow: 0 1px 6px rgb(0 0 0 / 45%);
 }
-.hero img, .hero::after { position: absolute; z-index: -1; inset: 0; width: 100%; height: 100%; }
-.hero img { object-fit: cover; object-position: 50% 38%; }
-.hero::after { content: ''; background: linear-gradient(transparent 30%, rgb(18 17 24 / 82%)); }
+.hero img { position: absolute; z-index: -1; width: 100%; height: 100%; object-fit: cover; object-position: 50% 38%; }
+.hero hgroup {
+  margin-top: auto; padding: 64px 20px 18px;
+  background: linear-gradient(transparent, rgb(18 17 24 / 52%) 76px, rgb(18 17 24 / 82%));
+}
 .day-number {
-  align-self: end; margin-bottom: 48px; padding: 5px 12px; border-radius: 99px; background: var(--surface);
+  align-self: end; margin: 18px 20px 0; padding: 5px 12px; border-radius: 99px; background: var(--surface);
   color: var(--text); font-size: 0.875rem; font-weight: 700; text-shadow: none;
 }
-.hero h1 { margin-top: auto; }
 
 .status { grid-template-columns: auto auto; color: var(--text-secondary); font-size: 0.875rem; }
 .status p + p { padding-left: 16px; border-left: 1px solid var(--border); }
@@ -50,7 +54,7 @@ main { align-items: start; }
 .event h3 { font-size: 1.1875rem; font-weight: 800; line-height: 1.3; letter-spacing: -0.015em; }
 .check-off img { aspect-ratio: 2; object-position: 50% 38%; }
 .update img { aspect-ratio: auto 4 / 3; max-height: 620px; }
-.details { display: flex; align-items: center; gap: 10px; margin-bottom: 8px; color: var(--text-secondary); font-size: 0.875rem; }
+.details { display: flex; flex-wrap: wrap; align-items: center; gap: 10px; margin-bottom: 8px; color: var(--text-secondary); font-size: 0.875rem; }
 .badge { padding: 3px 10px; border-radius: 99px; background: var(--info-tint); color: var(--info); font-size: 0.8125rem; font-weight: 700; }
 .check-off .badge { background: var(--success-tint); color: var(--success); }
 .check-off .badge::before { content: ''; display: inline-block; width: 4px; height: 8px; margin: 0 8px 1px 2px; border: solid; border-width: 0 2px 2px 0; transform: rotate(45deg); }
@@ -65,6 +69,12 @@ main { align-items: start; }
 .disclaimer { padding: 12px 4px 0; color: var(--text-secondary); font-size: 0.875rem; }
 .disclaimer h2 { margin-bottom: 2px; color: var(--text); font-size: 0.9375rem; letter-spacing: 0; }
 
+${LARGE_TEXT_QUERY} {
+  .status { grid-template-columns: auto; }
+  .status p + p { padding: 0; border: 0; }
+  .map > * { grid-area: auto; }
+  .legend { place-self: stretch; max-width: none; margin-bottom: 0; }
+}
 @media (min-width: 560px) {
   .check-off { grid-template-columns: 210px minmax(0, 1fr); }
   .check-off img { height: 100%; aspect-ratio: 6 / 5; }
@@ -73,7 +83,8 @@ main { align-items: start; }
   body { max-width: 1100px; padding: 0 28px; }
   main { grid-template: auto 1fr / minmax(0, 1fr) 380px; column-gap: 28px; }
   .overview { grid-area: 1 / 2 / 3; }
-  .hero { min-height: 420px; padding: 22px 28px 26px; font-size: 1.125rem; }
+  .hero { min-height: 420px; font-size: 1.125rem; }
+  .hero hgroup { padding: 64px 28px 26px; }
   .hero h1 { font-size: 2.5rem; }
 }
 @media (min-width: 960px) and (min-height: 760px) {
