@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '../components/common/Screen';
 import { ScreenHeader } from '../components/common/ScreenHeader';
 import { PlanMap } from '../components/routePlan/PlanMap';
@@ -10,12 +10,11 @@ import { useRoutePlanOptions } from '../hooks/routePlan/useRoutePlanOptions';
 /** Opens above Route plan, whose result it shares. */
 export function RouteMapScreen() {
   const { plan } = useRoutePlan(useRoutePlanOptions());
+  const insets = useSafeAreaInsets();
   return (
     <Screen>
       <ScreenHeader title="Route map" subtitle={plan && formatPlanSummary(plan)} />
-      <SafeAreaView edges={['bottom']} style={styles.fill}>
-        {plan && <PlanMap plan={plan} isInteractive style={styles.fill} />}
-      </SafeAreaView>
+      {plan && <PlanMap plan={plan} isInteractive bottomInset={insets.bottom} style={styles.fill} />}
     </Screen>
   );
 }

@@ -6,9 +6,6 @@ import { MapViewport } from './MapViewport';
 import { OutlineMapView, type OutlineMapViewProps } from './outline/OutlineMapView';
 import { ZoomButtons } from './ZoomButtons';
 
-/** The insets keep a fitted marker clear of the attribution and of the zoom buttons. */
-const STATIC_FIT_INSETS = { top: 24, right: 24, bottom: 36, left: 24 };
-const INTERACTIVE_FIT_INSETS = { ...STATIC_FIT_INSETS, right: 74 };
 const MAX_FIT_ZOOM = 9;
 
 interface OutlineMapProps extends Omit<OutlineMapViewProps, 'size' | 'initialCamera' | 'onCameraChange'> {
@@ -26,15 +23,21 @@ function ZoomableOutlineMap({ ref, ...mapProps }: OutlineMapViewProps) {
   return (
     <>
       <OutlineMapView {...mapProps} ref={mapRef} onCameraChange={setCamera} />
-      <ZoomButtons camera={camera} onChange={moveTo} style={styles.zoomButtons} />
+      <ZoomButtons
+        camera={camera}
+        onChange={moveTo}
+        style={[styles.zoomButtons, { marginBottom: mapProps.bottomInset }]}
+      />
     </>
   );
 }
 
 /** The bundled vector map, sized by `style`. Unless `isInteractive` is set, it is one static image. */
 export function OutlineMap({ accessibilityLabel, fitCoordinates = [], style, ...mapProps }: OutlineMapProps) {
-  const { isInteractive } = mapProps;
+  const { isInteractive, bottomInset = 0 } = mapProps;
   const bounds = getMapBounds(fitCoordinates);
+  // The insets keep a fitted marker clear of the zoom buttons and the attribution.
+  const insets = { top: 24, right: isInteractive ? 74 : 24, bottom: bottomInset + 36, left: 24 };
   return (
     <MapViewport
       accessible={!isInteractive}
@@ -43,7 +46,6 @@ export function OutlineMap({ accessibilityLabel, fitCoordinates = [], style, ...
       style={style}
     >
       {(size) => {
-        const insets = isInteractive ? INTERACTIVE_FIT_INSETS : STATIC_FIT_INSETS;
         const camera = fitCamera(bounds, { size, insets, maxZoom: MAX_FIT_ZOOM });
         if (isInteractive) return <ZoomableOutlineMap {...mapProps} size={size} initialCamera={camera} />;
         return (

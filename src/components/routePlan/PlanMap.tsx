@@ -9,10 +9,11 @@ import { OutlineMap } from '../map/OutlineMap';
 interface PlanMapProps {
   plan: RoutePlan;
   isInteractive?: boolean;
+  bottomInset?: number;
   style: StyleProp<ViewStyle>;
 }
 
-export const PlanMap = memo(function PlanMap({ plan, isInteractive, style }: PlanMapProps) {
+export const PlanMap = memo(function PlanMap({ plan, ...mapProps }: PlanMapProps) {
   const routeLine = getRouteLine(plan.segments);
   const waypoints = plan.days.flatMap((day) => day.waypoints);
   const startName = waypoints[0]?.point.name;
@@ -38,8 +39,7 @@ export const PlanMap = memo(function PlanMap({ plan, isInteractive, style }: Pla
         lng,
         number: index + 1,
       }))}
-      isInteractive={isInteractive}
-      style={style}
+      {...mapProps}
     />
   );
 });

@@ -2,39 +2,39 @@ import type { RouteSegment } from '@fantail/domain';
 import { View } from 'react-native';
 import { RADII } from '../../constants/theme';
 import { createThemedStyles } from '../../contexts/ThemeContext';
-import { formatDuration } from '../../utils/formatters';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
-import { formatDrive } from './planText';
+import { describeCrossing, formatDrive } from './planText';
 import { TimelineRow } from './TimelineRow';
 
 export function SegmentRow({ segment }: { segment: RouteSegment }) {
   const styles = useStyles();
-  const { mode, serviceName, origin, destination, distanceKm, durationMinutes, checkInMinutes } = segment;
+  const { mode, serviceName, distanceKm, durationMinutes } = segment;
 
   if (mode === 'road') {
     return (
       <TimelineRow>
         <Icon name="car" size={15} color="textSecondary" />
-        <AppText variant="secondary" color="textSecondary" style={styles.drive}>
+        <AppText variant="secondary" color="textSecondary" maxFontSizeMultiplier={1.5} style={styles.drive}>
           {formatDrive(distanceKm, durationMinutes)}
         </AppText>
       </TimelineRow>
     );
   }
 
-  const crossingTime = formatDuration(durationMinutes - checkInMinutes);
   return (
     <TimelineRow>
       <View accessible style={styles.crossing}>
         <Icon name="boat" size={17} color="info" />
         <View style={styles.text}>
-          <AppText variant="label" color="info">
+          <AppText variant="label" color="info" maxFontSizeMultiplier={1.5}>
             {serviceName}
           </AppText>
-          <AppText variant="secondary">{`${origin.name} to ${destination.name}`}</AppText>
-          <AppText variant="secondary">{`${crossingTime}, plus ${formatDuration(checkInMinutes)} check-in`}</AppText>
-          {mode === 'passengerBoat' && <AppText variant="secondary">Passengers only, no vehicles</AppText>}
+          {describeCrossing(segment).map((line) => (
+            <AppText key={line} variant="secondary" maxFontSizeMultiplier={1.5}>
+              {line}
+            </AppText>
+          ))}
         </View>
       </View>
     </TimelineRow>

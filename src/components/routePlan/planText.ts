@@ -4,6 +4,7 @@ import {
   formatWeekday,
   type PlanWaypoint,
   type RoutePlan,
+  type RouteSegment,
   type RouteTotals,
 } from '@fantail/domain';
 import { formatCount, formatDuration, joinDetails } from '../../utils/formatters';
@@ -46,6 +47,17 @@ export function formatPlanSummary(plan: RoutePlan): string {
   return joinDetails(formatCount(plan.days.length, 'day'), formatDrivingTotals(plan));
 }
 
+/** Returns the detail lines of a ferry or boat segment. */
+export function describeCrossing(segment: RouteSegment): string[] {
+  const { mode, origin, destination, durationMinutes, checkInMinutes } = segment;
+  const checkIn = preventLineBreaks(`${formatDuration(checkInMinutes)} check-in`);
+  return [
+    `${origin.name} to ${destination.name}`,
+    `${formatDuration(durationMinutes - checkInMinutes)}, plus ${checkIn}`,
+    ...(mode === 'passengerBoat' ? ['Passengers only, no vehicles'] : []),
+  ];
+}
+
 export function describeWaypoint(waypoint: PlanWaypoint): string {
   const { kind, segments, arrivalTime, stayMinutes, sunsetTime, isAfterSunset } = waypoint;
   const time = formatArrivalTime(arrivalTime);
@@ -63,7 +75,7 @@ export function describeWaypoint(waypoint: PlanWaypoint): string {
     case 'overnight':
     case 'finish': {
       const sunset = sunsetTime && !isAfterSunset && formatNewZealandTime(sunsetTime);
-      return joinDetails(arrival, sunset && `${arrival ? 'sunset' : 'Sunset'} ${sunset}`);
+      return joinDetails(arrival, sunset && preventLineBreaks(`${arrival ? 'sunset' : 'Sunset'} ${sunset}`));
     }
   }
 }

@@ -13,6 +13,8 @@ import { OverlayLayer } from './OverlayLayer';
 export interface OutlineMapViewProps extends MapViewProps {
   numberedMarkers?: readonly NumberedMarker[];
   routeLine?: readonly Coordinates[];
+  /** The height of the system bar that covers the bottom of the map. */
+  bottomInset?: number;
 }
 
 /** The bundled vector map at a known `size`. It needs no network and no key. */
@@ -22,6 +24,7 @@ export function OutlineMapView({
   initialCamera,
   isInteractive = false,
   routeLine,
+  bottomInset,
   onCameraChange,
   onPress,
   ...overlayProps
@@ -45,7 +48,7 @@ export function OutlineMapView({
       ) : (
         overlay
       )}
-      <Text allowFontScaling={false} style={styles.attribution}>
+      <Text allowFontScaling={false} style={[styles.attribution, { marginBottom: bottomInset }]}>
         © OpenStreetMap
       </Text>
     </View>
