@@ -1,3 +1,4 @@
+import { Button } from '../components/common/Button';
 import { CardList } from '../components/common/CardList';
 import { EmptyState } from '../components/common/EmptyState';
 import { Screen } from '../components/common/Screen';
@@ -6,8 +7,9 @@ import { ScrollContent } from '../components/common/ScrollContent';
 import { IllustrationStack } from '../components/places/IllustrationStack';
 import { PastTripRow } from '../components/trip/PastTripRow';
 import { useTrips } from '../hooks/trips/useTrips';
+import type { ScreenProps } from '../navigation/types';
 
-export function PastTripsScreen() {
+export function PastTripsScreen({ navigation }: ScreenProps<'PastTrips'>) {
   const pastTrips = useTrips().trips.filter((trip) => !trip.active);
   return (
     <Screen>
@@ -18,7 +20,9 @@ export function PastTripsScreen() {
             picture={<IllustrationStack illustrationIds={['piha', 'cape-reinga', 'glenorchy']} />}
             title="No past trips"
             message="When you stop a trip, its feed is kept here. Only you can see it."
-          />
+          >
+            <Button label="Back to Trip" variant="tinted" onPress={navigation.goBack} />
+          </EmptyState>
         </ScrollContent>
       ) : (
         <CardList

@@ -28,6 +28,11 @@ export function formatShortParkName(parkName: string): string {
   return parkName.replace(/ National Park$/, '');
 }
 
+/** Replaces each space with a no-break space. */
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00a0');
+}
+
 /** Joins the non-empty parts as "Bay · Southland". */
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');

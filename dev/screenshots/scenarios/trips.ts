@@ -29,7 +29,7 @@ async function restoreConnection(driver: PreviewDriver): Promise<void> {
 async function openSampleTrip(driver: PreviewDriver): Promise<Trip> {
   await driver.openApp('/trip');
   const { uid } = await driver.signIn();
-  await driver.waitForText('Bring everyone at home along');
+  await driver.waitForText('Let family follow along');
   const sampleTrip = await createSampleTrip();
   const trip = await seedTrip(driver.admin, uid, sampleTrip);
   const doneItems = sampleTrip.events.flatMap(({ slug, text, occurredAt }) =>
@@ -88,7 +88,7 @@ export const SCENARIOS: ScenariosByName = {
   async update(driver) {
     await driver.openApp('/trip');
     const { uid } = await driver.signIn();
-    await driver.waitForText('Bring everyone at home along');
+    await driver.waitForText('Let family follow along');
     await seedTrip(driver.admin, uid);
     await driver.pressControl('Share update');
     await driver.captureAfterPress('Share with followers', 'share-update-invalid');
@@ -159,6 +159,8 @@ export const SCENARIOS: ScenariosByName = {
     const trip = await seedTrip(driver.admin, uid, await createSampleTrip());
     await driver.page.goto(getShareUrl(pagesBaseUrl, trip.shareToken));
     await driver.captureScreen('page-trip');
+    await driver.scrollToText('places so far', 40);
+    await driver.captureScreen('page-trip-map');
     await driver.scrollToText('Heading into the hills', 140);
     await driver.captureScreen('page-trip-feed');
     await driver.admin.firestore.doc(`trips/${trip.id}`).update({ active: false });

@@ -8,7 +8,7 @@ import { useCurrentTime } from '../../hooks/common/useCurrentTime';
 import { useCopyCoordinates } from '../../hooks/map/useCopyCoordinates';
 import { formatAccuracy } from '../../services/carSpot/carGuidance';
 import type { CarSpot } from '../../services/carSpot/carSpotSchemas';
-import { joinDetails } from '../../utils/formatters';
+import { joinDetails, preventLineBreaks } from '../../utils/formatters';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
@@ -66,7 +66,7 @@ export function CarSpotCard({ spot }: { spot: CarSpot }) {
             title={note || placeholder}
             subtitle={joinDetails(
               `Saved ${formatAge(savedAt, now)}`,
-              accuracyM !== null && `within ${formatAccuracy(accuracyM)}`.replaceAll(' ', '\u00a0'),
+              accuracyM !== null && preventLineBreaks(`within ${formatAccuracy(accuracyM)}`),
             )}
             titleColor={note ? 'text' : 'primaryText'}
             maxFontSizeMultiplier={1.5}

@@ -9,7 +9,7 @@ import { ActionSheet } from '../common/ActionSheet';
 
 const DELETION_TEXTS = {
   check_off: { title: 'Delete this check-off from the trip?', message: 'It stays checked off in My List.' },
-  update: { title: 'Delete this update?', message: 'Its words and any photo are removed for good.' },
+  update: { title: 'Delete this update?', message: 'It’s removed for good, along with any photo.' },
 };
 
 interface EventSheetProps {

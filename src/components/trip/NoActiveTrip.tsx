@@ -33,7 +33,7 @@ export function NoActiveTrip() {
             illustrationIds={['milford-sound', 'abel-tasman-national-park', 'lake-tekapo']}
           />
         }
-        title="Bring everyone at home along"
+        title="Let family follow along"
         message="Send one private link. Family and friends see your places, photos and updates, with no app or account."
       >
         <Button

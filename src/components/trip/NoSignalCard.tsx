@@ -5,6 +5,7 @@ import { useServices } from '../../contexts/ServicesContext';
 import { useCurrentTime } from '../../hooks/common/useCurrentTime';
 import { useErrorToast } from '../../hooks/common/useErrorToast';
 import { useQueueEntries } from '../../hooks/common/useQueueEntries';
+import { preventLineBreaks } from '../../utils/formatters';
 import { MenuRow } from '../common/MenuRow';
 import { RowGroup } from '../common/RowGroup';
 
@@ -36,7 +37,9 @@ export function NoSignalCard({ trip: { id: tripId, noSignalUntilDate: date } }: 
     <>
       <RowGroup>
         <MenuRow
-          title={date === null ? 'No signal until…' : `No signal until ${formatTripDate(date)}`}
+          title={
+            date === null ? 'No signal until…' : `No signal until ${preventLineBreaks(formatTripDate(date))}`
+          }
           subtitle={describeNoSignalDate(date, today, isUnsent)}
           iconName={isUnsent ? 'time' : 'cloud-offline'}
           tone={isUnsent || isOverdue ? 'warning' : 'info'}

@@ -28,7 +28,6 @@ export function SharedTripHeader({ trip }: { trip: SharedTrip }) {
   const latestPlace = usePlace(route.at(-1)?.id);
   const notice = getNoSignalNotice(trip, now);
   const subtitle = joinDetails(
-    trip.travellerName,
     `Day ${getTripDayNumber(trip.startedAt, getNewZealandDate(now))}`,
     visitedPlaces.length > 0 && `${formatCount(visitedPlaces.length, 'place')} so far`,
   );
@@ -40,7 +39,7 @@ export function SharedTripHeader({ trip }: { trip: SharedTrip }) {
         <IconTile iconName="chatbubbles" tone={notice?.isOverdue ? 'warning' : 'success'} />
         <RowText
           title={`Last heard from ${formatAge(lastHeardAt, now)}`}
-          subtitle={`${formatEventTime(lastHeardAt, now)} in New Zealand`}
+          subtitle={`${formatEventTime(lastHeardAt, now)} NZ time`}
         />
       </Card>
       {notice && (

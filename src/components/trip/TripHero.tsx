@@ -7,6 +7,9 @@ import { Scrim } from '../common/Scrim';
 import { Illustration } from '../places/Illustration';
 import { PlacePicture } from '../places/PlacePicture';
 
+/** A longer title is set smaller, so that it leaves some of the picture uncovered. */
+const MAX_HEADING_LENGTH = 36;
+
 interface TripHeroProps extends PropsWithChildren {
   title: string;
   subtitle: string;
@@ -22,12 +25,12 @@ export function TripHero({ title, subtitle, place, children }: TripHeroProps) {
       ) : (
         <Illustration illustrationId={DEFAULT_TRIP_ILLUSTRATION_ID} />
       )}
-      <Scrim height="100%" />
       <View style={styles.topRow}>{children}</View>
       <View style={styles.text}>
+        <Scrim height="175%" />
         <AppText
           role="heading"
-          variant="heading"
+          variant={title.length > MAX_HEADING_LENGTH ? 'section' : 'heading'}
           color="onAccent"
           maxFontSizeMultiplier={1.3}
           style={styles.title}
@@ -46,11 +49,12 @@ const styles = StyleSheet.create({
   hero: {
     minHeight: 172,
     justifyContent: 'space-between',
-    gap: 28,
+    gap: 14,
     borderRadius: RADII.photo,
     overflow: 'hidden',
   },
   topRow: {
+    zIndex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
@@ -62,5 +66,5 @@ const styles = StyleSheet.create({
     textShadowOffset: { width: 0, height: 1 },
     textShadowRadius: 6,
   },
-  text: { paddingHorizontal: 16, paddingBottom: 14 },
+  text: { paddingHorizontal: 16, paddingVertical: 14 },
 });

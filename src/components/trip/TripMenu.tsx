@@ -69,7 +69,7 @@ export function TripMenu({ trip, onReplaceLink }: TripMenuProps) {
           },
           {
             title: 'Stop trip',
-            subtitle: 'Turns off the link and keeps your feed',
+            subtitle: 'Ends the link, keeps your feed',
             iconName: 'stop-circle',
             tone: 'error',
             onPress: () => void stopTrip().catch(showError),

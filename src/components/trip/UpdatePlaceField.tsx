@@ -42,7 +42,7 @@ export function UpdatePlaceField({ placeId, onRemove }: UpdatePlaceFieldProps) {
         <RowGroup>
           <MenuRow
             title="Add a place"
-            subtitle="It shows on your followers’ map"
+            subtitle="Followers see it on the map"
             iconName="location"
             onPress={openPicker}
           />
