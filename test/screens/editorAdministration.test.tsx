@@ -75,7 +75,7 @@ describe('reported posts', () => {
     await pressControl('Suspend author');
     await screen.findByText(`${author.displayName} is suspended`);
 
-    await pressControl('Authors', 'tab');
+    await pressControl('Suspended', 'tab');
     await pressControl(`Reinstate ${author.displayName}`);
     await pressControl('Reinstate author');
     await screen.findByText(`${author.displayName} can post again`);
@@ -90,7 +90,7 @@ describe('categories', () => {
     await pressControl('Categories');
     await pressControl('New category');
     await fillField('Name', name);
-    await fillField('One of them is a…', 'Cove');
+    await fillField('Singular name', 'Cove');
     await pressControl('Red', 'radio');
     await pressControl('fish', 'radio');
     await pressControl('Save category');

@@ -84,7 +84,7 @@ export const SCENARIOS: ScenariosByName = {
     await driver.fillField('Coordinates', '172.67, -40.5');
     await driver.captureScreen('editor-swapped-coordinates');
     await driver.captureAfterPress('Use map for the place', 'editor-no-location');
-    await driver.findControl('Map of New Zealand', 'group').click({ position: { x: 150, y: 400 } });
+    await driver.findControl('Map of New Zealand', 'group').click();
     await driver.captureAfterText(/^-4\d\.\d{5}, /, 'editor-pick-location');
     await driver.pressControl('Use this point');
     await driver.pressControl('Photos');
@@ -134,7 +134,7 @@ export const SCENARIOS: ScenariosByName = {
     await driver.captureAfterPress('Reported posts', 'editor-reports');
     await driver.captureAfterPress('Suspend Ben', 'editor-suspend');
     await driver.pressControl('Cancel');
-    for (const tabName of ['Hidden', 'Authors']) {
+    for (const tabName of ['Hidden', 'Suspended']) {
       await driver.pressControl(tabName, 'tab');
       await driver.captureScreen(`editor-reports-${tabName.toLowerCase()}`);
     }

@@ -20,7 +20,7 @@ const editVersionSchema = object({
 
 export const categoryFormSchema = object({
   name: createTextField(MAX_CATEGORY_NAME_LENGTH).required('Add a name'),
-  singularName: createTextField(MAX_CATEGORY_NAME_LENGTH).required('Say what one of them is called'),
+  singularName: createTextField(MAX_CATEGORY_NAME_LENGTH).required('Add the singular name'),
   color: string()
     .required()
     .lowercase()

@@ -5,6 +5,7 @@ import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
 import { Screen } from '../common/Screen';
 import { ScreenHeader } from '../common/ScreenHeader';
+import { ScrollContent } from '../common/ScrollContent';
 
 /** Renders its screen only for an editor. The role can be revoked while the screen is open. */
 export function EditorGate({ children }: PropsWithChildren) {
@@ -14,16 +15,18 @@ export function EditorGate({ children }: PropsWithChildren) {
   return (
     <Screen>
       <ScreenHeader title="Editor mode" />
-      <EmptyState
-        iconName="lock-closed"
-        title="For editors only"
-        message="This account doesn’t have the editor role. Another editor can add you."
-      >
-        <Button
-          label="Back to the guide"
-          onPress={() => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true })}
-        />
-      </EmptyState>
+      <ScrollContent>
+        <EmptyState
+          iconName="lock-closed"
+          title="For editors only"
+          message="This account isn’t an editor. Any editor can add you."
+        >
+          <Button
+            label="Back to the guide"
+            onPress={() => navigation.navigate('Tabs', { screen: 'Home' }, { pop: true })}
+          />
+        </EmptyState>
+      </ScrollContent>
     </Screen>
   );
 }

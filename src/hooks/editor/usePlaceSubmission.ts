@@ -58,8 +58,7 @@ export function usePlaceSubmission(
   function confirmUnpublishing(name: string): Promise<boolean> {
     return requestConfirmation({
       title: `Unpublish ${name}?`,
-      message:
-        'It leaves search and the map, and becomes a draft. Travellers who listed it keep it on their list.',
+      message: 'It leaves search and the map, and becomes a draft. Anyone who has it on their list keeps it.',
       confirmLabel: 'Unpublish place',
       isDestructive: true,
     });

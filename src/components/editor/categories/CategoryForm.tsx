@@ -75,7 +75,7 @@ export function CategoryForm({ category, ...reloadProps }: CategoryFormProps) {
       <FormTextField
         control={control}
         name="singularName"
-        label="One of them is a…"
+        label="Singular name"
         placeholder="Hot pool"
         hint="Shown on each place in the category."
       />

@@ -7,6 +7,7 @@ import { Touchable } from '../../common/Touchable';
 
 interface CountCardProps {
   label: string;
+  singularLabel: string;
   /** Null while the count is unknown. */
   count: number | null;
   iconName: IconName;
@@ -14,7 +15,7 @@ interface CountCardProps {
   onPress: () => void;
 }
 
-export function CountCard({ label, count, iconName, gradient, onPress }: CountCardProps) {
+export function CountCard({ label, singularLabel, count, iconName, gradient, onPress }: CountCardProps) {
   return (
     <Touchable aria-label={`${label}: ${count ?? 'not loaded'}`} onPress={onPress} style={styles.target}>
       <GradientCard gradient={gradient} style={styles.card}>
@@ -24,7 +25,7 @@ export function CountCard({ label, count, iconName, gradient, onPress }: CountCa
             {count ?? '–'}
           </AppText>
           <AppText variant="secondary" color="onAccent" maxFontSizeMultiplier={1.2}>
-            {label.replace(' ', '\n')}
+            {(count === 1 ? singularLabel : label).replace(' ', '\n')}
           </AppText>
         </View>
       </GradientCard>

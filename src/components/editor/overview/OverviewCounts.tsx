@@ -14,6 +14,7 @@ export function OverviewCounts({ publishedCount, draftCount, reportedPostCount }
     <View style={styles.row}>
       <CountCard
         label="Published places"
+        singularLabel="Published place"
         count={publishedCount}
         iconName="earth"
         gradient="parks"
@@ -21,6 +22,7 @@ export function OverviewCounts({ publishedCount, draftCount, reportedPostCount }
       />
       <CountCard
         label="Draft places"
+        singularLabel="Draft place"
         count={draftCount}
         iconName="create"
         gradient="weather"
@@ -28,6 +30,7 @@ export function OverviewCounts({ publishedCount, draftCount, reportedPostCount }
       />
       <CountCard
         label="Reports waiting"
+        singularLabel="Report waiting"
         count={reportedPostCount}
         iconName="flag"
         gradient="list"

@@ -9,7 +9,6 @@ import { PlaceRow } from '../../places/PlaceRow';
 export function EditorPlaceRow({ place, hasUnsavedChanges }: { place: Place; hasUnsavedChanges: boolean }) {
   const navigation = useNavigation();
   const category = useCategory(place.categoryId);
-  const isPublished = place.status === 'published';
   return (
     <PlaceRow
       place={place}
@@ -20,9 +19,11 @@ export function EditorPlaceRow({ place, hasUnsavedChanges }: { place: Place; has
         hasUnsavedChanges ? 'Unsaved changes' : '',
       ]}
       trailing={
-        <View aria-hidden style={styles.status}>
-          <Pill label={isPublished ? 'Published' : 'Draft'} tone={isPublished ? 'success' : 'warning'} />
-        </View>
+        place.status === 'draft' && (
+          <View aria-hidden style={styles.status}>
+            <Pill label="Draft" tone="warning" />
+          </View>
+        )
       }
       onPress={() => navigation.navigate('EditorPlace', { placeId: place.id })}
     />

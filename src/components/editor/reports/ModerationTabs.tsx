@@ -13,7 +13,7 @@ import { SuspendedUserList } from './SuspendedUserList';
 const TAB_OPTIONS = [
   { value: 'waiting', label: 'Waiting' },
   { value: 'hidden', label: 'Hidden' },
-  { value: 'suspended', label: 'Authors' },
+  { value: 'suspended', label: 'Suspended' },
 ] as const;
 
 export function ModerationTabs({
@@ -35,7 +35,7 @@ export function ModerationTabs({
         iconName="checkmark-done"
         tone="success"
         title="All clear"
-        message="Posts that travellers report show up here."
+        message="Reported posts show up here."
       />
     );
 

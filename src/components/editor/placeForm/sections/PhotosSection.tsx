@@ -21,7 +21,7 @@ export function PhotosSection({ placeId, fieldArray, photoInput }: PlacePhotos &
     <>
       <ItemList
         listName="photos"
-        hint="The first one leads on cards. Each needs a credit."
+        hint="The first is the cover. Each needs a credit."
         addControls={<PhotoSourceButtons photoInput={photoInput} />}
       >
         {fieldArray.fields.map(({ id, url, upload }, index) => (

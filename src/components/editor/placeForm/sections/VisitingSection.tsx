@@ -7,7 +7,7 @@ export function VisitingSection() {
     <>
       <PlaceTextField
         name="visitDuration"
-        hint="Such as 45 min or 2 hr 30 min. Route plans use it."
+        hint="Used in route plans. For example, 45 min or 2 hr 30 min."
         autoCapitalize="none"
       />
       <MonthsField />
