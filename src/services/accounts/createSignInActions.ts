@@ -60,7 +60,7 @@ export function createSignInActions(core: CoreServices): SignInActions {
         .catch(crashReporter.recordError);
     },
     signInWithLink(email, oobCode) {
-      const link = `${signInPageUrl}?mode=signIn&apiKey=${auth.config.apiKey}&oobCode=${encodeURIComponent(oobCode)}`;
+      const link = `${signInPageUrl}?mode=signIn&apiKey=${firebase.auth.config.apiKey}&oobCode=${encodeURIComponent(oobCode)}`;
       return runAuthRequest(connectivity, () => signInWithEmailLink(firebase.auth, email, link));
     },
     async signInWithCode(email, code) {
