@@ -4,9 +4,18 @@ import { NativeCameraViewfinder } from './camera/NativeCameraViewfinder';
 import { NativeDatePicker } from './common/NativeDatePicker';
 import { NativeTileMap } from './map/NativeTileMap';
 
+/** With inline requires, each getter evaluates its library on first use instead of at launch. */
 export const PHONE_VIEWS: NativeViews = {
-  ArticleView: NativeArticleView,
-  CameraViewfinder: NativeCameraViewfinder,
-  DatePicker: NativeDatePicker,
-  TileMap: NativeTileMap,
+  get ArticleView() {
+    return NativeArticleView;
+  },
+  get CameraViewfinder() {
+    return NativeCameraViewfinder;
+  },
+  get DatePicker() {
+    return NativeDatePicker;
+  },
+  get TileMap() {
+    return NativeTileMap;
+  },
 };

@@ -1,5 +1,5 @@
 import { array, object, type InferType } from 'yup';
-import { createShallowSchema, dateTimeField, uuidField } from '../common';
+import { createShallowArraySchema, dateTimeField, uuidField } from '../common';
 import { selectLatestVersions, type CatalogContent } from './catalog';
 import {
   categorySchema,
@@ -13,7 +13,7 @@ import {
 export const catalogOverlaySchema = object({
   /** The latest `updatedAt` in the bundle that the overlay was computed against. */
   bundleUpdatedAt: dateTimeField,
-  changedPlaces: array(createShallowSchema(placeSchema)).required(),
+  changedPlaces: createShallowArraySchema(placeSchema),
   removedPlaceIds: array(uuidField).required(),
   categories: array(categorySchema).required(),
 });
