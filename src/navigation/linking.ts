@@ -1,10 +1,12 @@
 import type { LinkingOptions } from '@react-navigation/native';
-import { createURL } from 'expo-linking';
+import { createURL, getInitialURL } from 'expo-linking';
 import type { RootStackParamList } from './types';
 
 export function createLinkingOptions(pagesBaseUrl: string): LinkingOptions<RootStackParamList> {
   return {
     prefixes: [createURL('/'), pagesBaseUrl],
+    // The default drops the launch link when the native call takes over 150 ms, as it can on a slow phone.
+    getInitialURL,
     config: {
       initialRouteName: 'Tabs',
       screens: {
