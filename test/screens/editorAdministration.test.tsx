@@ -69,7 +69,7 @@ describe('reported posts', () => {
     expect(await screen.findByRole('button', { name, busy: true })).toBeDisabled();
   });
 
-  test('reinstates a suspended author from the Authors tab', async () => {
+  test('reinstates a suspended author from the Suspended tab', async () => {
     const { author } = await renderReportedPost();
     await pressControl(`Suspend ${author.displayName}`);
     await pressControl('Suspend author');
