@@ -13,14 +13,14 @@ export function MyPostsScreen() {
     <EmptyState
       picture={<IllustrationStack illustrationIds={['nugget-point', 'wharariki-beach', 'lake-tekapo']} />}
       title="You haven’t posted yet"
-      message="Open any place and tap Add yours to share a tip, a thing to do or your photos."
+      message="Open any place and tap “Add yours” to share a tip or a photo."
     >
       <ExplorePlacesButton />
     </EmptyState>
   );
   return (
     <Screen>
-      <ScreenHeader title="My posts" subtitle="What you’ve shared with other travellers" />
+      <ScreenHeader title="My posts" subtitle="Your tips, reviews and photos" />
       {uid === null ? (
         <SignInRequired title="Sign in to see your posts" />
       ) : (

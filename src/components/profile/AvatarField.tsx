@@ -42,7 +42,6 @@ export function AvatarField({ profile, onChange }: AvatarFieldProps) {
           <IconButton
             iconName="close"
             accessibilityLabel="Remove photo"
-            variant="floating"
             size={32}
             onPress={() => onChange(null)}
             style={styles.removeButton}

@@ -23,7 +23,7 @@ export function CommunityMenu() {
         )}
         <MenuRow
           title="My posts"
-          subtitle="Edit or delete what you’ve shared"
+          subtitle="Edit or delete them"
           iconName="chatbubbles"
           onPress={() => navigation.navigate('MyPosts')}
         />

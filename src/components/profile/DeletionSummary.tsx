@@ -17,7 +17,7 @@ export function DeletionSummary() {
   return (
     <Card>
       <AppText role="heading" variant="section">
-        What goes for good
+        What gets deleted
       </AppText>
       {DELETED_ITEMS.map(({ iconName, description }) => (
         <View key={iconName} style={styles.row}>
