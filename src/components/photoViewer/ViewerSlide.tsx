@@ -35,7 +35,9 @@ export function ViewerSlide({ url, hasFailed, onError }: ViewerSlideProps) {
 
   return (
     <View style={[styles.slide, fitContainer(aspectRatio ?? width / height, { width, height })]}>
-      {aspectRatio === null && <ActivityIndicator aria-label="Loading photo" color={colors.text} />}
+      {aspectRatio === null && (
+        <ActivityIndicator accessible role="progressbar" aria-label="Loading photo" color={colors.text} />
+      )}
       <RemotePhoto
         url={url}
         size="full"
