@@ -83,7 +83,11 @@ export function TextField({
             )}
           </View>
           {characterLimit !== undefined && (
-            <AppText variant="secondary" color={characterCount > characterLimit ? 'error' : 'textSecondary'}>
+            <AppText
+              variant="secondary"
+              maxFontSizeMultiplier={1.4}
+              color={characterCount > characterLimit ? 'error' : 'textSecondary'}
+            >
               {characterCount} / {characterLimit}
             </AppText>
           )}

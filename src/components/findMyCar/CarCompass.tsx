@@ -52,7 +52,9 @@ export function CarCompass({ spot }: { spot: CarSpot }) {
 
   function getCompassHint(): string | null {
     if (isCompassMissing) return 'No compass reading. Face north to follow the arrow.';
-    return heading?.isCalibrated === false ? 'Compass unsteady. Wave your phone in a figure of eight.' : null;
+    return heading?.isCalibrated === false
+      ? 'Wave your phone in a figure of eight to steady the compass.'
+      : null;
   }
 
   const { bearingDegrees, headline, caption } = getGuidance();

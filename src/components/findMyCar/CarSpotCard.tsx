@@ -91,9 +91,9 @@ export function CarSpotCard({ spot }: { spot: CarSpot }) {
 
 const useStyles = createThemedStyles(({ colors }) => ({
   row: ROW_LAYOUT,
-  detailsRow: { paddingVertical: SPACING.gap },
+  detailsRow: { alignItems: 'flex-start', paddingVertical: SPACING.gap },
   details: { flex: 1, minHeight: THUMBNAIL_SIZE, gap: 4 },
-  coordinatesRow: { paddingVertical: 4 },
+  coordinatesRow: { paddingVertical: 6 },
   text: { flex: 1 },
   thumbnail: {
     width: THUMBNAIL_SIZE,
