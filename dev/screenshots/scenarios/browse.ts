@@ -4,7 +4,7 @@ import type { ScenariosByName } from '../Scenario';
 export const SCENARIOS: ScenariosByName = {
   async home(driver) {
     await driver.openApp();
-    await driver.captureScreen('home');
+    await driver.captureAfterText(/^Best in/, 'home');
     await driver.scrollToText(/^Best in/, 70);
     await driver.captureScreen('home-collections');
     await driver.setOffline(true);
@@ -29,8 +29,8 @@ export const SCENARIOS: ScenariosByName = {
     await driver.openApp();
     await setLocationState(driver, { access: 'precise' });
     await driver.openApp();
-    await driver.scrollToText('national parks');
-    await driver.captureAfterText('Near you', 'home-near-you');
+    await driver.scrollToText('Near you');
+    await driver.captureScreen('home-near-you');
     await driver.captureAfterPress('See all places near you', 'search-nearest');
     await driver.pressControl('Category: All categories');
     await driver.pressControl('National Parks', 'radio');

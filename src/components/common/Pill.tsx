@@ -9,10 +9,18 @@ export interface PillProps {
   tone?: Tone;
   iconName?: IconName;
   trailingIconName?: IconName;
+  numberOfLines?: number;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Pill({ label, tone = 'primary', iconName, trailingIconName, style }: PillProps) {
+export function Pill({
+  label,
+  tone = 'primary',
+  iconName,
+  trailingIconName,
+  numberOfLines = 1,
+  style,
+}: PillProps) {
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
   return (
@@ -21,7 +29,7 @@ export function Pill({ label, tone = 'primary', iconName, trailingIconName, styl
       <AppText
         variant="pill"
         color={foreground}
-        numberOfLines={1}
+        numberOfLines={numberOfLines}
         maxFontSizeMultiplier={1.4}
         style={styles.label}
       >

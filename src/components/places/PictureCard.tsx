@@ -67,7 +67,12 @@ export function PictureCard({
                 </AppText>
               ) : null}
             </View>
-            <Pill tone="overlay" iconName={pillIconName} label={pillLabel} />
+            <Pill
+              tone="overlay"
+              iconName={pillIconName}
+              label={pillLabel}
+              numberOfLines={/[ -]/.test(pillLabel) ? 2 : 1}
+            />
           </View>
         </PlacePicture>
       </Touchable>
@@ -85,7 +90,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   picture: { flex: 1, justifyContent: 'flex-end', borderRadius: RADII.photo },
   // The scrim fills the caption, so it grows with the number of text lines.
-  caption: { gap: 6, padding: 13, paddingTop: 62 },
+  caption: { gap: 6, padding: 13, paddingRight: 6, paddingTop: 62 },
   text: {
     textShadowColor: 'rgba(0, 0, 0, 0.5)',
     textShadowOffset: { width: 0, height: 1 },

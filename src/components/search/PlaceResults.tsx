@@ -6,7 +6,7 @@ import { useCatalog } from '../../hooks/catalog/useCatalog';
 import { useKnownLocation } from '../../hooks/location/useKnownLocation';
 import { useScrollReset } from '../../hooks/search/useScrollReset';
 import { usePlaceSearch } from '../../hooks/search/useSearch';
-import { formatCount, formatStraightLineDistance, joinDetails } from '../../utils/formatters';
+import { formatCount, formatStraightLineDistance } from '../../utils/formatters';
 import { CardList } from '../common/CardList';
 import { Chip } from '../common/Chip';
 import { createCategoryOption } from '../places/categoryAppearance';
@@ -31,10 +31,11 @@ export function PlaceResults({ onShowActivities, ...filterProps }: PlaceResultsP
 
   function getSubtitle(place: Place): string {
     const alternateName = findMatchedAlternateName(place, filters.query);
-    return joinDetails(
+    const lines = [
       alternateName && `Also ${alternateName}`,
       origin && formatStraightLineDistance(calculateDistanceKm(origin, place)),
-    );
+    ];
+    return lines.filter(Boolean).join('\n');
   }
 
   return (
