@@ -27,10 +27,12 @@ export function HomeHero() {
         <Scrim edge="top" height="45%" />
         <Scrim height="52%" />
         <View style={styles.brandRow}>
-          <BrandMark size={32} />
-          <AppText variant="section" color="onAccent" maxFontSizeMultiplier={1.3} style={styles.brandName}>
-            Fantail
-          </AppText>
+          <View style={styles.brand}>
+            <BrandMark size={26} />
+            <AppText variant="section" color="onAccent" maxFontSizeMultiplier={1.3}>
+              Fantail
+            </AppText>
+          </View>
           <IconButton
             iconName="car"
             accessibilityLabel="Find My Car"
@@ -73,8 +75,18 @@ const useStyles = createThemedStyles(({ colors }) => ({
     paddingHorizontal: SPACING.gutter,
     paddingBottom: SEARCH_BAR_HEIGHT / 2 + SPACING.gap,
   },
-  brandRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
-  brandName: { flex: 1 },
+  brandRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  // A tall status bar moves the name onto the brightest part of the sky.
+  brand: {
+    height: 40,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 7,
+    paddingLeft: 12,
+    paddingRight: 15,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.overlay,
+  },
   searchBar: {
     height: SEARCH_BAR_HEIGHT,
     flexDirection: 'row',
