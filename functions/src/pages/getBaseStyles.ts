@@ -36,7 +36,7 @@ a { color: var(--primary-text); }
 .site-header { display: flex; align-items: center; gap: 10px; padding: 16px 0; color: var(--primary); font-size: 1.375rem; font-weight: 800; letter-spacing: -0.025em; }
 .site-header img { border-radius: 11px; }
 .site-footer { display: flex; flex-wrap: wrap; justify-content: center; margin-top: auto; padding: 16px 0 24px; }
-.site-footer a { padding: 12px 6px; color: var(--text-secondary); font-size: 0.8125rem; }
+.site-footer a { padding: 12px 0.45em; color: var(--text-secondary); font-size: 0.8125rem; }
 .card { padding: 18px; border-radius: 18px; background: var(--surface); box-shadow: 0 2px 10px rgb(23 21 31 / 5%); }
 .banner { display: block; width: 100%; aspect-ratio: 2; border-radius: 24px; object-fit: cover; object-position: 50% 35%; }
 .secondary { color: var(--text-secondary); }

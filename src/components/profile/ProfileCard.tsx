@@ -7,6 +7,7 @@ import { useProfile } from '../../hooks/accounts/useProfile';
 import { usePlace } from '../../hooks/catalog/useCatalog';
 import { useIllustrationId } from '../../hooks/catalog/useIllustrationId';
 import { useListItems } from '../../hooks/list/useListItems';
+import { preventLineBreaks } from '../../utils/formatters';
 import { AppText } from '../common/AppText';
 import { Avatar } from '../common/Avatar';
 import { Notice } from '../common/Notice';
@@ -51,7 +52,7 @@ export function ProfileCard() {
           {profile.displayName}
         </AppText>
         <AppText variant="secondary" color="textSecondary">
-          Exploring since {formatNewZealandDate(profile.createdAt)}
+          Exploring since {preventLineBreaks(formatNewZealandDate(profile.createdAt))}
         </AppText>
         {profile.role === 'editor' && (
           <Pill label="Editor" iconName="create" tone="violet" style={styles.role} />

@@ -33,7 +33,7 @@ export function LinkOrCodeForm({ email }: { email: string }) {
     <>
       <TextField
         label="Link or code"
-        placeholder="Paste the link or type the code"
+        placeholder="Paste or type it here"
         hint="On another device, the link gives you a code."
         errorMessage={fieldState.error?.message ?? request.errorMessage}
         value={field.value}

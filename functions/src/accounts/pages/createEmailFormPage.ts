@@ -10,7 +10,7 @@ import { IdentityToolkitError } from '../identityToolkit';
 const FORM_STYLES = `
 label { font-size: 0.875rem; font-weight: 700; }
 input {
-  display: block; width: 100%; min-height: 50px; margin-top: 6px; padding: 0 14px; border: 1.5px solid var(--border);
+  display: block; width: 100%; min-height: 50px; margin-top: 6px; padding: 10px 14px; border: 1.5px solid var(--border);
   border-radius: 15px; background: var(--input); color: var(--text); font-family: inherit; font-size: 1rem; font-weight: 500;
 }
 input:focus-visible { outline-offset: -2px; }
