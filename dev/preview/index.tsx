@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
 import { browserLocalPersistence } from 'firebase/auth';
+import { Dimensions } from 'react-native';
 import { App } from '../../src/App';
 import type { NativeViews } from '../../src/contexts/NativeViewsContext';
 import { createServices } from '../../src/services/createServices';
@@ -14,6 +15,11 @@ import { PreviewArticleView } from './PreviewArticleView';
 import { PreviewCameraViewfinder } from './PreviewCameraViewfinder';
 import { PreviewDatePicker } from './PreviewDatePicker';
 import { PreviewTileMap } from './PreviewTileMap';
+
+/** React Native for Web reports a `fontScale` of 1, and resets it on each resize. */
+function applyFontScale(): void {
+  Dimensions.get('window').fontScale = window.fontScale ?? 1;
+}
 
 async function startPreview(): Promise<void> {
   const { hostname, search } = window.location;
@@ -54,4 +60,6 @@ async function startPreview(): Promise<void> {
   });
 }
 
+applyFontScale();
+Dimensions.addEventListener('change', applyFontScale);
 void startPreview();
