@@ -35,15 +35,6 @@ export function createAccountService(
       queryStore.saveValue(EMAIL_LINK_REQUEST_QUERY, null).catch(crashReporter.recordError);
   });
 
-  /** Earlier writes to the same field are discarded, because a rejected one would block `write`. */
-  async function replaceQueuedWrite(uid: string, write: ProfileWrite): Promise<void> {
-    const supersededEntries = (await queue.loadEntries(uid)).filter(
-      (entry) => entry.write.type === write.type,
-    );
-    await queue.enqueueWrites(uid, [write]);
-    await Promise.all(supersededEntries.map(({ sequence }) => queue.discardEntry(sequence)));
-  }
-
   async function getAvatarRevision(uid: string): Promise<number> {
     const writes = (await queue.loadEntries(uid)).map(({ write }) => write);
     const user = await queryStore.loadValue(getProfileQuery(uid));
@@ -55,14 +46,14 @@ export function createAccountService(
     queue,
     deleteAccount,
     async setDisplayName(displayName) {
-      await replaceQueuedWrite(session.requireUid(), {
+      await queue.replaceWrites(session.requireUid(), {
         type: 'setName',
         displayName: displayNameField.validateSync(displayName),
       });
     },
     async setAvatar(photoPath) {
       const uid = session.requireUid();
-      await replaceQueuedWrite(uid, {
+      await queue.replaceWrites(uid, {
         type: 'setAvatar',
         photo: photoPath === null ? null : createPendingPhoto(core.device, photoPath),
         revision: getNextRevision(await getAvatarRevision(uid), new Date()),

@@ -49,9 +49,8 @@ export function createPostService(core: CoreServices, mediaStore: MediaStore): P
     createWrite: (unsentWrite?: PostWrite) => PostWrite,
   ): Promise<void> {
     const uid = session.requireUid();
-    const entries = (await queue.loadEntries(uid)).filter(({ write }) => write.post.id === postId);
-    await queue.enqueueWrites(uid, [createWrite(entries.at(-1)?.write)]);
-    await Promise.all(entries.map(({ sequence }) => queue.discardEntry(sequence)));
+    const unsentEntry = (await queue.loadEntries(uid)).filter(({ write }) => write.post.id === postId).at(-1);
+    await queue.replaceWrites(uid, createWrite(unsentEntry?.write));
   }
 
   return {

@@ -33,13 +33,9 @@ export function createTripEventService(core: CoreServices, mediaStore: MediaStor
       ]);
     },
     async deleteEvent(event) {
-      const uid = session.requireUid();
       // An unsent update needs a tombstone too, because an earlier attempt to send it can still commit.
-      await queue.enqueueWrites(uid, [{ event: createEventTombstone(event, new Date()), photo: null }]);
-      const unsentEntry = (await queue.loadEntries(uid)).find(
-        ({ write }) => write.event.id === event.id && !write.event.isRemoved,
-      );
-      if (unsentEntry) await queue.discardEntry(unsentEntry.sequence);
+      const tombstone = createEventTombstone(event, new Date());
+      await queue.replaceWrites(session.requireUid(), { event: tombstone, photo: null });
     },
   };
 }

@@ -56,6 +56,8 @@ export interface WriteQueue<Write> {
   store: StoreApi<QueueState<Write>>;
   /** Resolves once `writes` are stored on the device for `uid`. Rejects with `StorageError`. */
   enqueueWrites(uid: string, writes: Write[]): Promise<void>;
+  /** Enqueues `write` and discards the earlier entries of its document, so that none of them can delay it. */
+  replaceWrites(uid: string, write: Write): Promise<void>;
   loadEntries(uid: string): Promise<QueueEntry<Write>[]>;
   /** Returns the rejected entry that stops `entry` from being sent: itself or an earlier one of its document. */
   findRejectedEntry(entry: QueueEntry<Write>): QueueEntry<Write> | undefined;

@@ -75,15 +75,20 @@ export function createWriteQueue<Write>(
       .forEach((entry) => void sendEntry(entry));
   }
 
+  function hasSameDocument(entry: QueueEntry<Write>, uid: string, write: Write): boolean {
+    return entry.uid === uid && handler.getDocumentKey(entry.write) === handler.getDocumentKey(write);
+  }
+
   function findRejectedEntry({ uid, write }: QueueEntry<Write>): QueueEntry<Write> | undefined {
     const { entries } = repository.store.getState();
-    const documentKey = handler.getDocumentKey(write);
-    return entries.find(
-      (entry) =>
-        entry.rejectionMessage !== null &&
-        entry.uid === uid &&
-        handler.getDocumentKey(entry.write) === documentKey,
-    );
+    return entries.find((entry) => entry.rejectionMessage !== null && hasSameDocument(entry, uid, write));
+  }
+
+  async function replaceWrites(uid: string, write: Write): Promise<void> {
+    await repository.addEntries(uid, [write]);
+    const { entries } = repository.store.getState();
+    const earlierEntries = entries.filter((entry) => hasSameDocument(entry, uid, write)).slice(0, -1);
+    await Promise.all(earlierEntries.map(({ sequence }) => removeEntry(sequence))).finally(flushQueue);
   }
 
   function resumeSending(): void {
@@ -105,6 +110,7 @@ export function createWriteQueue<Write>(
     async enqueueWrites(uid, writes) {
       if (writes.length > 0) await repository.addEntries(uid, writes).then(flushQueue);
     },
+    replaceWrites,
     findRejectedEntry,
     retryEntry: (sequence) =>
       repository.updateEntry(sequence, { rejectionMessage: null, isRetriedByUser: true }).then(flushQueue),
