@@ -204,6 +204,17 @@ describe('failures', () => {
     expect(screen.getByText('0 of 1 done')).toBeOnTheScreen();
   });
 
+  test('shows a change that is queued behind a rejected one as on hold', async () => {
+    const { user } = await renderSeededList(['piha']);
+    await admin.firestore.doc(`deletedAccounts/${user.uid}`).set({});
+    await pressControl('Piha', 'checkbox');
+    await pressControl('Undo');
+
+    await pressControl('1 change couldn’t be sent');
+
+    expect(await screen.findByText('On hold')).toBeOnTheScreen();
+  });
+
   test('keeps a rejected change until a retry succeeds', async () => {
     const { phone, user } = await renderSeededList(['piha']);
     const tombstone = admin.firestore.doc(`deletedAccounts/${user.uid}`);

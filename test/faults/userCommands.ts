@@ -31,7 +31,7 @@ export const USER_COMMANDS = {
 
   /** Writes to the server directly, so the phone's copy of the item can be outdated in the next steps. */
   async checkOffOnOtherPhone(_services, { user, trip, expected }, { place }) {
-    if (!expected.trip.active) return;
+    if (!expected.trip.active || !expected.itemStates[place.id]) return;
     const itemReference = admin.firestore.doc(`users/${user.uid}/listItems/${place.id}`);
     await admin.firestore.runTransaction(async (transaction) => {
       const serverItem = (await transaction.get(itemReference)).data();

@@ -1,4 +1,7 @@
+import { createPlaceTarget } from '@fantail/domain';
 import { screen, waitFor } from '@testing-library/react-native';
+import { getPlace } from '../../dev/seed/getPlace';
+import { admin } from '../support/admin';
 import { restartApp } from '../support/renderApp';
 import { fetchSyncedPage, renderTripTab } from '../support/tripActions';
 import { addGalleryPhoto, fillField, openTab, pressControl } from '../support/userActions';
@@ -18,6 +21,17 @@ test('sends an offline update with its photo and place on reconnect', async () =
   phone.setNetworkMode('online');
 
   expect(await fetchSyncedPage(phone, url)).toMatch(/\.jpg".*Black sand, hot feet.*Piha, Auckland/s);
+});
+
+test('offers a retry for a check-off that is queued behind a rejected change', async () => {
+  const { phone, user } = await renderTripTab();
+  const target = createPlaceTarget(getPlace('piha'));
+  await admin.firestore.doc(`deletedAccounts/${user.uid}`).set({});
+
+  await phone.services.list.addItems([target]);
+  await phone.services.list.checkOffItem(target);
+
+  expect(await screen.findByText('Failed — retry')).toBeOnTheScreen();
 });
 
 test('restores the text and photo of an open update after the app is killed', async () => {

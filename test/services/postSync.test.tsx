@@ -1,5 +1,4 @@
 import type { PostContent } from '@fantail/domain';
-import { setImmediate as flushMicrotasks } from 'node:timers/promises';
 import { getPlace } from '../../dev/seed/getPlace';
 import { createPost } from '../../functions/src/posts/createPost';
 import { admin, createTestUser } from '../support/admin';
@@ -64,6 +63,13 @@ describe('uploads', () => {
     await phone.waitUntilSynced();
 
     expect(await readUserPosts(user.uid)).toMatchObject([{ photoKeys }]);
+  });
+
+  test('leave no file once the post is sent', async () => {
+    await enqueuePost(1);
+
+    await phone.waitUntilSynced();
+
     await waitUntil(async () => expect(await listPhotoFiles()).toEqual([]));
   });
 
@@ -103,7 +109,6 @@ describe('uploads', () => {
     await waitUntil(() => expect(attemptedKeys).toHaveLength(4));
 
     phone.setNetworkMode('offline');
-    await flushMicrotasks();
     await reconnectPhone(phone);
 
     expect(await readUserPosts(user.uid)).toHaveLength(1);

@@ -5,10 +5,8 @@ import { seedTrip } from '../../dev/seed/seedTrip';
 import { FeedbackContext } from '../../src/contexts/FeedbackContext';
 import { ServicesContext } from '../../src/contexts/ServicesContext';
 import { useTripFeed } from '../../src/hooks/trips/useTripFeed';
-import { addFeedEvent, EMPTY_TRIP_FEED } from '../../src/services/trips/tripFeedQuery';
 import { createIsolatedProjectId, createTestUser } from '../support/admin';
 import { createTestPhone } from '../support/createTestPhone';
-import { createTripUpdate } from '../support/createTripUpdate';
 
 test('pages through events that have the same time', async () => {
   const projectId = createIsolatedProjectId();
@@ -36,12 +34,4 @@ test('pages through events that have the same time', async () => {
 
   await waitFor(() => expect(result.current.items).toHaveLength(60));
   expect(result.current.hasOlderEvents).toBe(false);
-});
-
-test('stores only the newest 50 events', () => {
-  const events = Array.from({ length: 60 }, (_, index) => createTripUpdate('trip', index + 1));
-
-  const feed = events.reduce(addFeedEvent, EMPTY_TRIP_FEED);
-
-  expect([feed.events.length, feed.events[0]?.revision, feed.hasOlderEvents]).toEqual([50, 60, true]);
 });

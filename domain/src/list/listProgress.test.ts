@@ -26,7 +26,7 @@ test.each([
   ['a checked-off park', { id: park.id, state: 'done' }, 1],
   ['a park in To Do', { id: park.id, state: 'todo' }, 0],
   ['a checked-off activity in a park', { id: parkActivityId, placeId: park.id, state: 'done' }, 0],
-])('counts %s in Parks Visited as expected', (_description, item, expectedCount) => {
+])('calculates Parks Visited for %s', (_description, item, expectedCount) => {
   expect(calculateParkProgress([item], catalog.nationalParks)).toMatchObject({
     doneCount: expectedCount,
     totalCount: 13,

@@ -19,7 +19,7 @@ describe('Apple', () => {
     authorizationCode: 'apple-code',
     fullName: { givenName: 'Aroha', familyName: 'Ngata' },
   };
-  const requestAuthorization = signInAsync as jest.Mock;
+  const requestAuthorization = jest.mocked(signInAsync);
 
   beforeEach(() => requestAuthorization.mockResolvedValue(APPLE_CREDENTIAL));
 
