@@ -59,8 +59,11 @@ const useStyles = createThemedStyles((theme) => ({
   map: { flex: 1, overflow: 'hidden', backgroundColor: getMapColors(theme).water },
   attribution: {
     position: 'absolute',
-    right: 12,
+    right: 8,
     bottom: 5,
+    paddingHorizontal: 4,
+    borderRadius: 4,
+    backgroundColor: getMapColors(theme).water,
     fontFamily: FONT_FAMILIES.medium,
     fontSize: 9,
     color: getMapColors(theme).townLabel,
