@@ -136,8 +136,34 @@ test('rejects a body that an abort has ended', async () => {
   const controller = new AbortController();
   createResponse.mockImplementation(async () => {
     controller.abort();
-    return new Response(new Uint8Array(40_000), { headers: { 'Content-Type': 'image/jpeg' } });
+    return createPhotoResponse();
   });
 
   expect(await fetchPhoto('Bay', controller.signal)).toHaveProperty('name', 'NetworkError');
+});
+
+describe('without Content-Length', () => {
+  const JPEG_BYTES = Uint8Array.of(0xff, 0xd8, 0xff, 0xda, 0, 2, 1, 2, 0xff, 0xd9);
+
+  function fetchBody(bytes: Uint8Array, contentType = 'image/jpeg') {
+    const { createResponse, fetchPhoto } = createTestFetcher();
+    createResponse.mockResolvedValue(new Response(bytes, { headers: { 'Content-Type': contentType } }));
+    return fetchPhoto('Bay');
+  }
+
+  test('accepts a complete photo', async () => {
+    expect(await fetchBody(JPEG_BYTES)).toHaveLength(10);
+  });
+
+  test('rejects a photo that a lost connection has truncated', async () => {
+    expect(await fetchBody(JPEG_BYTES.slice(0, 8))).toHaveProperty('name', 'NetworkError');
+  });
+
+  test('treats a format whose end cannot be verified as unavailable', async () => {
+    expect(await fetchBody(new Uint8Array(100), 'image/avif')).toBeInstanceOf(PhotoUnavailableError);
+  });
+
+  test('treats a photo of 11 MB as unavailable', async () => {
+    expect(await fetchBody(Buffer.concat([JPEG_BYTES], 11_000_000))).toBeInstanceOf(PhotoUnavailableError);
+  });
 });

@@ -4,6 +4,7 @@ import type { AppConfig } from '../../config/AppConfig';
 import type { CoreServices } from '../createCoreServices';
 import { HttpStatusError, runAbortableRequest, type HttpResponse } from '../device/httpRequests';
 import { NetworkError } from '../errors';
+import { isCompleteImage, VERIFIABLE_CONTENT_TYPE_PATTERN } from './isCompleteImage';
 import { isWikimediaUrl } from './photoUrls';
 
 /** The limit in Wikimedia's robot policy. */
@@ -49,14 +50,18 @@ function getRetryTimeMs({ status, headers }: HttpResponse): number | null {
 }
 
 function isPhotoResponse({ ok, headers }: HttpResponse): boolean {
-  const isImage = headers.get('Content-Type')?.startsWith('image/') ?? false;
-  return ok && isImage && Number(headers.get('Content-Length')) <= MAX_PHOTO_BYTES;
+  const contentType = headers.get('Content-Type') ?? '';
+  const contentLength = headers.get('Content-Length');
+  if (contentLength === null) return ok && VERIFIABLE_CONTENT_TYPE_PATTERN.test(contentType);
+  return ok && contentType.startsWith('image/') && Number(contentLength) <= MAX_PHOTO_BYTES;
 }
 
 /** On Android, `arrayBuffer` resolves with the bytes received so far after an abort or a lost connection. */
 async function readCompleteBody(response: HttpResponse, signal: AbortSignal): Promise<Uint8Array> {
   const bytes = new Uint8Array(await response.arrayBuffer());
-  if (signal.aborted || bytes.length < Number(response.headers.get('Content-Length')))
+  const contentLength = response.headers.get('Content-Length');
+  const isComplete = contentLength === null ? isCompleteImage(bytes) : bytes.length >= Number(contentLength);
+  if (signal.aborted || !isComplete)
     throw new NetworkError(`The response body was truncated after ${bytes.length} bytes`);
   return bytes;
 }
@@ -115,7 +120,7 @@ export function createPhotoFetcher({ config, connectivity, device }: FetcherServ
           signal,
         },
       );
-      if (bytes.length > 0) return bytes;
+      if (bytes.length > 0 && bytes.length <= MAX_PHOTO_BYTES) return bytes;
 
       const retryTimeMs = getRetryTimeMs(response);
       if (retryTimeMs !== null) queue.retryTimeMs = Math.max(queue.retryTimeMs, retryTimeMs);

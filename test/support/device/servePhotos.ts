@@ -6,7 +6,8 @@ export function createWikimediaUrl(name: string, widthPx = 960) {
 }
 
 export function createPhotoResponse(byteCount = 100_000) {
-  return new Response(new Uint8Array(byteCount), { headers: { 'Content-Type': 'image/jpeg' } });
+  const headers = { 'Content-Type': 'image/jpeg', 'Content-Length': String(byteCount) };
+  return new Response(new Uint8Array(byteCount), { headers });
 }
 
 /** Answers the phone's HTTPS requests in process. Returns the mock that creates each response. */
