@@ -1,7 +1,9 @@
+import { deleteUser } from '../../functions/src/accounts/deleteAccount';
 import { issueSignInCode, redeemSignInCode } from '../../functions/src/accounts/signInCodes';
 import { admin, createTestUser } from '../support/admin';
 import { createTestCaller, invokeCallable } from '../support/callables';
 import { createTestContext } from '../support/createTestContext';
+import { createIsolatedContext } from './testContexts';
 
 const ISSUE_TIME = '2027-01-09T00:00:00.000Z';
 
@@ -80,6 +82,17 @@ test('invalidates a code when a new one is issued', async () => {
   await issueSignInCode(createContextAt(ISSUE_TIME), email, uid);
 
   await expect(redeemCode(email, code)).rejects.toThrow('That code isn’t right');
+});
+
+test('refuses the code of a deleted account before its deletion job has run', async () => {
+  const context = createIsolatedContext();
+  const { uid, email } = await createTestUser();
+  const code = await issueSignInCode(context, email, uid);
+  await deleteUser(context, uid);
+
+  const call = redeemSignInCode(context, { data: { email, code }, caller: null });
+
+  await expect(call).rejects.toThrow('That code isn’t right');
 });
 
 test('keeps the code when the token cannot be signed', async () => {

@@ -6,8 +6,8 @@ import { requireAuthentication } from '../common/authorization';
 import type { CallRequest } from '../common/createCallable';
 import type { FunctionContext } from '../common/FunctionContext';
 import { enqueueDeletionJob } from '../deletion/deletionJobs';
-import { deleteCredentials } from './deleteCredentials';
 import { revokeAppleToken } from './identityToolkit';
+import { ignoreMissingUser } from './ignoreMissingUser';
 
 /**
  * Deletes the profile and the sign-in of `uid`, and leaves the data that grows with use to a deletion job. The
@@ -22,7 +22,7 @@ export async function deleteUser(context: FunctionContext, uid: string): Promise
     transaction.delete(firestore.doc(`users/${uid}`));
     enqueueDeletionJob(context, transaction, { kind: 'account', targetId: uid });
   });
-  await deleteCredentials(context, uid);
+  await context.auth.deleteUser(uid).catch(ignoreMissingUser);
 }
 
 export async function deleteAccount(

@@ -3,7 +3,8 @@ import type { FunctionContext } from '../common/FunctionContext';
 import { deleteUserUploads } from '../media/deleteUserUploads';
 import { deleteUserPosts } from '../posts/deleteUserPosts';
 import { deleteUserTrips } from '../trips/deleteUserTrips';
-import { deleteCredentials } from './deleteCredentials';
+import { ignoreMissingUser } from './ignoreMissingUser';
+import { deleteSignInCodes } from './signInCodes';
 
 /**
  * Deletes the remaining data of the deleted account `uid`. Documents that other users can read go first. Photos go
@@ -15,6 +16,8 @@ export async function purgeAccount(context: FunctionContext, uid: string): Promi
   await deleteQueryResults(firestore.collectionGroup('blockedUsers').where('id', '==', uid));
   await deleteUserTrips(context, uid);
   await firestore.recursiveDelete(firestore.doc(`users/${uid}`));
-  await deleteCredentials(context, uid);
+  await deleteSignInCodes(context, uid);
+  // The call that created the job can have failed before this step.
+  await context.auth.deleteUser(uid).catch(ignoreMissingUser);
   await deleteUserUploads(context, uid);
 }

@@ -8,6 +8,7 @@ import { Timestamp, type DocumentReference } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/v2/https';
 import { createHash, randomBytes, randomInt, scryptSync, timingSafeEqual } from 'node:crypto';
 import { mixed, number, object, string } from 'yup';
+import { isAccountDeleted } from '../common/accountTombstone';
 import { CONTENDED_TRANSACTION_OPTIONS } from '../common/contendedTransactionOptions';
 import type { CallRequest } from '../common/createCallable';
 import { deleteQueryResults } from '../common/deleteQueryResults';
@@ -72,6 +73,8 @@ export async function redeemSignInCode(
       return attemptCount + 1 >= MAX_ATTEMPT_COUNT ? 'locked' : 'incorrect';
     }
     transaction.delete(reference);
+    // A custom token would recreate the Auth user of a deleted account.
+    if (await isAccountDeleted(context.firestore, uid)) return 'incorrect';
     return { customToken: await context.auth.createCustomToken(uid) };
   }, CONTENDED_TRANSACTION_OPTIONS);
 
