@@ -2,12 +2,16 @@ import { Text, type TextProps } from 'react-native';
 import { TEXT_STYLES, type ColorName } from '../../constants/theme';
 import { useTheme } from '../../contexts/ThemeContext';
 
-const LARGE_FONT_SIZE = 24;
-
 interface AppTextProps extends TextProps {
   variant?: keyof typeof TEXT_STYLES;
   color?: ColorName;
   isCentered?: boolean;
+}
+
+/** Both systems scale large type less than body type, so that a heading never outgrows the screen title. */
+function getMaxFontScale(fontSize: number): number {
+  if (fontSize >= TEXT_STYLES.heading.fontSize) return 1.3;
+  return fontSize >= TEXT_STYLES.section.fontSize ? 1.65 : 2;
 }
 
 export function AppText({ variant = 'body', color = 'text', isCentered, style, ...textProps }: AppTextProps) {
@@ -15,8 +19,7 @@ export function AppText({ variant = 'body', color = 'text', isCentered, style, .
   const textStyle = TEXT_STYLES[variant];
   return (
     <Text
-      // Both systems scale large type less than body type.
-      maxFontSizeMultiplier={textStyle.fontSize >= LARGE_FONT_SIZE ? 1.3 : 2}
+      maxFontSizeMultiplier={getMaxFontScale(textStyle.fontSize)}
       style={[
         textStyle,
         { color: colors[color] },

@@ -6,6 +6,9 @@ import { AppText } from './AppText';
 import { FieldError } from './FieldError';
 import { Icon, type IconName } from './Icon';
 
+const MAX_FONT_SCALE = 2;
+const THREE_LINE_HEIGHT = 72;
+
 export interface TextFieldProps extends Omit<TextInputProps, 'maxLength'> {
   ref?: Ref<TextInput>;
   label: string;
@@ -32,8 +35,9 @@ export function TextField({
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const { height, fontScale } = useWindowDimensions();
   // A short screen has a shorter field, which leaves room for the error below it.
-  const multilineHeight = useWindowDimensions().height * 0.14;
+  const multilineHeight = Math.max(height * 0.14, THREE_LINE_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE));
   const characterCount = inputProps.value?.trim().length ?? 0;
   const hasFooter = Boolean(errorMessage ?? hint ?? characterLimit);
 
@@ -44,7 +48,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           keyboardAppearance={isDark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.primary}
           onFocus={(event) => {

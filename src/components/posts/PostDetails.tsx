@@ -12,7 +12,7 @@ export function PostDetails({ post: { kind, rating, createdAt, editedAt } }: { p
   return (
     <View style={styles.row}>
       {rating !== null && <StarRating rating={rating} />}
-      <AppText variant="secondary" color="textSecondary" style={styles.text}>
+      <AppText variant="secondary" color="textSecondary" maxFontSizeMultiplier={1.5} style={styles.text}>
         {`${rating === null ? POST_KIND_LABELS[kind] : ''} · ${ageText}`}
       </AppText>
     </View>

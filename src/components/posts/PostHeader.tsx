@@ -19,7 +19,7 @@ export function PostHeader({ post, trailing }: PostHeaderProps) {
       <PostAvatar post={post} />
       <View style={styles.summary}>
         <View style={styles.author}>
-          <AppText variant="item" numberOfLines={1}>
+          <AppText variant="item" numberOfLines={1} maxFontSizeMultiplier={1.5}>
             {author.label}
           </AppText>
           <PostDetails post={post} />
