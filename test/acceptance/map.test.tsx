@@ -196,6 +196,17 @@ describe('Place Detail', () => {
     );
   });
 
+  test('directions open at once when the access point has one of the names of the place', async () => {
+    const { openUrl } = (await renderApp({ networkMode: 'offline' })).device.system;
+    await openPlace('milford-sound');
+
+    await pressControl('Directions');
+
+    await waitFor(() =>
+      expect(openUrl.mock.calls).toEqual([[expect.stringContaining('=-44.67285,167.92505&')]]),
+    );
+  });
+
   test('the coordinates can be copied when no map app opens', async () => {
     const { system } = (await renderApp({ networkMode: 'offline' })).device;
     system.openUrl.mockRejectedValue(new Error('No URL handler'));

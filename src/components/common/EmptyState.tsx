@@ -20,11 +20,11 @@ export function EmptyState({ title, message, iconName, tone, picture, children }
       <View style={styles.picture}>
         {iconName ? <IconTile iconName={iconName} tone={tone} size={76} /> : picture}
       </View>
-      <AppText role="heading" variant="section" isCentered>
+      <AppText role="heading" variant="section" isCentered style={styles.text}>
         {title}
       </AppText>
       {message ? (
-        <AppText color="textSecondary" isCentered>
+        <AppText color="textSecondary" isCentered style={styles.text}>
           {message}
         </AppText>
       ) : null}
@@ -36,5 +36,6 @@ export function EmptyState({ title, message, iconName, tone, picture, children }
 const styles = StyleSheet.create({
   container: { flexGrow: 1, justifyContent: 'center', gap: 8, padding: SPACING.gutter },
   picture: { alignItems: 'center', marginBottom: SPACING.gap },
+  text: { alignSelf: 'center', width: '100%', maxWidth: 326 },
   actions: { gap: SPACING.gap, marginTop: SPACING.gap },
 });

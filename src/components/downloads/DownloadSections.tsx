@@ -33,7 +33,7 @@ export function DownloadSections() {
         <Notice
           tone="info"
           iconName="information-circle"
-          message="Add places to My List, then download them here in one go."
+          message="Add places to My List, then download them here."
         />
       )}
       <SectionHeader title="Regions" subtitle="North to south" iconName="map" />

@@ -69,7 +69,7 @@ export function PlanOverview({ plan, input, isPlanning, onEditOption }: PlanOver
         >
           <PillButton
             label="Plan from today"
-            tone="info"
+            tone="surface"
             trailingIconName="chevron-forward"
             onPress={restartFromToday}
             style={styles.noticeButton}
@@ -91,5 +91,5 @@ const styles = StyleSheet.create({
   status: { position: 'absolute', top: 10, right: 10 },
   expandButton: { position: 'absolute', top: 4, left: 4 },
   chips: { marginHorizontal: -SPACING.gutter, marginBottom: -4 },
-  noticeButton: { alignSelf: 'flex-start', marginLeft: -10, marginVertical: -8 },
+  noticeButton: { alignSelf: 'flex-start', marginBottom: -8 },
 });

@@ -7,15 +7,11 @@ import {
   type RouteSegment,
   type RouteTotals,
 } from '@fantail/domain';
-import { formatCount, formatDuration, joinDetails } from '../../utils/formatters';
+import { formatCount, formatDuration, joinDetails, preventLineBreaks } from '../../utils/formatters';
 
 const ROUNDING_MINUTES = 5;
 const ROUNDING_MS = ROUNDING_MINUTES * 60_000;
 const MAX_DETAILED_MINUTES = 10 * 60;
-
-function preventLineBreaks(text: string): string {
-  return text.replace(/ /g, '\u00a0');
-}
 
 /** Rounds to 5 minutes, or to whole hours above 10 hours, because the figures are estimates. */
 function formatRoundedDuration(minutes: number): string {

@@ -45,8 +45,9 @@ export function useDirections(): Directions {
 
   async function openMapAppAtPlace(place: Place): Promise<void> {
     const destination = getAccessPoint(place);
+    const isNamedAfterPlace = [place.name, ...place.name.split(' / ')].includes(destination.name);
     const isConfirmed =
-      destination.name === place.name ||
+      isNamedAfterPlace ||
       (await requestConfirmation({
         title: `Directions to ${destination.name}`,
         message: `${place.name} is reached from ${destination.name}, so your map app will take you there.`,
