@@ -8,6 +8,7 @@ const SCRIM_COLORS = {
 
 interface ScrimProps {
   edge?: 'top' | 'bottom';
+  /** On a phone, a percentage is of the parent's height less its padding. */
   height?: DimensionValue;
 }
 

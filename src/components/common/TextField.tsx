@@ -122,6 +122,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   // The primary colour is too close to the error colour to mark focus.
   focusedInput: { borderColor: colors.text, backgroundColor: colors.surface },
   invalidInput: { borderColor: colors.error, backgroundColor: colors.surface },
-  footer: { flexDirection: 'row', gap: SPACING.gap },
+  footer: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
   message: { flex: 1 },
 }));

@@ -12,7 +12,7 @@ import { StyleSheet, View } from 'react-native';
 import { RADII, SPACING } from '../../constants/theme';
 import { usePlace } from '../../hooks/catalog/useCatalog';
 import { useCurrentTime } from '../../hooks/common/useCurrentTime';
-import { formatCount, joinDetails } from '../../utils/formatters';
+import { formatCount, joinDetails, preventLineBreaks } from '../../utils/formatters';
 import { Card } from '../common/Card';
 import { IconTile } from '../common/IconTile';
 import { Notice } from '../common/Notice';
@@ -38,8 +38,8 @@ export function SharedTripHeader({ trip }: { trip: SharedTrip }) {
       <Card style={styles.status}>
         <IconTile iconName="chatbubbles" tone={notice?.isOverdue ? 'warning' : 'success'} />
         <RowText
-          title={`Last heard from ${formatAge(lastHeardAt, now)}`}
-          subtitle={`${formatEventTime(lastHeardAt, now)} NZ time`}
+          title={`Last heard from ${preventLineBreaks(formatAge(lastHeardAt, now))}`}
+          subtitle={`${formatEventTime(lastHeardAt, now)} NZ\u00a0time`}
         />
       </Card>
       {notice && (

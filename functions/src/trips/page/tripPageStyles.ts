@@ -57,7 +57,7 @@ main { align-items: start; }
 .details { display: flex; flex-wrap: wrap; align-items: center; gap: 10px; margin-bottom: 8px; color: var(--text-secondary); font-size: 0.875rem; }
 .badge { padding: 3px 10px; border-radius: 99px; background: var(--info-tint); color: var(--info); font-size: 0.8125rem; font-weight: 700; }
 .check-off .badge { background: var(--success-tint); color: var(--success); }
-.check-off .badge::before { content: ''; display: inline-block; width: 4px; height: 8px; margin: 0 8px 1px 2px; border: solid; border-width: 0 2px 2px 0; transform: rotate(45deg); }
+.check-off .badge::before { content: ''; display: inline-block; width: 0.3em; height: 0.6em; margin: 0 0.6em 0.08em 0.15em; border: solid; border-width: 0 0.16em 0.16em 0; transform: rotate(45deg); }
 .message { font-size: 1.125rem; white-space: pre-line; }
 .location { color: var(--primary-text); font-size: 0.875rem; font-weight: 700; }
 .message + .location, .summary { margin-top: 6px; }
@@ -71,7 +71,7 @@ main { align-items: start; }
 
 ${LARGE_TEXT_QUERY} {
   .status { grid-template-columns: auto; }
-  .status p + p { padding: 0; border: 0; }
+  .status p + p { padding: 12px 0 0; border-left: 0; border-top: 1px solid var(--border); }
   .map > * { grid-area: auto; }
   .legend { place-self: stretch; max-width: none; margin-bottom: 0; }
 }
