@@ -37,7 +37,7 @@ export function OutlineMap({ accessibilityLabel, fitCoordinates = [], style, ...
   const { isInteractive, bottomInset = 0 } = mapProps;
   const bounds = getMapBounds(fitCoordinates);
   // The insets keep a fitted marker clear of the zoom buttons and the attribution.
-  const insets = { top: 24, right: isInteractive ? 74 : 24, bottom: bottomInset + 36, left: 24 };
+  const insets = { top: 24, right: isInteractive ? 74 : 32, bottom: bottomInset + 36, left: 32 };
   return (
     <MapViewport
       accessible={!isInteractive}
