@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 import { parseReleaseVariables, type ReleaseVariables } from '../../src/config/releaseVariables';
 import { BASE_EXPO_CONFIG } from './baseExpoConfig';
+import { withBackupExclusion } from './withBackupExclusion';
 
 const DEVELOPMENT_IDENTIFIER = 'nz.fantail.app.dev';
 /** The paths of `servePages` that open in the app when it is installed. */
@@ -90,8 +91,8 @@ function createVariantConfig(environment: Environment): ExpoConfig {
 
 export function createExpoConfig(environment: Environment): ExpoConfig {
   const config = createVariantConfig(environment);
-  return {
+  return withBackupExclusion({
     ...config,
     extra: { ...config.extra, eas: { projectId: environment.EAS_PROJECT_ID || undefined } },
-  };
+  });
 }
