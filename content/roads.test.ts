@@ -60,6 +60,19 @@ test.each(roadEnds)('routes $placeSlug past its gateway town to $nodeName', ({ p
   expect(getRouteDestination(roadGraph, getPlace(placeSlug)).name).toBe(nodeName);
 });
 
+test.each([
+  ['Ohakune', 'Hastings', 210],
+  ['Piha', 'Bethells Beach', 50],
+  ['Murupara', 'Whakatāne', 90],
+  ['Lyttelton', 'Akaroa', 80],
+  ['Curio Bay', 'Gore', 105],
+  ['Cheviot', 'Waiau', 50],
+])('routes %s to %s over the through road, in at most %i km', (origin, destination, maxKm) => {
+  expect(estimateRoute(roadGraph, getTown(origin), getTown(destination)).distanceKm).toBeLessThanOrEqual(
+    maxKm,
+  );
+});
+
 test('has a node for every airport city', () => {
   expect(getAirportCities(roadGraph)).toHaveLength(17);
 });

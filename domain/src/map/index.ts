@@ -6,4 +6,5 @@ export * from './layoutLabels';
 export * from './nativeRegion';
 export * from './overview';
 export * from './pinImageNames';
+export * from './polygons';
 export * from './projection';

@@ -1,3 +1,5 @@
+import { projectCoordinates, type MapPoint } from '../map/projection';
+import { parseIslets, type Islet } from './isOnIslet';
 import type { RoadEdge, RoadNetwork, RoutePoint } from './RoadNetwork';
 import { TRAVEL_MODES, type RouteSegment } from './routeSegments';
 
@@ -11,7 +13,9 @@ export interface GraphSegment extends RouteSegment {
   destination: RoadNode;
 }
 
-export interface RoadGraph extends Pick<RoadNetwork, 'islands' | 'roadEnds'> {
+export interface RoadGraph extends Pick<RoadNetwork, 'roadEnds'> {
+  islands: { name: string; polygon: MapPoint[] }[];
+  islets: Islet[];
   nodes: RoadNode[];
   nodesByName: ReadonlyMap<string, RoadNode>;
   /** The segments that leave each node, by node index. */
@@ -43,7 +47,11 @@ function createSegment(edge: RoadEdge, graph: RoadGraph): GraphSegment {
 export function createRoadGraph(network: RoadNetwork): RoadGraph {
   const nodes = network.nodes.map((node, index) => ({ ...node, index }));
   const graph: RoadGraph = {
-    islands: network.islands,
+    islands: network.islands.map(({ name, boundary }) => ({
+      name,
+      polygon: boundary.map(projectCoordinates),
+    })),
+    islets: parseIslets(),
     roadEnds: network.roadEnds,
     nodes,
     nodesByName: new Map(nodes.map((node) => [node.name, node])),

@@ -14,6 +14,7 @@ test.each([
   ['Auckland', 'Taupō', 275, 210],
   ['Picton', 'Christchurch', 340, 300],
   ['Nelson', 'Westport', 222, 180],
+  ['Taihape', 'Napier', 150, 180],
 ])('estimates %s to %s close to the published %i km and %i minutes', (origin, destination, km, minutes) => {
   const route = estimateFromTown(origin, getTown(destination));
 
@@ -61,11 +62,28 @@ test.each([
   ['Great Barrier Island', -36.2, 175.42],
   ['Kapiti Island', -40.853, 174.914],
   ['Whakaari', -37.52, 177.183],
+  ['Matakana Island', -37.587, 176.076],
+  ['the north end of Matakana Island', -37.49, 176.005],
+  ['Quail Island', -43.629, 172.689],
+  ['Motuara Island', -41.093, 174.274],
+  ['Ulva Island, off Stewart Island', -46.933, 168.132],
+  ['Mokoia Island in Lake Rotorua', -38.08, 176.287],
+  ['Motutaiko Island in Lake Taupō', -38.854, 175.943],
   ['Sydney', -33.868, 151.209],
   ['invalid coordinates', NaN, NaN],
 ])('gives no estimate to or from %s', (_name, lat, lng) => {
   expect(estimateFromTown('Auckland', { lat, lng })).toBeNull();
   expect(estimateRoute(roadGraph, { lat, lng }, getTown('Auckland'))).toBeNull();
+});
+
+test.each([
+  ['the summit of Mauao, opposite Matakana Island', -37.63, 176.172],
+  ['Diamond Harbour, opposite Quail Island', -43.625, 172.737],
+  ['Rabbit Island, which has a bridge', -41.268, 173.15],
+  ['Southshore, a spit that the coast geometry detaches', -43.548, 172.747],
+  ['the centre of Lake Brunner', -42.617, 171.45],
+])('gives an estimate to %s', (_name, lat, lng) => {
+  expect(estimateFromTown('Auckland', { lat, lng })).not.toBeNull();
 });
 
 test('gives no estimate between disconnected parts of a graph', () => {

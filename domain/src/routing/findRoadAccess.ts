@@ -1,5 +1,8 @@
 import { calculateDistanceKm, type Coordinates } from '../common';
+import { isInsidePolygon } from '../map/polygons';
+import { projectCoordinates, type MapPoint } from '../map/projection';
 import type { RoadGraph, RoadNode } from './createRoadGraph';
+import { isOnIslet } from './isOnIslet';
 import type { RoutePoint } from './RoadNetwork';
 
 /** A location within this distance of a node is treated as that node. */
@@ -12,16 +15,8 @@ export interface RoadAccess {
   point: RoutePoint;
 }
 
-/** Applies the even-odd rule to a ray that runs east from the point. */
-function isInsidePolygon({ lat, lng }: Coordinates, polygon: Coordinates[]): boolean {
-  const crossedEdges = polygon.filter((start, index) => {
-    const end = polygon[(index + 1) % polygon.length] ?? start;
-    const isStartNorth = start.lat > lat;
-    const isEndNorth = end.lat > lat;
-    if (isStartNorth === isEndNorth) return false;
-    return lng < start.lng + ((lat - start.lat) / (end.lat - start.lat)) * (end.lng - start.lng);
-  });
-  return crossedEdges.length % 2 === 1;
+export function findIslandName({ islands }: RoadGraph, point: MapPoint): string | undefined {
+  return islands.find(({ polygon }) => isInsidePolygon(point, polygon))?.name;
 }
 
 function findNearestNode(nodes: RoadNode[], islandName: string, { lat, lng }: Coordinates): RoadNode | null {
@@ -44,8 +39,10 @@ export function findRoadAccess(
   graph: RoadGraph,
   location: Coordinates & { name?: string },
 ): RoadAccess | null {
-  const island = graph.islands.find(({ boundary }) => isInsidePolygon(location, boundary));
-  const node = island && findNearestNode(graph.nodes, island.name, location);
+  const mapPoint = projectCoordinates(location);
+  const islandName = findIslandName(graph, mapPoint);
+  if (!islandName || isOnIslet(graph.islets, mapPoint)) return null;
+  const node = findNearestNode(graph.nodes, islandName, location);
   if (!node) return null;
   const distanceKm = calculateDistanceKm(location, node);
   if (distanceKm > MAX_ACCESS_DISTANCE_KM) return null;

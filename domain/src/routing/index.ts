@@ -3,7 +3,7 @@ export type { Computation } from './Computation';
 export * from './createPlanStops';
 export { createRoadGraph } from './createRoadGraph';
 export { estimateRoute } from './estimateRoute';
-export { findRoadAccess } from './findRoadAccess';
+export { findIslandName, findRoadAccess } from './findRoadAccess';
 export * from './getHighwayLines';
 export { optimizeStopOrder } from './optimizeStopOrder';
 export * from './planQueries';
