@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { BUNDLED_CONTENT } from '../../content';
 import { countOperations } from '../../dev/benchmark/server/countOperations';
 import { getPlace } from '../../dev/seed/getPlace';
@@ -142,6 +143,23 @@ describe('privacy', () => {
     const pageText = await fetchText(url);
     expect(pageText).toContain('Good surf');
     expect(pageText).not.toMatch(new RegExp(`raglan|${place.id}`, 'i'));
+  });
+
+  test('serves every picture of a check-off in a category that an editor created', async () => {
+    const category = { ...BUNDLED_CONTENT.categories[0], id: randomUUID(), slug: 'hot-pools' };
+    await server.context.firestore.doc(`categories/${category.id}`).set(category);
+    await updatePlace(server.context, getPlace('hanmer-springs'), {
+      categoryId: category.id,
+      illustrationId: null,
+    });
+    const { url } = await server.createSharedTrip({ events: [{ slug: 'hanmer-springs' }] });
+
+    const imageMatches = [...(await fetchText(url)).matchAll(/<img src="([^"]+)"/g)];
+    const responses = await Promise.all(
+      imageMatches.map(([, path]) => fetch(new URL(path, url), { method: 'HEAD' })),
+    );
+
+    expect(responses.map(({ status }) => status)).toEqual([200, 200, 200]);
   });
 
   test('sends the same page for a stopped, replaced, deleted, unknown or malformed token', async () => {

@@ -1,3 +1,4 @@
+import { DEFAULT_ILLUSTRATION_ID } from '@fantail/domain';
 import express, { type ErrorRequestHandler, type Express } from 'express';
 import { error as logError } from 'firebase-functions/logger';
 import { createDeletionPageRouter } from '../accounts/pages/createDeletionPageRouter';
@@ -40,6 +41,11 @@ export function createPagesApp(getContext: ContextGetter): Express {
         response,
         next,
       ),
+    )
+    .get('/assets/illustrations/category-:slug.webp', (_request, response) =>
+      response.sendFile(`illustrations/${DEFAULT_ILLUSTRATION_ID}.webp`, {
+        root: getContext().config.assetsDirectory,
+      }),
     )
     .use(createAppLinkRouter(getContext))
     .use(createSignInPageRouter(getContext))

@@ -1,8 +1,6 @@
-import type { Place } from '@fantail/domain';
+import { DEFAULT_ILLUSTRATION_ID, type Place } from '@fantail/domain';
 import { ILLUSTRATIONS } from '../../assets/illustrations';
 import { useCategory } from './useCatalog';
-
-const DEFAULT_ILLUSTRATION_ID = 'category-national-parks';
 
 /** Returns the id of the place's bundled illustration, or of its category's when this build has none for it. */
 export function useIllustrationId(place: Pick<Place, 'illustrationId' | 'categoryId'> | undefined): string {
