@@ -1,3 +1,4 @@
+// Each area re-exports by name. With `export *` there, launch would evaluate every module and build every schema.
 export * from './accounts';
 export * from './catalog';
 export * from './common';

@@ -1,1 +1,1 @@
-export * from './createGpx';
+export { createListGpx, createRoutePlanGpx } from './createGpx';

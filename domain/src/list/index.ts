@@ -1,7 +1,38 @@
-export * from './applyListWrites';
-export * from './checkOffEvents';
-export * from './createListWrite';
-export * from './listPositions';
-export * from './listProgress';
-export * from './listSchemas';
-export * from './listTargets';
+export { applyListWrite, applyListWrites, getListItemChanges, hasNoteConflict } from './applyListWrites';
+export { createCheckOffTombstone } from './checkOffEvents';
+export {
+  createAddWrite,
+  createCheckOffWrite,
+  createListItem,
+  createMoveWrite,
+  createNoteWrite,
+  createRemoveWrite,
+  createRestoreWrite,
+  createUncheckWrite,
+  createVisitDateWrite,
+} from './createListWrite';
+export { calculatePositionChanges, getAppendPosition } from './listPositions';
+export {
+  calculateListProgress,
+  calculateParkProgress,
+  findContainingPark,
+  isItemInCatalog,
+  type Progress,
+} from './listProgress';
+export {
+  listItemSchema,
+  listNoteField,
+  listTargetSchema,
+  listWriteSchema,
+  MAX_LIST_NOTE_LENGTH,
+  type ListItem,
+  type ListTarget,
+  type ListWrite,
+} from './listSchemas';
+export {
+  createActivityTarget,
+  createCommunityActivityTarget,
+  createPlaceTarget,
+  formatTargetTitle,
+  getListItemId,
+} from './listTargets';

@@ -1,1 +1,10 @@
-export * from './mediaSchemas';
+export {
+  CREATE_UPLOAD_URL,
+  DELETE_UPLOAD,
+  MAX_PHOTO_BYTES,
+  mediaKeyField,
+  pendingPhotoSchema,
+  type CreateUploadUrlRequest,
+  type PendingPhoto,
+  type SignedUpload,
+} from './mediaSchemas';

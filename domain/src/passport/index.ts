@@ -1,2 +1,2 @@
-export * from './createPassport';
-export * from './getStampTitle';
+export { createPassport, type CategoryTotal, type Passport, type PassportStamp } from './createPassport';
+export { getStampTitle } from './getStampTitle';

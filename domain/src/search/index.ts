@@ -1,4 +1,4 @@
-export * from './searchActivities';
-export * from './searchPlaces';
+export { createActivityIndex, searchActivities } from './searchActivities';
+export { createSearchIndex, findMatchedAlternateName, searchPlaces } from './searchPlaces';
 export { MAX_QUERY_LENGTH, MIN_QUERY_LENGTH, normalizeSearchText } from './searchText';
-export * from './suggestPlaceNames';
+export { suggestPlaceNames } from './suggestPlaceNames';
