@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet, type DimensionValue } from 'react-native';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
 
 const SCRIM_COLORS = {
   top: ['rgba(14, 12, 28, 0.55)', 'rgba(14, 12, 28, 0.22)', 'rgba(14, 12, 28, 0)'],
@@ -8,15 +8,20 @@ const SCRIM_COLORS = {
 
 interface ScrimProps {
   edge?: 'top' | 'bottom';
-  /** On a phone, a percentage is of the parent's height less its padding. */
   height?: DimensionValue;
 }
 
 /** Darkens one edge of a picture, so that white text on it stays readable. */
 export function Scrim({ edge = 'bottom', height = '62%' }: ScrimProps) {
-  return <LinearGradient colors={SCRIM_COLORS[edge]} style={[styles.scrim, { [edge]: 0, height }]} />;
+  return (
+    // Yoga subtracts the parent's padding before it resolves a percentage `height`, and this view has none.
+    <View style={styles.frame}>
+      <LinearGradient colors={SCRIM_COLORS[edge]} style={[styles.scrim, { [edge]: 0, height }]} />
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
-  scrim: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
+  frame: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  scrim: { position: 'absolute', left: 0, right: 0 },
 });

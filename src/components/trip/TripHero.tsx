@@ -26,23 +26,20 @@ export function TripHero({ title, subtitle, place, children }: TripHeroProps) {
         <Illustration illustrationId={DEFAULT_TRIP_ILLUSTRATION_ID} />
       )}
       <View style={styles.topRow}>{children}</View>
-      <View>
-        <Scrim height="175%" />
-        <View style={styles.text}>
-          {' '}
-          <AppText
-            role="heading"
-            variant={title.length > MAX_HEADING_LENGTH ? 'section' : 'heading'}
-            color="onAccent"
-            maxFontSizeMultiplier={1.3}
-            style={styles.title}
-          >
-            {title}
-          </AppText>
-          <AppText variant="secondary" color="onAccent" maxFontSizeMultiplier={1.4}>
-            {subtitle}
-          </AppText>
-        </View>
+      <View style={styles.text}>
+        <Scrim height="175%" />{' '}
+        <AppText
+          role="heading"
+          variant={title.length > MAX_HEADING_LENGTH ? 'section' : 'heading'}
+          color="onAccent"
+          maxFontSizeMultiplier={1.3}
+          style={styles.title}
+        >
+          {title}
+        </AppText>
+        <AppText variant="secondary" color="onAccent" maxFontSizeMultiplier={1.4}>
+          {subtitle}
+        </AppText>
       </View>
     </View>
   );
