@@ -17,7 +17,7 @@ export function RefreshNotice({ requests }: { requests: FetchedValue<unknown>[] 
     >
       <PillButton
         label="Try again"
-        tone="neutral"
+        tone="surface"
         iconName="refresh"
         onPress={() => failedRequests.forEach((request) => request.refreshValue())}
         style={styles.button}

@@ -17,7 +17,7 @@ function formatVisibility({ hiddenBy }: Post): string {
 function formatReasons({ post, reasons }: ReportedPost): string {
   const lines = REPORT_REASONS.flatMap((reason) => {
     const reportCount = reasons.filter((other) => other === reason).length;
-    return reportCount > 0 ? `${REPORT_REASON_LABELS[reason]} × ${reportCount}` : [];
+    return reportCount > 0 ? `${REPORT_REASON_LABELS[reason]}\u00a0×\u00a0${reportCount}` : [];
   });
   if (post.hiddenBy === 'editor' && post.hiddenReason)
     lines.push(`The author was told: ${REPORT_REASON_LABELS[post.hiddenReason]}`);
