@@ -1,4 +1,8 @@
-import { formatDistance, formatDuration } from './formatters';
+import { formatDistance, formatDuration, preventLineBreaks } from './formatters';
+
+test('joins the words of a date with no-break spaces', () => {
+  expect(preventLineBreaks('Monday 11 Jan')).toBe('Monday\u00a011\u00a0Jan');
+});
 
 test.each([
   [45, '45 min'],
