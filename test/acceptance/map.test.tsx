@@ -3,10 +3,11 @@ import { Platform } from 'react-native';
 import { BUNDLED_CONTENT } from '../../content';
 import { getPlace } from '../../dev/seed/getPlace';
 import { seedListItems } from '../../dev/seed/seedListItems';
+import { ZoomButtons } from '../../src/components/map/ZoomButtons';
 import { admin, createTestUser } from '../support/admin';
 import { tapOutlineMap } from '../support/mapActions';
 import { renderApp, restartApp } from '../support/renderApp';
-import { GRANTED_LOCATION, openMap, renderMap } from '../support/renderMap';
+import { GRANTED_LOCATION, NEAR_PIHA, openMap, renderMap } from '../support/renderMap';
 import { replaceCatalog } from '../support/replaceCatalog';
 import { openPlace, openTab, pressControl } from '../support/userActions';
 
@@ -123,6 +124,18 @@ describe('filters', () => {
     await pressControl('Cities');
 
     expect(await screen.findByRole('button', { name: 'Kaikōura' })).toBeOnTheScreen();
+  });
+});
+
+test('the zoom buttons zoom about the user after "Show my location"', async () => {
+  await renderMap({ location: GRANTED_LOCATION });
+
+  await pressControl('Show my location');
+
+  await screen.findByText('Helensville', { includeHiddenElements: true });
+  expect(screen.UNSAFE_getByType(ZoomButtons).props.camera).toMatchObject({
+    lat: expect.closeTo(NEAR_PIHA.lat),
+    lng: expect.closeTo(NEAR_PIHA.lng),
   });
 });
 

@@ -18,7 +18,7 @@ interface MapControlsProps {
 export function MapControls({ cameraControls, isCompact }: MapControlsProps) {
   const navigation = useNavigation();
   const { source } = useMapSource();
-  const { camera, moveCamera, showCoordinates, showCountry } = cameraControls;
+  const { camera, moveCamera, showPosition, showCountry } = cameraControls;
   return (
     <View style={styles.controls}>
       {!isCompact && (
@@ -45,7 +45,7 @@ export function MapControls({ cameraControls, isCompact }: MapControlsProps) {
           size={SIZES.touchTarget}
           onPress={() => navigation.navigate('FindMyCar')}
         />
-        <LocateButton onLocate={(position) => showCoordinates([position], camera.zoom)} />
+        <LocateButton onLocate={showPosition} />
       </View>
     </View>
   );

@@ -90,7 +90,7 @@ describe('a static map', () => {
   });
 });
 
-// At zoom 9, 256 points span 0.703° of longitude.
+// At zoom 9, 256 points span 0.703° of longitude. The first camera is centred on -45.043, 168.721.
 describe('an interactive map', () => {
   const renderInteractiveMap = () => renderMap({ isInteractive: true, fitCoordinates: [QUEENSTOWN] });
 
@@ -98,9 +98,16 @@ describe('an interactive map', () => {
     const getCoordinatesAt = await renderInteractiveMap();
 
     expect(await getCoordinatesAt({ x: 512, y: 256 })).toEqual({
-      lat: expect.closeTo(-45.031),
-      lng: expect.closeTo(169.366),
+      lat: expect.closeTo(-45.043),
+      lng: expect.closeTo(169.424),
     });
+  });
+
+  test('fits the coordinates to the left of the zoom buttons', async () => {
+    const fitCoordinates = [QUEENSTOWN, { lat: QUEENSTOWN.lat, lng: 171 }];
+    const getCoordinatesAt = await renderMap({ isInteractive: true, fitCoordinates });
+
+    expect((await getCoordinatesAt({ x: 445, y: 256 })).lng).toBeGreaterThan(171);
   });
 
   test('pans with a drag', async () => {
@@ -112,7 +119,7 @@ describe('an interactive map', () => {
       { state: State.END, translationX: -256, velocityX: 0 },
     ]);
 
-    expect((await getCoordinatesAt(CENTER)).lng).toBeCloseTo(169.366);
+    expect((await getCoordinatesAt(CENTER)).lng).toBeCloseTo(169.424);
   });
 
   test('draws the area that a fling reaches', async () => {
@@ -131,7 +138,7 @@ describe('an interactive map', () => {
       { state: State.ACTIVE, scale: 2, focalX: 512, focalY: 256 },
     ]);
 
-    expect((await getCoordinatesAt(CENTER)).lng).toBeCloseTo(169.015);
+    expect((await getCoordinatesAt(CENTER)).lng).toBeCloseTo(169.072);
   });
 
   test('zooms in one level about a double tap', async () => {
@@ -139,12 +146,12 @@ describe('an interactive map', () => {
 
     await performGesture('map-double-tap', [{ state: State.ACTIVE, x: 512, y: 256 }]);
 
-    expect((await getCoordinatesAt(CENTER)).lng).toBeCloseTo(169.015);
+    expect((await getCoordinatesAt(CENTER)).lng).toBeCloseTo(169.072);
   });
 
   test.each([
-    ['Zoom in', 169.015],
-    ['Zoom out', 170.069],
+    ['Zoom in', 169.072],
+    ['Zoom out', 170.127],
   ])('changes one level with "%s"', async (name, expectedEdgeLng) => {
     const getCoordinatesAt = await renderInteractiveMap();
 

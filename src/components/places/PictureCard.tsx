@@ -59,7 +59,7 @@ export function PictureCard({
                 <AppText
                   variant="secondary"
                   color="onAccent"
-                  numberOfLines={2}
+                  numberOfLines={3}
                   maxFontSizeMultiplier={1.2}
                   style={styles.text}
                 >

@@ -31,6 +31,8 @@ export interface MapCameraControls {
   moveCamera: (camera: MapCamera) => void;
   showCountry: () => void;
   showCoordinates: (coordinates: readonly Coordinates[], minZoom?: number) => void;
+  /** Moves `position` to the centre of the map, which is the fixed point of the zoom buttons. */
+  showPosition: (position: Coordinates) => void;
   /** Pans without changing the zoom. */
   centerCoordinates: (coordinates: Coordinates) => void;
   /** Returns false when `coordinates` are off screen or under a control. */
@@ -92,6 +94,7 @@ export function useMapCamera(size: MapSize, initialFocus: Coordinates | undefine
     moveCamera,
     showCountry: () => moveCamera(getCountryCamera()),
     showCoordinates: (coordinates, minZoom) => moveCamera(getFittedCamera(coordinates, minZoom)),
+    showPosition: ({ lat, lng }) => moveCamera({ lat, lng, zoom: Math.max(camera.zoom, LOCAL_ZOOM) }),
     centerCoordinates: (coordinates) =>
       moveCamera(fitCamera(getMapBounds([coordinates]), { size, insets, maxZoom: camera.zoom })),
     isInView,
