@@ -1,5 +1,5 @@
 import { createPlaceTarget } from '@fantail/domain';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { getPlace } from '../../dev/seed/getPlace';
 import { admin } from '../support/admin';
 import { restartApp } from '../support/renderApp';
@@ -71,6 +71,23 @@ test('deletes an event from the feed and the link', async () => {
   await pressControl('Delete');
 
   await waitFor(() => expect(screen.queryByText('Posted too soon')).not.toBeOnTheScreen());
+  expect(await fetchSyncedPage(phone, url)).toContain('Nothing to report just yet');
+});
+
+test('does not share a deleted check-off again after an un-check is undone', async () => {
+  const { phone, user, url } = await renderTripTab();
+  const { list } = phone.services;
+  await act(() => list.checkOffItem(createPlaceTarget(getPlace('piha'))));
+  await pressControl(/Checked off Piha/);
+  await pressControl('Delete from trip');
+  await pressControl('Delete');
+  await waitFor(() => expect(screen.queryByText('Checked off Piha')).not.toBeOnTheScreen());
+  await phone.waitUntilSynced();
+  const [item] = await list.loadItems(user.uid);
+
+  await act(() => list.uncheckItem(item.id));
+  await act(() => list.restoreItem(item));
+
   expect(await fetchSyncedPage(phone, url)).toContain('Nothing to report just yet');
 });
 

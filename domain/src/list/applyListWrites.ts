@@ -7,6 +7,7 @@ const FIELD_GROUPS_BY_ACTION: Record<ListAction, FieldGroup[]> = {
   checkOff: ['removal', 'state'],
   uncheck: ['state'],
   setVisitDate: ['removal', 'state'],
+  removeFromTrip: ['removal', 'state'],
   move: ['position'],
   setNote: ['note'],
   remove: ['removal', 'state'],

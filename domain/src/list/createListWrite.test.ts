@@ -3,6 +3,7 @@ import {
   createCommunityActivityTarget,
   createListItem,
   createPlaceTarget,
+  createRemoveFromTripWrite,
   createRemoveWrite,
   createRestoreWrite,
   createUncheckWrite,
@@ -39,6 +40,14 @@ test.each([
 
 test('a visit date on the first day of the trip leaves the event unchanged', () => {
   expect(createVisitDateWrite(SHARED_ITEM, '2027-01-05', TRIP, NOW).tripEvent).toBeNull();
+});
+
+test('removal from a trip keeps the check-off and its time', () => {
+  expect(createRemoveFromTripWrite(SHARED_ITEM, new Date('2027-01-10T00:00:00.000Z')).item).toMatchObject({
+    state: 'done',
+    doneAt: '2027-01-09T01:00:00.000Z',
+    tripId: null,
+  });
 });
 
 test('undoing a removal restores the event', () => {

@@ -75,6 +75,12 @@ export function createVisitDateWrite(
   return createStateWrite('setVisitDate', item, setRemovalAndState(item, false, doneState, now), now);
 }
 
+/** The item stays checked off. */
+export function createRemoveFromTripWrite(item: ListItem, now: Date): ListWrite {
+  const doneState: StateFields = { state: 'done', doneAt: item.doneAt, tripId: null };
+  return createStateWrite('removeFromTrip', item, setRemovalAndState(item, false, doneState, now), now);
+}
+
 export function createMoveWrite(item: ListItem, position: number, now: Date): ListWrite {
   const positionRevision = getNextRevision(item.positionRevision, now);
   return { action: 'move', item: { ...item, position, positionRevision }, tripEvent: null };

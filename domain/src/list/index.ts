@@ -6,6 +6,7 @@ export {
   createListItem,
   createMoveWrite,
   createNoteWrite,
+  createRemoveFromTripWrite,
   createRemoveWrite,
   createRestoreWrite,
   createUncheckWrite,

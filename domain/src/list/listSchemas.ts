@@ -44,6 +44,7 @@ const LIST_ACTIONS = [
   'checkOff',
   'uncheck',
   'setVisitDate',
+  'removeFromTrip',
   'move',
   'setNote',
   'remove',

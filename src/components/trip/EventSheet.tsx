@@ -20,7 +20,7 @@ interface EventSheetProps {
 
 export function EventSheet({ event, isOpen, onClose }: EventSheetProps) {
   const navigation = useNavigation();
-  const { mediaStore, trips } = useServices();
+  const { list, mediaStore, trips } = useServices();
   const { requestConfirmation } = useFeedback();
   const showError = useErrorToast();
   const openPlace = useOpenPlace();
@@ -33,7 +33,9 @@ export function EventSheet({ event, isOpen, onClose }: EventSheetProps) {
 
   async function deleteEvent(): Promise<void> {
     const confirmation = { ...DELETION_TEXTS[event.kind], confirmLabel: 'Delete', isDestructive: true };
-    if (await requestConfirmation(confirmation)) await trips.events.deleteEvent(event);
+    if (!(await requestConfirmation(confirmation))) return;
+    await trips.events.deleteEvent(event);
+    if (event.kind === 'check_off') await list.removeItemFromTrip(event.id, event.tripId);
   }
 
   return (

@@ -6,6 +6,7 @@ import {
   createListItem,
   createMoveWrite,
   createNoteWrite,
+  createRemoveFromTripWrite,
   createRemoveWrite,
   createRestoreWrite,
   createUncheckWrite,
@@ -38,6 +39,8 @@ export interface ListService {
   checkOffItem(target: ListTarget): Promise<Trip | undefined>;
   uncheckItem(itemId: string): Promise<void>;
   setVisitDate(itemId: string, visitDate: string): Promise<void>;
+  /** Clears the item's `tripId`, so that an Undo cannot recreate its event. Does nothing for an item of another trip. */
+  removeItemFromTrip(itemId: string, tripId: string): Promise<void>;
   /** `previousNote` is the text that the user edited. The stored note can have changed since it was shown. */
   setNote(itemId: string, note: string, previousNote: string): Promise<void>;
   reorderItems(orderedItemIds: string[]): Promise<void>;
@@ -117,6 +120,12 @@ export function createListService(core: CoreServices, trips: Pick<TripService, '
         return createVisitDateWrite(item, visitDate, trip, now);
       });
     },
+    removeItemFromTrip: (itemId, tripId) =>
+      changeList((items, now) =>
+        items
+          .filter((item) => item.id === itemId && item.tripId === tripId)
+          .map((item) => createRemoveFromTripWrite(item, now)),
+      ),
     setNote: (itemId, note, previousNote) =>
       changeItem(itemId, (item, now) => createNoteWrite({ ...item, note: previousNote }, note, now)),
     reorderItems: (orderedItemIds) =>

@@ -10,6 +10,8 @@ export function describeListWrite({ action, item: { title, note } }: ListWrite):
       return `Move ${title} back to To Do`;
     case 'setVisitDate':
       return `Change the date you visited ${title}`;
+    case 'removeFromTrip':
+      return `Take ${title} off your trip`;
     case 'move':
       return `Reorder ${title}`;
     case 'setNote':

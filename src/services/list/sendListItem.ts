@@ -69,6 +69,7 @@ export async function sendListItem(
     return snapshot.exists() ? listItemSchema.validateSync(snapshot.data()) : undefined;
   }
 
+  /** Repeats with the server's item after a denial, but only when that item differs from `knownItem`. */
   async function commitWrite(knownItem: ListItem | undefined): Promise<ListItem | undefined> {
     const write =
       isNoteWrite && knownItem ? rebaseNoteWrite(queuedWrite, knownItem, isRetriedByUser) : queuedWrite;
