@@ -23,7 +23,7 @@ export interface CoreServices extends Adapters {
 export function createCoreServices(adapters: Adapters): CoreServices {
   const { crashReporter, device, storage } = adapters;
   const firebase = createLazyFirebaseClient(adapters.createFirebaseClient);
-  const lifecycle = createLifecycle();
+  const lifecycle = createLifecycle(crashReporter);
   const localStore = createLocalStore(storage, crashReporter);
   const connectivity = createConnectivity({ crashReporter, device, firebase, lifecycle });
   const session = createSession({ crashReporter, firebase, lifecycle, localStore });

@@ -26,8 +26,7 @@ export interface SignInActions {
 }
 
 export function createSignInActions(core: CoreServices): SignInActions {
-  const { callFunction, config, connectivity, crashReporter, queryStore } = core;
-  const { firebase } = core;
+  const { callFunction, config, connectivity, crashReporter, firebase, queryStore } = core;
   const signInPageUrl = config.pagesBaseUrl + SIGN_IN_PAGE_PATH;
 
   return {

@@ -41,7 +41,7 @@ export async function removeLocalAccount(
 
 /** Finishes an interrupted removal, and removes the data of each signed-out account that was deleted elsewhere. */
 export function watchForDeletedAccounts(core: CoreServices, photoCache: PhotoCache): void {
-  const { callFunction, connectivity, crashReporter, firebase, localStore, session } = core;
+  const { callFunction, connectivity, crashReporter, firebase, lifecycle, localStore, session } = core;
   const runSerially = pLimit(1);
   /** The signed-out accounts whose status the server has reported since launch. */
   const checkedUids = new Set<string>();
@@ -63,8 +63,10 @@ export function watchForDeletedAccounts(core: CoreServices, photoCache: PhotoCac
   }
 
   function scheduleCheck(): void {
-    runSerially(removeDeletedAccounts).catch((error: unknown) => {
-      if (!isNetworkError(error)) crashReporter.recordError(error);
+    lifecycle.runAfterLaunch(() => {
+      runSerially(removeDeletedAccounts).catch((error: unknown) => {
+        if (!isNetworkError(error)) crashReporter.recordError(error);
+      });
     });
   }
 

@@ -43,7 +43,10 @@ export function createSession({
   // Firebase delays a sign-out until it has restored the user, so the app does not wait for it.
   function beginSignOut(): void {
     isSignOutPending = true;
-    signOut(firebase.auth).catch(crashReporter.recordError);
+    // The auth listener starts after the launch, so it can miss the signed-out state before the next sign-in.
+    signOut(firebase.auth).then(() => {
+      isSignOutPending = false;
+    }, crashReporter.recordError);
   }
 
   async function restoreStoredSession(): Promise<void> {

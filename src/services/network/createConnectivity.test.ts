@@ -17,11 +17,12 @@ test.each([
 ])(
   'two stalls %d ms apart on the device’s clock reopen the streams %d time(s)',
   (offsetMs, expectedCount) => {
+    const crashReporter = { recordError: jest.fn() };
     const connectivity = createConnectivity({
       device: { network: createFakeNetworkMonitor() },
       firebase: {},
-      crashReporter: { recordError: jest.fn() },
-      lifecycle: createLifecycle(),
+      crashReporter,
+      lifecycle: createLifecycle(crashReporter),
     });
 
     connectivity.recoverFromStall();

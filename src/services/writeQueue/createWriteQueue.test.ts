@@ -35,7 +35,7 @@ function startQueue({ storage = createInMemoryStorage(), isOnline = true, authen
   };
   const localStore = createLocalStore(storage, crashReporter);
   const queue = createWriteQueue(
-    { connectivity, crashReporter, lifecycle: createLifecycle(), localStore, session },
+    { connectivity, crashReporter, lifecycle: createLifecycle(crashReporter), localStore, session },
     handler,
   );
 
@@ -49,6 +49,7 @@ function startQueue({ storage = createInMemoryStorage(), isOnline = true, authen
       connectivity.store.setState({ isOnline: true });
       connectivity.onResume.mock.lastCall[0]();
     },
+    /** Advances the timers by `elapsedMs`, and resolves with the text of each attempt so far. */
     async getSentTexts(elapsedMs = 0) {
       await jest.advanceTimersByTimeAsync(elapsedMs);
       return handler.sendWrite.mock.calls.map(([write]) => write.text);
@@ -182,7 +183,7 @@ describe('rejection', () => {
     expect(entry).toMatchObject({ write: FIRST_WRITE, rejectionMessage: 'Slow down' });
   });
 
-  test('names the rejected entry for the entries of its document only', async () => {
+  test('finds the rejected entry for the entries of its document only', async () => {
     const { queue, sendWrite } = await startWithRejectedEntry();
     sendWrite.mockImplementationOnce(createStalledRequest);
     await queue.enqueueWrites('aroha', [OTHER_DOCUMENT_WRITE]);
