@@ -38,8 +38,8 @@ export function getPrivacyPolicy(contactEmail: string): LegalDocument {
       {
         heading: 'Deleting your account',
         paragraphs: [
-          'We keep your information until you delete it. Deleting your account removes your sign-in, profile, list, posts, reports, trips and photos, and the copy on the phone you use to do it. Uninstall Fantail from your other phones to be sure their copies go too.',
-          'Afterwards we keep only the account’s random identifier and the time of deletion, so that another phone can’t upload the data again. Photos that an editor added to the guide stay in it. Server logs, abuse limits and crash reports expire separately.',
+          'We keep your information until you delete it. Deleting your account removes your sign-in, profile, list, posts, reports, trips and photos, and the copy on the phone you use to do it. Your sign-in and trip link stop working straight away, and the rest is usually gone within minutes. Uninstall Fantail from your other phones to be sure their copies go too.',
+          'Afterwards we keep only the account’s random identifier and the time of deletion, so that another phone can’t upload the data again. Photos that an editor added to the guide stay in it. If another traveller saved one of your things to do, the start of its text stays in their list and trips, without your name. Server logs, abuse limits and crash reports expire separately.',
         ],
       },
       {
