@@ -52,7 +52,7 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
                 variant="pill"
                 color={isSelected ? 'primaryText' : 'textSecondary'}
                 maxFontSizeMultiplier={1.2}
-                style={!isSelected && styles.idleLabel}
+                style={!isSelected && styles.unselectedLabel}
               >
                 {label}
               </AppText>
@@ -82,5 +82,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   selectedTile: { backgroundColor: colors.primaryTint },
-  idleLabel: { fontFamily: FONT_FAMILIES.medium },
+  unselectedLabel: { fontFamily: FONT_FAMILIES.medium },
 }));

@@ -10,7 +10,7 @@ import { waitUntil } from '../support/waitUntil';
 const PIHA = getPlace('piha');
 const EDIT_TIME = '2027-02-01T00:00:00.000Z';
 
-function mapUpdateTimes(entries) {
+function getUpdatedAtById(entries) {
   return Object.fromEntries(entries.map(({ id, updatedAt }) => [id, updatedAt]));
 }
 
@@ -31,14 +31,14 @@ async function createProject(editedPlaces = []) {
   }
   const manifest = firestore.doc('catalog/manifest');
   batch.set(manifest, {
-    places: mapUpdateTimes([...BUNDLED_CONTENT.places, ...editedPlaces]),
-    categories: mapUpdateTimes(BUNDLED_CONTENT.categories),
+    places: getUpdatedAtById([...BUNDLED_CONTENT.places, ...editedPlaces]),
+    categories: getUpdatedAtById(BUNDLED_CONTENT.categories),
   });
   await batch.commit();
   return { projectId, manifest };
 }
 
-function editPlace(place) {
+function createEditedPlace(place) {
   return { ...place, summary: 'Edited', updatedAt: EDIT_TIME };
 }
 
@@ -51,14 +51,14 @@ async function readOverlay(phone) {
 }
 
 test('fetches an edited place with its articles in order', async () => {
-  const phone = await createTestPhone(await createProject([editPlace(PIHA)]));
+  const phone = await createTestPhone(await createProject([createEditedPlace(PIHA)]));
 
-  await waitUntil(() => expect(getCatalog(phone).placesById.get(PIHA.id)).toEqual(editPlace(PIHA)));
+  await waitUntil(() => expect(getCatalog(phone).placesById.get(PIHA.id)).toEqual(createEditedPlace(PIHA)));
 });
 
 test('fetches more edited places than one query can hold', async () => {
   const phone = await createTestPhone(
-    await createProject(BUNDLED_CONTENT.places.slice(0, 35).map(editPlace)),
+    await createProject(BUNDLED_CONTENT.places.slice(0, 35).map(createEditedPlace)),
   );
 
   await waitUntil(() =>
@@ -67,13 +67,15 @@ test('fetches more edited places than one query can hold', async () => {
 });
 
 test('stores only the places that differ from the bundle', async () => {
-  const phone = await createTestPhone(await createProject([editPlace(PIHA)]));
+  const phone = await createTestPhone(await createProject([createEditedPlace(PIHA)]));
 
-  await waitUntil(async () => expect((await readOverlay(phone)).changedPlaces).toEqual([editPlace(PIHA)]));
+  await waitUntil(async () =>
+    expect((await readOverlay(phone)).changedPlaces).toEqual([createEditedPlace(PIHA)]),
+  );
 });
 
 test('restores an edited place at an offline launch', async () => {
-  const phone = await createTestPhone(await createProject([editPlace(PIHA)]));
+  const phone = await createTestPhone(await createProject([createEditedPlace(PIHA)]));
   await waitUntil(() => readOverlay(phone));
 
   phone.setNetworkMode('offline');
@@ -82,7 +84,7 @@ test('restores an edited place at an offline launch', async () => {
   await waitUntil(() => expect(getCatalog(phone).placesById.get(PIHA.id).summary).toBe('Edited'));
 });
 
-test('drops a place that the manifest does not list', async () => {
+test('removes a place that the manifest does not list', async () => {
   const { projectId, manifest } = await createProject();
   await manifest.update({ [`places.${PIHA.id}`]: FieldValue.delete() });
 
@@ -94,6 +96,7 @@ test('drops a place that the manifest does not list', async () => {
 test('keeps the bundled guide when the project has no manifest', async () => {
   const phone = await createTestPhone({ projectId: createIsolatedProjectId() });
 
+  // Once these two reads resolve, the service has handled the snapshot of the missing manifest.
   await getDocFromServer(doc(phone.services.firebase.firestore, 'catalog/manifest'));
   await getDocFromServer(doc(phone.services.firebase.firestore, 'categories/none'));
 

@@ -20,7 +20,7 @@ function startRequest() {
   };
 }
 
-test('resolves with the first fix that meets the target, and stops the GPS', async () => {
+test('resolves with the first fix that meets the target, and removes its watch', async () => {
   const { location, request, emitFix } = startRequest();
 
   [65, 15].forEach(emitFix);

@@ -56,7 +56,7 @@ test('releases the native bitmap when encoding fails', async () => {
   expect(context.release).toHaveBeenCalledTimes(1);
 });
 
-test('limits the selection, and measures a photo whose size the picker omits', async () => {
+test('measures a photo whose size the picker omits', async () => {
   const { uri } = createFile(new File(Paths.cache, 'picked.jpg'));
   pickerModule.launchImageLibraryAsync = jest.fn(async () => ({
     canceled: false,
@@ -67,6 +67,13 @@ test('limits the selection, and measures a photo whose size the picker omits', a
     { uri, byteCount: 900 },
     { uri, byteCount: 2 },
   ]);
+});
+
+test('passes the selection limit to the picker', async () => {
+  pickerModule.launchImageLibraryAsync = jest.fn(async () => ({ canceled: true, assets: null }));
+
+  await expoPhotoProvider.pickPhotos(3);
+
   expect(pickerModule.launchImageLibraryAsync).toHaveBeenCalledWith(
     expect.objectContaining({ mediaTypes: ['images'], allowsMultipleSelection: true, selectionLimit: 3 }),
   );

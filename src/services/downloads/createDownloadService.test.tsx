@@ -63,7 +63,7 @@ test('requests only the missing photos when a cancelled download resumes after a
   expect(getResult()).toMatchObject({ status: 'complete', storedCount: 5 });
 });
 
-test('continues past a dead URL', async () => {
+test('continues after a response with status 404', async () => {
   const { downloads, createResponse, getResult } = await createTestDownloads();
   createResponse.mockResolvedValueOnce(new Response(null, { status: 404 }));
 
@@ -93,11 +93,19 @@ test('stops at a long rate limit', async () => {
   expect(createResponse).toHaveBeenCalledTimes(1);
 });
 
-test('stops after three failures in sequence, and resumes on reconnect', async () => {
+test('stops after three consecutive failures', async () => {
+  const { downloads, createResponse } = await createTestDownloads();
+  createResponse.mockRejectedValue(new TypeError('Network request failed'));
+
+  await downloads.startDownload(REGION_PACK);
+
+  expect(createResponse).toHaveBeenCalledTimes(3);
+});
+
+test('resumes a failed download on reconnect', async () => {
   const { phone, downloads, createResponse, getResult } = await createTestDownloads();
   createResponse.mockRejectedValue(new TypeError('Network request failed'));
   await downloads.startDownload(REGION_PACK);
-  expect(createResponse).toHaveBeenCalledTimes(3);
   servePhotos(phone);
 
   phone.setNetworkMode('offline');

@@ -19,6 +19,7 @@ function startMediaStore() {
     mediaStore: createMediaStore({ callFunction, connectivity, device }),
     connectivity,
     uploadFile,
+    /** Advances the timers by `elapsedMs`, and resolves with the key of each upload URL request so far. */
     async getSignedKeys(elapsedMs) {
       await jest.advanceTimersByTimeAsync(elapsedMs);
       return callFunction.mock.calls.map(([, request]) => request.key);

@@ -3,7 +3,7 @@ import { createWikimediaUrl, servePhotos } from '../../../test/support/device/se
 import { waitUntil } from '../../../test/support/waitUntil';
 import { StorageError } from '../errors';
 import { RESERVED_DISK_BYTES } from './createPhotoRepository';
-import { findCachedPhoto, selectEvictedPhotos, type CachedPhoto } from './photoIndex';
+import { findCachedPhoto } from './photoIndex';
 import { getPhotoId } from './photoUrls';
 
 const { signal } = new AbortController();
@@ -25,10 +25,6 @@ async function createTestCache() {
         findCachedPhoto(photoCache.store.getState().index, url, 'full'),
       ),
   };
-}
-
-function createIndex(photos: CachedPhoto[]) {
-  return new Map(photos.map((photo) => [photo.id, photo]));
 }
 
 test('requests no card when the full-size file is stored', async () => {
@@ -60,24 +56,6 @@ test('never evicts a downloaded photo', async () => {
   await expect(photoCache.loadPhoto(PEAK_URL, 'full', signal)).rejects.toThrow(StorageError);
 
   expect(getStoredUrls()).toEqual([BAY_URL, LAKE_URL]);
-});
-
-test('limits viewed photos to 100 MB, not counting downloads', () => {
-  const index = createIndex([
-    { id: 'downloaded', byteCount: 500_000_000, packIds: ['list'] },
-    { id: 'oldest', byteCount: 1, packIds: [] },
-    { id: 'newest', byteCount: 100_000_000, packIds: [] },
-  ]);
-
-  expect(selectEvictedPhotos(index).map(({ id }) => id)).toEqual(['oldest']);
-});
-
-test('limits viewed photos to 1000 files', () => {
-  const index = createIndex(
-    Array.from({ length: 1002 }, (_, photoIndex) => ({ id: `${photoIndex}`, byteCount: 1, packIds: [] })),
-  );
-
-  expect(selectEvictedPhotos(index).map(({ id }) => id)).toEqual(['0', '1']);
 });
 
 test('deletes a file whose write was not recorded before the app was killed', async () => {

@@ -1,84 +1,40 @@
-import { createInMemoryStorage } from '../../../test/support/createInMemoryStorage';
-import { createFakeDeviceAdapters } from '../../../test/support/device/createFakeDeviceAdapters';
 import { createSourcePhoto } from '../../../test/support/device/createFakePhotoProvider';
-import { deleteUnreferencedPhotos } from './deleteUnreferencedPhotos';
+import { createPhotoServices } from '../../../test/support/device/createPhotoServices';
 import { importPhotos } from './importPhotos';
 
-function createPhotoServices() {
-  return {
-    device: createFakeDeviceAdapters(),
-    storage: createInMemoryStorage(),
-    crashReporter: { recordError: jest.fn() },
-  };
-}
+test('stores a photo of exactly 10 MB under a relative path and deletes its source', async () => {
+  const services = createPhotoServices();
+  const photo = createSourcePhoto({ byteCount: 10_485_760 });
 
-describe('importPhotos', () => {
-  test('stores a photo of exactly 10 MB under a relative path and deletes its source', async () => {
-    const services = createPhotoServices();
-    const photo = createSourcePhoto({ byteCount: 10_485_760 });
+  const { paths } = await importPhotos(services, [photo], 'users/aroha/posts');
 
-    const { paths } = await importPhotos(services, [photo], 'users/aroha/posts');
-
-    expect(paths).toEqual([expect.stringMatching(/^users\/aroha\/posts\/[\da-f-]{36}\.jpg$/)]);
-    expect([...services.device.fileStore.bytesByPath.keys()]).toEqual(paths);
-    expect(services.device.photos.deleteSourcePhoto).toHaveBeenCalledWith(photo.uri);
-  });
-
-  test('names each photo that fails and stores the others', async () => {
-    const photos = [
-      createSourcePhoto({ byteCount: 10_485_761 }),
-      createSourcePhoto(),
-      createSourcePhoto({ isCorrupt: true }),
-    ];
-
-    const { paths, errorMessages } = await importPhotos(createPhotoServices(), photos, 'device/carSpot');
-
-    expect(paths).toHaveLength(1);
-    expect(errorMessages).toEqual([
-      'Photo 1: That photo is larger than 10 MB. Choose a smaller one.',
-      'Photo 3: That photo couldn’t be opened. Choose another one.',
-    ]);
-  });
-
-  test('explains a full disk', async () => {
-    const services = createPhotoServices();
-    services.device.fileStore.capacityBytes = 0;
-
-    expect(await importPhotos(services, [createSourcePhoto()], 'device/carSpot')).toEqual({
-      paths: [],
-      errorMessages: ['Couldn’t save to this phone. Free up some storage and try again.'],
-    });
-  });
+  expect(paths).toEqual([expect.stringMatching(/^users\/aroha\/posts\/[\da-f-]{36}\.jpg$/)]);
+  expect([...services.device.fileStore.bytesByPath.keys()]).toEqual(paths);
+  expect(services.device.photos.deleteSourcePhoto).toHaveBeenCalledWith(photo.uri);
 });
 
-describe('deleteUnreferencedPhotos', () => {
-  test.each(['device/carSpot', 'user/aroha/queue/posts/1', 'quarantine/user/aroha/queue/posts/1'])(
-    'keeps only the photo that the value under %s refers to',
-    async (key) => {
-      const services = createPhotoServices();
-      const { paths } = await importPhotos(
-        services,
-        [createSourcePhoto(), createSourcePhoto()],
-        'users/aroha/posts',
-      );
-      await services.storage.setItem(key, JSON.stringify({ photos: [{ path: paths[1] }] }));
+test('names each photo that fails and stores the others', async () => {
+  const photos = [
+    createSourcePhoto({ byteCount: 10_485_761 }),
+    createSourcePhoto(),
+    createSourcePhoto({ isCorrupt: true }),
+  ];
 
-      await deleteUnreferencedPhotos(services);
+  const { paths, errorMessages } = await importPhotos(createPhotoServices(), photos, 'device/carSpot');
 
-      expect([...services.device.fileStore.bytesByPath.keys()]).toEqual([paths[1]]);
-    },
-  );
+  expect(paths).toHaveLength(1);
+  expect(errorMessages).toEqual([
+    'Photo 1: That photo is larger than 10 MB. Choose a smaller one.',
+    'Photo 3: That photo couldn’t be opened. Choose another one.',
+  ]);
+});
 
-  test('deletes an incomplete photo and no file of another kind', async () => {
-    const services = createPhotoServices();
-    const paths = ['device/carSpot/a.jpg.tmp', 'photoCache/b.jpg', 'users/aroha/export.json'];
-    await Promise.all(paths.map((path) => services.device.fileStore.writeText(path, 'content')));
+test('explains a full disk', async () => {
+  const services = createPhotoServices();
+  services.device.fileStore.capacityBytes = 0;
 
-    await deleteUnreferencedPhotos(services);
-
-    expect([...services.device.fileStore.bytesByPath.keys()]).toEqual([
-      'photoCache/b.jpg',
-      'users/aroha/export.json',
-    ]);
+  expect(await importPhotos(services, [createSourcePhoto()], 'device/carSpot')).toEqual({
+    paths: [],
+    errorMessages: ['Couldn’t save to this phone. Free up some storage and try again.'],
   });
 });

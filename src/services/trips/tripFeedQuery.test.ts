@@ -6,5 +6,7 @@ test('stores only the newest 50 events', () => {
 
   const feed = events.reduce(addFeedEvent, EMPTY_TRIP_FEED);
 
-  expect([feed.events.length, feed.events[0]?.revision, feed.hasOlderEvents]).toEqual([50, 60, true]);
+  expect(feed.events).toHaveLength(50);
+  expect(feed.events[0]?.revision).toBe(60);
+  expect(feed.hasOlderEvents).toBe(true);
 });
