@@ -1,9 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { readEmailLinks, readLatestEmailLink } from '../../dev/seed/readEmailLinks';
 import { EMAIL_LINK_REQUEST_QUERY } from '../../src/services/accounts/emailLinkRequest';
+import { PENDING_ACTION_QUERY } from '../../src/services/auth/pendingAction';
 import { createTestUser } from '../support/admin';
-import type { TestPhone } from '../support/createTestPhone';
+import { createTestPhone, type TestPhone } from '../support/createTestPhone';
 import {
   createEmailAddress,
   getCodeFromBrowser,
@@ -11,7 +12,7 @@ import {
   requestEmailLink,
 } from '../support/emailLinks';
 import { stubResponse } from '../support/stubResponse';
-import { renderApp, restartApp } from '../support/renderApp';
+import { renderApp, renderPhone, restartApp } from '../support/renderApp';
 import { renderSignIn } from '../support/renderSignIn';
 import { fillField, openTab, pressControl } from '../support/userActions';
 
@@ -127,6 +128,19 @@ describe('an e-mail link on the same phone', () => {
     openLink((await requestEmailLink(createEmailAddress())).oobCode);
 
     expect(await screen.findByText('You’re already signed in')).toBeOnTheScreen();
+  });
+
+  test('keeps its message open when it launches the app of a signed-in user', async () => {
+    const phone = await createTestPhone({ user: await createTestUser() });
+    const completeLaunch = jest.spyOn(phone.services.lifecycle, 'completeLaunch');
+    jest.mocked(Linking.getInitialURL).mockResolvedValueOnce('fantail://sign-in?oobCode=unused');
+
+    await renderPhone(phone);
+    await waitFor(() => expect(completeLaunch).toHaveBeenCalled());
+    // useResumeAfterSignIn closes the sign-in screens only after this read.
+    await act(() => phone.services.queryStore.loadValue(PENDING_ACTION_QUERY));
+
+    expect(screen.getByText('You’re already signed in')).toBeOnTheScreen();
   });
 });
 

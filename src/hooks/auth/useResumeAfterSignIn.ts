@@ -1,5 +1,5 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useServices } from '../../contexts/ServicesContext';
 import {
   isPendingActionExpired,
@@ -20,6 +20,7 @@ export function useResumeAfterSignIn(): void {
   const { addToList } = useListActions();
   const checkOffTarget = useCheckOff();
   const showError = useErrorToast();
+  const hasBeenSignedOut = useRef(false);
 
   function closeSignInScreens(): void {
     const state = navigation.getState();
@@ -37,7 +38,8 @@ export function useResumeAfterSignIn(): void {
 
   const resumePendingAction = useEffectEvent(async (signedInUid: string) => {
     const record = await queryStore.loadValue(PENDING_ACTION_QUERY);
-    closeSignInScreens();
+    // A sign-in link that launches the app of a signed-in user shows a message, which must stay open.
+    if (hasBeenSignedOut.current) closeSignInScreens();
     if (!record) return;
     // A check-off joins the active trip, which a device that has just signed in does not know yet.
     if (record.action.type === 'checkOff') await trips.refreshTrips(signedInUid);
@@ -46,6 +48,7 @@ export function useResumeAfterSignIn(): void {
   });
 
   useEffect(() => {
-    if (uid !== null) resumePendingAction(uid).catch(showError);
+    if (uid === null) hasBeenSignedOut.current = true;
+    else resumePendingAction(uid).catch(showError);
   }, [uid, showError]);
 }
