@@ -37,7 +37,8 @@ export function OutlineMap({ accessibilityLabel, fitCoordinates = [], style, ...
   const { isInteractive, bottomInset = 0 } = mapProps;
   const bounds = getMapBounds(fitCoordinates);
   // The insets keep a fitted marker clear of the zoom buttons and the attribution.
-  const insets = { top: 24, right: isInteractive ? 74 : 32, bottom: bottomInset + 36, left: 32 };
+  const sideInsets = isInteractive ? { left: 32, right: 74 } : { left: 24, right: 24 };
+  const insets = { ...sideInsets, top: 24, bottom: bottomInset + 36 };
   return (
     <MapViewport
       accessible={!isInteractive}
