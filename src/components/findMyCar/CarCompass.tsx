@@ -17,7 +17,7 @@ import { GradientCard } from '../common/GradientCard';
 import { Icon } from '../common/Icon';
 import { CompassDial } from './CompassDial';
 
-const MAX_DIAL_SIZE = 224;
+const MAX_DIAL_SIZE = 260;
 const SLOW_FIX_THRESHOLD_MS = 15_000;
 /** Android reports no error for a missing compass, so it is detected by the absence of a heading for this long. */
 const HEADING_TIMEOUT_MS = 1500;
@@ -52,9 +52,7 @@ export function CarCompass({ spot }: { spot: CarSpot }) {
 
   function getCompassHint(): string | null {
     if (isCompassMissing) return 'No compass reading. Face north to follow the arrow.';
-    return heading?.isCalibrated === false
-      ? 'Wave your phone in a figure of eight to steady the compass.'
-      : null;
+    return heading?.isCalibrated === false ? 'Compass unsteady. Wave your phone in a figure\u00a08.' : null;
   }
 
   const { bearingDegrees, headline, caption } = getGuidance();

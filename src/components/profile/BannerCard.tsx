@@ -35,14 +35,14 @@ export function BannerCard({ illustrationId, badge, action, children }: BannerCa
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { gap: 0, padding: 0, borderRadius: RADII.photo },
   banner: {
-    height: 152,
+    aspectRatio: 7 / 3,
     borderTopLeftRadius: RADII.photo,
     borderTopRightRadius: RADII.photo,
     backgroundColor: colors.primaryTint,
     overflow: 'hidden',
   },
   // Taller than the banner, which moves the crop up to an illustration's skyline.
-  illustration: { height: 216 },
+  illustration: { aspectRatio: 3 / 2 },
   body: { gap: 2, marginTop: -40, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.gutter },
   badgeRow: {
     flexDirection: 'row',
