@@ -55,7 +55,8 @@ export function SharedTripHeader({ trip }: { trip: SharedTrip }) {
           accessibilityLabel="Map of the places so far"
           fitCoordinates={visitedPlaces}
           routeLine={route}
-          numberedMarkers={visitedPlaces.map((place, index) => ({ ...place, number: index + 1 }))}
+          // Of two overlapping markers the first keeps its number, so the latest place comes first.
+          numberedMarkers={visitedPlaces.map((place, index) => ({ ...place, number: index + 1 })).reverse()}
           style={styles.map}
         />
       )}

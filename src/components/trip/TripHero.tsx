@@ -1,12 +1,13 @@
 import { DEFAULT_TRIP_ILLUSTRATION_ID, type Place } from '@fantail/domain';
 import type { PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RADII } from '../../constants/theme';
 import { AppText } from '../common/AppText';
 import { Scrim } from '../common/Scrim';
 import { Illustration } from '../places/Illustration';
 import { PlacePicture } from '../places/PlacePicture';
 
+const MIN_HEIGHT = 172;
 /** A longer title is set smaller, so that it leaves some of the picture uncovered. */
 const MAX_HEADING_LENGTH = 36;
 
@@ -18,8 +19,9 @@ interface TripHeroProps extends PropsWithChildren {
 
 /** A trip's title on a picture of `place`. `children` form the row at the top. */
 export function TripHero({ title, subtitle, place, children }: TripHeroProps) {
+  const minHeight = Math.max(MIN_HEIGHT, useWindowDimensions().width * 0.48);
   return (
-    <View style={styles.hero}>
+    <View style={[styles.hero, { minHeight }]}>
       {place ? (
         <PlacePicture place={place} style={StyleSheet.absoluteFill} />
       ) : (
@@ -47,7 +49,6 @@ export function TripHero({ title, subtitle, place, children }: TripHeroProps) {
 
 const styles = StyleSheet.create({
   hero: {
-    minHeight: 172,
     justifyContent: 'space-between',
     gap: 14,
     borderRadius: RADII.photo,

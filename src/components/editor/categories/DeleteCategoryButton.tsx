@@ -27,7 +27,7 @@ export function DeleteCategoryButton({ category, onDeleted }: { category: Catego
         tone="info"
         iconName="information-circle"
         title={`In use by ${formatCount(placeCount, 'place')}`}
-        message="A category can be deleted once no place or draft is in it."
+        message="To delete it, first move its places and drafts to another category."
       />
     );
   }
