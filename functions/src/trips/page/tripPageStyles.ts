@@ -69,11 +69,14 @@ main { align-items: start; }
 .disclaimer { padding: 12px 4px 0; color: var(--text-secondary); font-size: 0.875rem; }
 .disclaimer h2 { margin-bottom: 2px; color: var(--text); font-size: 0.9375rem; letter-spacing: 0; }
 
+@media (max-width: 24em) {
+  .legend, .map small { grid-area: auto; }
+  .legend { place-self: stretch; max-width: none; margin-bottom: 0; }
+}
 ${LARGE_TEXT_QUERY} {
   .status { grid-template-columns: auto; }
   .status p + p { padding: 12px 0 0; border-left: 0; border-top: 1px solid var(--border); }
-  .map > * { grid-area: auto; }
-  .legend { place-self: stretch; max-width: none; margin-bottom: 0; }
+  .statistics { grid-area: auto; }
 }
 @media (min-width: 560px) {
   .check-off { grid-template-columns: 210px minmax(0, 1fr); }
