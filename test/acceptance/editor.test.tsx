@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { doc, getDocFromServer } from 'firebase/firestore';
+import { Platform } from 'react-native';
 import { createLogin } from '../../dev/seed/createLogin';
 import { getPlace } from '../../dev/seed/getPlace';
 import { seedListItems } from '../../dev/seed/seedListItems';
@@ -26,8 +27,11 @@ import { renderApp, restartApp } from '../support/renderApp';
 import { enterSearchQuery, fillField, openPlace, openTab, pressControl } from '../support/userActions';
 import { waitUntil } from '../support/waitUntil';
 
+// A place shows its three newest posts, so no test that runs concurrently may post there.
+const POSTED_PLACE_SLUG = Platform.select({ ios: 'cable-bay', android: 'cape-palliser' });
+
 async function reportPostAsNewUser(authorName) {
-  const { phone } = await renderPlaceSignedIn('mount-eden');
+  const { phone } = await renderPlaceSignedIn(POSTED_PLACE_SLUG);
   await fillSpamReport(authorName);
   await pressControl('Send report');
   await screen.findByText(/^Thanks for telling us/);
@@ -64,15 +68,15 @@ async function renderListWithItem(fields) {
 }
 
 test('hides a post that three users report, and shows it in the editor queue', async () => {
-  const { post: otherPost } = await seedUniquePost('mount-eden');
-  const { author, post } = await seedUniquePost('mount-eden');
+  const { post: otherPost } = await seedUniquePost(POSTED_PLACE_SLUG);
+  const { author, post } = await seedUniquePost(POSTED_PLACE_SLUG);
 
   await reportPostAsNewUser(author.displayName);
   await reportPostAsNewUser(author.displayName);
   await reportPostAsNewUser(author.displayName);
 
   await renderApp();
-  await openPlace('mount-eden');
+  await openPlace(POSTED_PLACE_SLUG);
   await screen.findByText(otherPost.text);
   expect(screen.queryByText(post.text)).toBeNull();
   screen.unmount();
