@@ -102,3 +102,13 @@ test('finds an activity in the Things to do segment', async () => {
 
   expect(await screen.findByRole('link', { name: 'Hooker Valley Track' })).toBeOnTheScreen();
 });
+
+test('a filter sheet closes when an option is selected before its opening animation', async () => {
+  await renderApp({ networkMode: 'offline' });
+  await pressControl('Search places and things to do');
+  await pressControl('Category: All categories');
+
+  await pressControl('National Parks', 'radio');
+
+  expect(screen.queryByRole('radio', { name: 'National Parks' })).not.toBeOnTheScreen();
+});

@@ -33,6 +33,7 @@ export function SheetModal({ isOpen, onClose, children }: SheetModalProps) {
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresented = useRef(false);
+  const hasFinishedOpening = useRef(false);
 
   useAndroidBack(isOpen, onClose);
   useRegisterOpenSheet(isOpen);
@@ -40,10 +41,22 @@ export function SheetModal({ isOpen, onClose, children }: SheetModalProps) {
   useEffect(() => {
     if (isOpen === isPresented.current) return;
     isPresented.current = isOpen;
-    if (!isOpen) return modalRef.current?.dismiss();
-    Keyboard.dismiss();
-    modalRef.current?.present();
+    if (isOpen) {
+      hasFinishedOpening.current = false;
+      Keyboard.dismiss();
+      return modalRef.current?.present();
+    }
+    modalRef.current?.dismiss();
+    // The library never closes a sheet that has not started to move. A second call unmounts it without animation.
+    if (!hasFinishedOpening.current) modalRef.current?.dismiss();
   }, [isOpen]);
+
+  function handleChange(index: number): void {
+    if (index < 0) return;
+    hasFinishedOpening.current = true;
+    // `present` takes effect one frame late, so it can follow a dismissal.
+    if (!isPresented.current) modalRef.current?.dismiss();
+  }
 
   function handleDismiss(): void {
     if (!isPresented.current) return;
@@ -60,6 +73,7 @@ export function SheetModal({ isOpen, onClose, children }: SheetModalProps) {
       backdropComponent={SheetBackdrop}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
+      onChange={handleChange}
       onDismiss={handleDismiss}
       stackBehavior="push"
       topInset={insets.top + SPACING.section}
