@@ -28,7 +28,7 @@ import { enterSearchQuery, fillField, openPlace, openTab, pressControl } from '.
 import { waitUntil } from '../support/waitUntil';
 
 // A place shows its three newest posts, so no test that runs concurrently may post there.
-const POSTED_PLACE_SLUG = Platform.select({ ios: 'cable-bay', android: 'cape-palliser' });
+const POSTED_PLACE_SLUG = Platform.select({ ios: 'cable-bay', android: 'castle-hill' });
 
 async function reportPostAsNewUser(authorName) {
   const { phone } = await renderPlaceSignedIn(POSTED_PLACE_SLUG);
