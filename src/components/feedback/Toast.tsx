@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DARK_THEME, DURATIONS_MS, RADII, SHADOWS, SIZES, SPACING } from '../../constants/theme';
 import type { ToastOptions } from '../../contexts/FeedbackContext';
 import { createThemedStyles } from '../../contexts/ThemeContext';
+import { onSheetOpen } from '../../hooks/common/useOpenSheets';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';
@@ -33,6 +34,11 @@ export function Toast({ options, onDismiss }: ToastProps) {
     );
     return () => clearTimeout(timer);
   }, [options, onDismiss]);
+
+  // A toast would cover the sheet's controls. An error or an Undo stays, because the user may still need it.
+  useEffect(() => {
+    if (!action && !isError) return onSheetOpen(onDismiss);
+  }, [action, isError, onDismiss]);
 
   function runAction(): void {
     onDismiss();

@@ -14,3 +14,10 @@ export function useRegisterOpenSheet(isOpen: boolean): void {
 export function useHasOpenSheet(): boolean {
   return useStore(openSheetCountStore, (count) => count > 0);
 }
+
+/** Returns the unsubscribe function. */
+export function onSheetOpen(listener: () => void): () => void {
+  return openSheetCountStore.subscribe((count, previousCount) => {
+    if (count > previousCount) listener();
+  });
+}
