@@ -118,7 +118,7 @@ describe('stopping', () => {
 
     await stopTrip();
 
-    expect(screen.getByText(/the link stays live until this phone reconnects/)).toBeOnTheScreen();
+    expect(screen.getByText(/the link stays live until you open Fantail with signal/)).toBeOnTheScreen();
   });
 
   test('deletes a past trip', async () => {

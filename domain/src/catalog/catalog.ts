@@ -34,6 +34,11 @@ export function getAccessPoint(place: Pick<Place, 'name' | 'lat' | 'lng' | 'acce
   return place.accessPoint ?? { name: place.name, lat: place.lat, lng: place.lng };
 }
 
+/** Returns true when the access point has the name of `place`, or either part of its dual name. */
+export function isAccessPointNamedAfterPlace(place: Place): boolean {
+  return [place.name, ...place.name.split(' / ')].includes(getAccessPoint(place).name);
+}
+
 /** Returns the place with those of `articleDocuments` that belong to it, in their stored order. */
 export function joinPlaceArticles(placeDocument: PlaceDocument, articleDocuments: ArticleDocument[]): Place {
   const articles = articleDocuments

@@ -1,6 +1,7 @@
 export {
   createCatalog,
   getAccessPoint,
+  isAccessPointNamedAfterPlace,
   joinPlaceArticles,
   selectLatestVersions,
   type Catalog,

@@ -1,4 +1,11 @@
-import { fitCamera, formatCoordinates, getAccessPoint, getMapBounds, type Place } from '@fantail/domain';
+import {
+  fitCamera,
+  formatCoordinates,
+  getAccessPoint,
+  isAccessPointNamedAfterPlace,
+  getMapBounds,
+  type Place,
+} from '@fantail/domain';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -29,6 +36,11 @@ function createAccessPins({ accessPoint }: Place): MapPin[] {
   if (!accessPoint) return [];
   const { name, lat, lng } = accessPoint;
   return [{ id: 'access-point', label: name, lat, lng, color: MARKER_COLORS.accent, iconName: 'location' }];
+}
+
+function formatLocationLabel(place: Place): string {
+  if (!place.accessPoint) return 'Coordinates';
+  return isAccessPointNamedAfterPlace(place) ? 'Access point' : `Access from ${place.accessPoint.name}`;
 }
 
 export function MiniMap({ place, isPreview }: MiniMapProps) {
@@ -67,9 +79,7 @@ export function MiniMap({ place, isPreview }: MiniMapProps) {
       </Touchable>
       <View style={styles.footer}>
         <View style={styles.text}>
-          <AppText variant="label">
-            {place.accessPoint ? `Access from ${destination.name}` : 'Coordinates'}
-          </AppText>
+          <AppText variant="label">{formatLocationLabel(place)}</AppText>
           <AppText variant="secondary" color="textSecondary">
             {formatCoordinates(destination)}
           </AppText>

@@ -34,7 +34,11 @@ export function PlanPlaceholder({ plan, input, hasFailed }: PlanPlaceholderProps
       <EmptyState
         picture={<IllustrationStack illustrationIds={['lake-tekapo', 'milford-sound', 'cape-reinga']} />}
         title="No stops to plan yet"
-        message="Add places to your To Do list and we’ll put them in the best order, day by day."
+        message={
+          input.stops.length === 0
+            ? 'Add places to your To Do list and we’ll put them in the best order, day by day.'
+            : 'Every place on your To Do list is left out of this plan. See why below.'
+        }
       >
         <ExplorePlacesButton />
       </EmptyState>

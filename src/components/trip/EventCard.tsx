@@ -41,7 +41,12 @@ export function EventCard({
       <View style={styles.summary}>
         <View style={styles.text}>
           <View style={styles.timeRow}>
-            <AppText variant="secondary" color="textSecondary" maxFontSizeMultiplier={1.4}>
+            <AppText
+              variant="secondary"
+              color="textSecondary"
+              maxFontSizeMultiplier={1.4}
+              style={styles.time}
+            >
               {formatEventTime(event.occurredAt, now)}
             </AppText>
             {hasOptions && <Icon name="ellipsis-horizontal" size={16} color="textSecondary" />}
@@ -102,7 +107,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   content: { gap: 10, padding: SPACING.gap },
   summary: { flexDirection: 'row', gap: 10 },
   text: { flex: 1, justifyContent: 'center', gap: 2 },
-  timeRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 8 },
+  timeRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 8 },
+  time: { flexShrink: 1 },
   photo: {
     aspectRatio: 3 / 2,
     alignItems: 'center',

@@ -17,7 +17,7 @@ export function PendingStopNotice({ tripId }: { tripId?: string }) {
 
   const waitingMessage = isOnline
     ? 'We’re stopping your trip now. Followers can open it until that goes through.'
-    : 'You’ve stopped your trip, but the link stays live until this phone reconnects with Fantail open.';
+    : 'You’ve stopped your trip, but the link stays live until you open Fantail with signal.';
   return (
     <>
       <Notice

@@ -1,4 +1,10 @@
-import { formatCoordinates, getAccessPoint, type NamedCoordinates, type Place } from '@fantail/domain';
+import {
+  formatCoordinates,
+  getAccessPoint,
+  isAccessPointNamedAfterPlace,
+  type NamedCoordinates,
+  type Place,
+} from '@fantail/domain';
 import { Platform } from 'react-native';
 import { useFeedback } from '../../contexts/FeedbackContext';
 import { useServices } from '../../contexts/ServicesContext';
@@ -45,9 +51,8 @@ export function useDirections(): Directions {
 
   async function openMapAppAtPlace(place: Place): Promise<void> {
     const destination = getAccessPoint(place);
-    const isNamedAfterPlace = [place.name, ...place.name.split(' / ')].includes(destination.name);
     const isConfirmed =
-      isNamedAfterPlace ||
+      isAccessPointNamedAfterPlace(place) ||
       (await requestConfirmation({
         title: `Directions to ${destination.name}`,
         message: `${place.name} is reached from ${destination.name}, so your map app will take you there.`,
