@@ -50,6 +50,12 @@ const MISSING_HERMES_PROPERTIES = [
   })),
 ];
 
+// A browser renders such a string, so the preview does not reveal it.
+const RAW_TEXT_SYNTAX = {
+  selector: 'JSXElement[openingElement.name.name!=/Text/] > JSXExpressionContainer > Literal',
+  message: 'React Native renders a string only inside a Text component.',
+};
+
 module.exports = defineConfig([
   globalIgnores(['**/lib/', '**/dist/', '**/.expo/', '.cache/', 'android/', 'ios/']),
   expoConfig,
@@ -104,6 +110,7 @@ module.exports = defineConfig([
       ],
     },
   },
+  { files: ['**/*.tsx'], rules: { 'no-restricted-syntax': ['error', RAW_TEXT_SYNTAX] } },
   { files: TEST_FILES, extends: [jestPlugin.configs['flat/recommended']] },
   { files: ['test/support/**'], rules: { 'jest/no-export': 'off' } },
 ]);

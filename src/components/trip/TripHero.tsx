@@ -29,7 +29,7 @@ export function TripHero({ title, subtitle, place, children }: TripHeroProps) {
       )}
       <View style={styles.topRow}>{children}</View>
       <View style={styles.text}>
-        <Scrim height="175%" />{' '}
+        <Scrim height="175%" />
         <AppText
           role="heading"
           variant={title.length > MAX_HEADING_LENGTH ? 'section' : 'heading'}
