@@ -1,11 +1,12 @@
 import { object, string, type InferType } from 'yup';
+import { removeTrailingSlashes } from '../../functions/src/common/removeTrailingSlashes';
 
 const requiredVariable = string().trim().required('The environment variable ${path} is not set');
 
 /** The import stores URLs that start with these values, so a trailing slash would break every copied photo. */
 function createBaseUrlVariable(pattern: RegExp, description: string) {
   return requiredVariable
-    .transform((url: string) => url.replace(/\/+$/, '').replace(/^\w+:/, (scheme) => scheme.toLowerCase()))
+    .transform((url: string) => removeTrailingSlashes(url).replace(/^\w+:/, (scheme) => scheme.toLowerCase()))
     .matches(pattern, {
       message: ({ path, value }) => `${path} must be ${description}, received "${value}"`,
       excludeEmptyString: true,
